@@ -1,0 +1,59 @@
+export type ProblemKind =
+  // Reaching the server
+  | 'unreachable'
+  | 'certificate'
+  | 'notCameraServer'
+  | 'badReply'
+  | 'tooLarge'
+  | 'serverError'
+  | 'forbidden'
+  | 'notFound'
+  | 'cancelled'
+  // The session
+  | 'wrongCredentials'
+  | 'accountDisabled'
+  | 'unauthorized'
+  | 'sessionExpired'
+  | 'noSso'
+  | 'ssoFailed'
+  // Video
+  | 'badStream'
+  | 'unsupportedVideo'
+  // Saving
+  | 'noFolderAccess'
+  | 'noSpace'
+  | 'brokenFile'
+  | 'stalled'
+  | 'interrupted'
+  | 'noPicture'
+  | 'fileMissing'
+  | 'notDeleted'
+  | 'unexpected';
+
+/** Something that went wrong, as plain data that can be stored and worded. */
+export interface Problem {
+  kind: ProblemKind;
+  /** The server's own message, or what was too large. */
+  detail?: string;
+  status?: number;
+}
+
+export class ProblemError extends Error {
+  readonly problem: Problem;
+
+  constructor(kind: ProblemKind, more: Omit<Problem, 'kind'> = {}) {
+    super(more.detail ? `${kind}: ${more.detail}` : kind);
+    this.problem = {kind, ...more};
+  }
+}
+
+export const toProblem = (error: unknown): Problem =>
+  error instanceof ProblemError
+    ? error.problem
+    : {
+        kind: 'unexpected',
+        detail: error instanceof Error ? error.message : String(error),
+      };
+
+export const isProblem = (error: unknown, ...kinds: ProblemKind[]): boolean =>
+  kinds.includes(toProblem(error).kind);
