@@ -3,10 +3,10 @@ module.exports = {
     {
       displayName: 'rules',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{core,vms,store,stand-in,scripts,bench}/**/*.test.ts'],
-      transformIgnorePatterns: [
-        'node_modules/(?!react-native-url-polyfill)',
+      testMatch: [
+        '<rootDir>/{core,vms,store,stand-in,scripts,bench}/**/*.test.ts',
       ],
+      transformIgnorePatterns: ['node_modules/(?!react-native-url-polyfill)'],
     },
   ],
 };

@@ -1,0 +1,63 @@
+import type {Schema} from 'yup';
+import {ProblemError} from '../core/problem';
+import {errorSchema} from './schemas';
+import type {HttpReply} from './transport';
+
+const LONGEST_MESSAGE = 300;
+
+export function jsonOf(reply: HttpReply): unknown {
+  try {
+    return JSON.parse(reply.text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** `value` as the schema describes it, or nothing if it does not fit. */
+export function fit<T>(schema: Schema<T>, value: unknown): T | undefined {
+  try {
+    return schema.validateSync(value, {
+      stripUnknown: true,
+      disableStackTrace: true,
+    });
+  } catch {
+    return undefined;
+  }
+}
+
+export function readReply<T>(schema: Schema<T>, reply: HttpReply): T {
+  const value = fit(schema, jsonOf(reply));
+  if (value === undefined) {
+    throw new ProblemError('badReply');
+  }
+  return value;
+}
+
+export const errorBodyOf = (reply: HttpReply) =>
+  fit(errorSchema, jsonOf(reply));
+
+export function statusProblem(status: number, message?: string): ProblemError {
+  const kinds = {
+    401: 'unauthorized',
+    403: 'forbidden',
+    404: 'notFound',
+  } as const;
+  return new ProblemError(
+    kinds[status as keyof typeof kinds] ?? 'serverError',
+    {
+      status,
+      detail: message?.slice(0, LONGEST_MESSAGE),
+    },
+  );
+}
+
+export const isSuccess = (status: number): boolean =>
+  status >= 200 && status < 300;
+
+/** Passes a 2xx reply through, and throws what any other status means. */
+export function expectSuccess(reply: HttpReply): HttpReply {
+  if (!isSuccess(reply.status)) {
+    throw statusProblem(reply.status, errorBodyOf(reply)?.message);
+  }
+  return reply;
+}

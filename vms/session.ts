@@ -1,0 +1,214 @@
+import {backoffDelay} from '../core/backoff';
+import {type Cancel, type Clock, HOUR, SECOND} from '../core/clock';
+import {Observable} from '../core/observable';
+import {ProblemError} from '../core/problem';
+import {originOf} from '../core/url';
+import {type Credentials, readCredentials, serverTimeOf} from './credentials';
+import {type Paths, pathsOf} from './paths';
+import {expectSuccess} from './replies';
+import type {HttpReply, HttpRequest, Transport} from './transport';
+
+const REFUSALS = [400, 401, 403];
+/** A Date header has whole seconds, so a smaller difference means nothing. */
+const CLOCK_TOLERANCE_MS = 3 * SECOND;
+
+export interface SessionHooks {
+  /** The server refused the refresh token. The session has ended. */
+  expired(): void;
+  /** A 403: the user's rights or sites may have changed. */
+  forbidden(): void;
+}
+
+/** The signed-in server, its tokens, and every request that needs them. */
+export class Session {
+  readonly credentials = new Observable<Credentials | null>(null);
+  hooks: SessionHooks = {expired() {}, forbidden() {}};
+  /** Changes at each sign-in and sign-out, so that late replies can be dropped. */
+  private generation = 0;
+  private renewal?: Promise<void>;
+  private renewalFailures = 0;
+  private cancelRenewalTimer?: Cancel;
+  private clockOffset = 0;
+  private heldBack?: Promise<void>;
+
+  constructor(
+    private readonly transport: Transport,
+    private readonly clock: Clock,
+  ) {}
+
+  begin(credentials: Credentials): void {
+    this.reset();
+    this.adopt(credentials);
+  }
+
+  end(): void {
+    this.reset();
+    this.credentials.set(null);
+  }
+
+  get serverUrl(): string {
+    return this.current.serverUrl;
+  }
+
+  get paths(): Paths {
+    return pathsOf(this.serverUrl);
+  }
+
+  /** The time on the server's clock, which is the one footage is dated by. */
+  serverNow = (): number => this.clock.now() + this.clockOffset;
+
+  isOwn(url: string): boolean {
+    return originOf(url) === originOf(this.serverUrl);
+  }
+
+  /** The bearer header, for the server's own origin and for no other. */
+  authorize(url: string): Record<string, string> {
+    return this.isOwn(url)
+      ? {Authorization: `Bearer ${this.current.accessToken}`}
+      : {};
+  }
+
+  /** Sends in this tick with the token at hand, and never replays. */
+  async sendNow(request: HttpRequest): Promise<HttpReply> {
+    const {generation} = this;
+    const bearer = this.authorize(request.url);
+    const reply = await this.transport({
+      ...request,
+      headers: {...request.headers, ...bearer},
+    });
+    this.assertSame(generation);
+    if (bearer.Authorization) {
+      this.readClock(reply);
+    }
+    return reply;
+  }
+
+  /** An ordinary call: a 401 renews the token and tries once more. */
+  async request(request: HttpRequest): Promise<HttpReply> {
+    const reply = await this.withToken(request.url, () =>
+      this.sendNow(request),
+    );
+    return expectSuccess(reply);
+  }
+
+  /** Runs `attempt` with a live token, and again with a new one after a 401. */
+  async withToken<Reply extends {status: number}>(
+    url: string,
+    attempt: () => Promise<Reply>,
+  ): Promise<Reply> {
+    const {generation} = this;
+    await this.heldBack;
+    this.assertSame(generation);
+    if (!this.isOwn(url)) {
+      return attempt();
+    }
+    if (this.clock.now() >= this.current.accessExpiresAt) {
+      await this.renew();
+    }
+    const {accessToken} = this.current;
+    let reply = await attempt();
+    if (reply.status === 401) {
+      this.assertSame(generation);
+      await this.renew(accessToken);
+      reply = await attempt();
+    }
+    if (reply.status === 403) {
+      this.hooks.forbidden();
+    }
+    return reply;
+  }
+
+  /**
+   * Gets a new token, unless `stale` has been replaced already. All callers
+   * share one refresh. Only a refusal ends the session.
+   */
+  async renew(stale = this.current.accessToken): Promise<void> {
+    if (stale === this.current.accessToken) {
+      this.renewal ??= this.refresh();
+      await this.renewal;
+    }
+  }
+
+  /** Keeps ordinary calls waiting, so that urgent ones find a free connection. */
+  holdBack(): Cancel {
+    let release: Cancel = () => {};
+    const held = new Promise<void>(resolve => (release = resolve));
+    this.heldBack = Promise.all([this.heldBack, held]).then(() => {});
+    return release;
+  }
+
+  private get current(): Credentials {
+    const credentials = this.credentials.get();
+    if (!credentials) {
+      throw new ProblemError('cancelled');
+    }
+    return credentials;
+  }
+
+  private async refresh(): Promise<void> {
+    const {generation, current} = this;
+    try {
+      const reply = await this.transport({
+        method: 'POST',
+        url: this.paths.refresh,
+        json: {refreshToken: current.refreshToken},
+      });
+      this.assertSame(generation);
+      if (REFUSALS.includes(reply.status)) {
+        this.end();
+        this.hooks.expired();
+        throw new ProblemError('sessionExpired');
+      }
+      const now = this.clock.now();
+      const renewed = readCredentials(expectSuccess(reply), current, now);
+      this.renewal = undefined;
+      this.adopt(renewed);
+    } catch (error) {
+      if (generation === this.generation) {
+        this.renewal = undefined;
+        this.renewAfter(backoffDelay(this.renewalFailures++));
+      }
+      throw error;
+    }
+  }
+
+  private adopt(credentials: Credentials): void {
+    this.renewalFailures = 0;
+    // Capped, because a timer of more than 24 days fires at once.
+    this.renewAfter(
+      Math.min(credentials.renewAt - this.clock.now(), 24 * HOUR),
+    );
+    this.credentials.set(credentials);
+  }
+
+  private renewAfter(delayMs: number): void {
+    this.cancelRenewalTimer?.();
+    this.cancelRenewalTimer = this.clock.after(Math.max(delayMs, 0), () => {
+      // A failure schedules its own retry, and a refusal calls `expired`.
+      this.renew().catch(() => {});
+    });
+  }
+
+  private readClock(reply: HttpReply): void {
+    const serverTime = serverTimeOf(reply);
+    if (serverTime) {
+      const offset = serverTime + SECOND / 2 - this.clock.now();
+      if (Math.abs(offset - this.clockOffset) > CLOCK_TOLERANCE_MS) {
+        this.clockOffset = Math.abs(offset) > CLOCK_TOLERANCE_MS ? offset : 0;
+      }
+    }
+  }
+
+  private assertSame(generation: number): void {
+    if (generation !== this.generation) {
+      throw new ProblemError('cancelled');
+    }
+  }
+
+  private reset(): void {
+    this.generation++;
+    this.renewal = undefined;
+    this.clockOffset = 0;
+    this.cancelRenewalTimer?.();
+  }
+}
