@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#ADD8E6</color>
+</resources>
