@@ -11,6 +11,20 @@ import type {HttpReply, HttpRequest, Transport} from './transport';
 const REFUSALS = [400, 401, 403];
 /** A Date header has whole seconds, so a smaller difference means nothing. */
 const CLOCK_TOLERANCE_MS = 3 * SECOND;
+const MOST_REFRESHES_OPEN = 3;
+
+/** The wait for one new token, shared by all callers and all its requests. */
+class Renewal {
+  open = 0;
+  lastSentAt = 0;
+  refused = false;
+  succeed = (): void => {};
+  fail = (_error: unknown): void => {};
+  readonly done = new Promise<void>((resolve, reject) => {
+    this.succeed = resolve;
+    this.fail = reject;
+  });
+}
 
 export interface SessionHooks {
   /** The server refused the refresh token. The session has ended. */
@@ -25,11 +39,12 @@ export class Session {
   hooks: SessionHooks = {expired() {}, forbidden() {}};
   /** Changes at each sign-in and sign-out, so that late replies can be dropped. */
   private generation = 0;
-  private renewal?: Promise<void>;
+  private renewal?: Renewal;
   private renewalFailures = 0;
   private cancelRenewalTimer?: Cancel;
   private clockOffset = 0;
   private heldBack?: Promise<void>;
+  private knownPaths?: Paths;
 
   constructor(
     private readonly transport: Transport,
@@ -51,14 +66,18 @@ export class Session {
   }
 
   get paths(): Paths {
-    return pathsOf(this.serverUrl);
+    return (this.knownPaths ??= pathsOf(this.serverUrl));
   }
 
   /** The time on the server's clock, which is the one footage is dated by. */
   serverNow = (): number => this.clock.now() + this.clockOffset;
 
   isOwn(url: string): boolean {
-    return originOf(url) === originOf(this.serverUrl);
+    const {serverUrl} = this;
+    // The prefix settles most cases, and spares a stop the parsing.
+    return (
+      url.startsWith(`${serverUrl}/`) || originOf(url) === originOf(serverUrl)
+    );
   }
 
   /** The bearer header, for the server's own origin and for no other. */
@@ -121,12 +140,26 @@ export class Session {
   /**
    * Gets a new token, unless `stale` has been replaced already. All callers
    * share one refresh. Only a refusal ends the session.
+   *
+   * A caller that cannot sit out a lost request gives `patienceMs`: once the
+   * refresh is that old another is sent beside it, and the first token wins.
    */
-  async renew(stale = this.current.accessToken): Promise<void> {
-    if (stale === this.current.accessToken) {
-      this.renewal ??= this.refresh();
-      await this.renewal;
+  async renew(
+    stale = this.current.accessToken,
+    patienceMs = Infinity,
+  ): Promise<void> {
+    if (stale !== this.current.accessToken) {
+      return;
     }
+    const renewal = (this.renewal ??= new Renewal());
+    const overdue =
+      this.clock.now() - renewal.lastSentAt >= patienceMs &&
+      renewal.open < MOST_REFRESHES_OPEN &&
+      !renewal.refused;
+    if (renewal.open === 0 || overdue) {
+      void this.refresh(renewal);
+    }
+    await renewal.done;
   }
 
   /** Keeps ordinary calls waiting, so that urgent ones find a free connection. */
@@ -145,30 +178,44 @@ export class Session {
     return credentials;
   }
 
-  private async refresh(): Promise<void> {
-    const {generation, current} = this;
+  private async refresh(renewal: Renewal): Promise<void> {
+    const {current} = this;
+    renewal.open++;
+    renewal.lastSentAt = this.clock.now();
+    let renewed: Credentials;
     try {
       const reply = await this.transport({
         method: 'POST',
         url: this.paths.refresh,
         json: {refreshToken: current.refreshToken},
       });
-      this.assertSame(generation);
-      if (REFUSALS.includes(reply.status)) {
-        this.end();
-        this.hooks.expired();
-        throw new ProblemError('sessionExpired');
-      }
+      renewal.refused ||= REFUSALS.includes(reply.status);
       const now = this.clock.now();
-      const renewed = readCredentials(expectSuccess(reply), current, now);
-      this.renewal = undefined;
-      this.adopt(renewed);
+      renewed = readCredentials(expectSuccess(reply), current, now);
     } catch (error) {
-      if (generation === this.generation) {
-        this.renewal = undefined;
-        this.renewAfter(backoffDelay(this.renewalFailures++));
+      // A second request is refused where the first has used the token up, so
+      // the verdict waits for all of them.
+      if (--renewal.open === 0 && renewal === this.renewal) {
+        this.failRenewal(renewal, error);
       }
-      throw error;
+      return;
+    }
+    if (renewal === this.renewal) {
+      this.renewal = undefined;
+      renewal.succeed();
+      this.adopt(renewed);
+    }
+  }
+
+  private failRenewal(renewal: Renewal, error: unknown): void {
+    this.renewal = undefined;
+    if (renewal.refused) {
+      renewal.fail(new ProblemError('sessionExpired'));
+      this.end();
+      this.hooks.expired();
+    } else {
+      renewal.fail(error);
+      this.renewAfter(backoffDelay(this.renewalFailures++));
     }
   }
 
@@ -207,7 +254,9 @@ export class Session {
 
   private reset(): void {
     this.generation++;
+    this.renewal?.fail(new ProblemError('cancelled'));
     this.renewal = undefined;
+    this.knownPaths = undefined;
     this.clockOffset = 0;
     this.cancelRenewalTimer?.();
   }

@@ -1,0 +1,124 @@
+import type {Cancel, Clock} from '../clock';
+import {Alarm} from './alarm';
+import {PtzController} from './controller';
+import type {PtzLink} from './link';
+import {BACKGROUND_MS, SIGN_OUT_WAIT_MS} from './timing';
+
+/** The cameras that are owed a stop, kept where they outlive the app. */
+export interface OwedStops {
+  list(): string[];
+  add(cameraId: string): void;
+  remove(cameraId: string): void;
+}
+
+export interface FleetOptions {
+  clock: Clock;
+  link: PtzLink;
+  owed: OwedStops;
+  /** Keeps `clock` running in the background until the result is called. */
+  stayAwake(): Cancel;
+}
+
+/** One controller a camera, for longer than any screen lives. */
+export class PtzFleet {
+  private readonly controllers = new Map<string, PtzController>();
+  private readonly waiting = new Set<() => void>();
+  /** Never restarts: the server remembers it for as long as the app runs. */
+  private sequence = 0;
+  private readonly awakeEnd: Alarm;
+  private endAwake?: Cancel;
+
+  constructor(private readonly options: FleetOptions) {
+    this.awakeEnd = new Alarm(options.clock);
+  }
+
+  controller(cameraId: string): PtzController {
+    return this.controllers.get(cameraId) ?? this.create(cameraId);
+  }
+
+  releaseAll(): void {
+    this.controllers.forEach(controller => controller.release());
+  }
+
+  /** Guarantee 10. */
+  enterBackground(): void {
+    this.releaseAll();
+    if (this.owesAny()) {
+      this.endAwake ??= this.options.stayAwake();
+      this.awakeEnd.set(BACKGROUND_MS, () => this.letSleep());
+    }
+  }
+
+  /** For a relaunch, a return to the foreground and a reconnection. */
+  sendOwed(): void {
+    for (const cameraId of [...this.options.owed.list()]) {
+      this.controller(cameraId).sendOwed();
+    }
+  }
+
+  /** For sign-out: gives every owed stop a short chance while there are tokens. */
+  settle(): Promise<void> {
+    for (const cameraId of [...this.options.owed.list()]) {
+      this.controller(cameraId).stop();
+    }
+    this.releaseAll();
+    if (!this.owesAny()) {
+      return Promise.resolve();
+    }
+    return new Promise(resolve => {
+      const done = (): void => {
+        cancel();
+        this.waiting.delete(done);
+        resolve();
+      };
+      const cancel = this.options.clock.after(SIGN_OUT_WAIT_MS, done);
+      this.waiting.add(done);
+    });
+  }
+
+  /** For when the session has ended. The stored list waits for the next one. */
+  reset(): void {
+    const dropped = [...this.controllers.values()];
+    this.controllers.clear();
+    dropped.forEach(controller => controller.dispose());
+    this.stopWaiting();
+  }
+
+  private create(cameraId: string): PtzController {
+    const {clock, link, owed} = this.options;
+    const controller = new PtzController({
+      cameraId,
+      clock,
+      link,
+      nextSequence: () => ++this.sequence,
+      owesStop: owed.list().includes(cameraId),
+    });
+    controller.owesStop.subscribe(() => {
+      if (controller.owesStop.get()) {
+        owed.add(cameraId);
+      } else {
+        owed.remove(cameraId);
+        if (!this.owesAny()) {
+          this.stopWaiting();
+        }
+      }
+    });
+    this.controllers.set(cameraId, controller);
+    return controller;
+  }
+
+  private owesAny(): boolean {
+    return [...this.controllers.values()].some(({owesStop}) => owesStop.get());
+  }
+
+  private stopWaiting(): void {
+    this.waiting.forEach(done => done());
+    this.letSleep();
+  }
+
+  private letSleep(): void {
+    this.awakeEnd.clear();
+    this.endAwake?.();
+    this.endAwake = undefined;
+  }
+}

@@ -1,0 +1,104 @@
+import type {Problem} from '../problem';
+import {Alarm} from './alarm';
+import {type Direction, shareMotor, STOP} from './commands';
+import type {Intent, IntentHost} from './intent';
+import {mayOverrule, type Outcome} from './link';
+import {HOLD_SILENCE_MS, MOVE_REPEAT_MS} from './timing';
+import type {Flight} from './traffic';
+
+/** A finger is down: repeats the move for as long as the server answers. */
+export class Hold implements Intent {
+  private readonly firstId: number;
+  private readonly repeat: Alarm;
+  private readonly silence: Alarm;
+  /** Unset when the next move differs from the last, and needs a new number. */
+  private sequence?: number;
+  /** While set, the other motor may be running: a stop from this id on ends it. */
+  private stopFirstId?: number;
+
+  constructor(
+    private readonly host: IntentHost,
+    private direction: Direction,
+    private speed: number,
+  ) {
+    this.firstId = host.traffic.nextId;
+    this.repeat = new Alarm(host.clock);
+    this.silence = new Alarm(host.clock);
+  }
+
+  /** `previous` is the way the camera may still be going. */
+  start(previous: Direction | null): void {
+    this.expectAnswer();
+    this.takeOverFrom(previous);
+  }
+
+  turn(direction: Direction): void {
+    const previous = this.direction;
+    if (direction !== previous) {
+      this.direction = direction;
+      this.sequence = undefined;
+      this.takeOverFrom(previous);
+    }
+  }
+
+  setSpeed(speed: number): void {
+    if (speed !== this.speed) {
+      this.speed = speed;
+      this.sequence = undefined;
+    }
+  }
+
+  answered(flight: Flight, outcome: Outcome): void {
+    const {command, id} = flight;
+    const isOwnMove = command.kind === 'move' && id >= this.firstId;
+    if (outcome.kind === 'done') {
+      if (isOwnMove) {
+        this.expectAnswer();
+      }
+      if (command.kind === 'stop' && id >= (this.stopFirstId ?? Infinity)) {
+        this.stopFirstId = undefined;
+      }
+      const other = command.kind === 'move' ? command.direction : null;
+      if (other !== this.direction && mayOverrule(outcome)) {
+        // Guarantee 8: the camera may be following the older command.
+        this.takeOverFrom(other);
+      }
+    } else if (isOwnMove && outcome.kind !== 'unauthorized') {
+      this.fail(outcome.problem);
+    }
+  }
+
+  resend(): void {
+    const {host, direction, speed} = this;
+    if (this.stopFirstId !== undefined) {
+      host.traffic.send(STOP, host.nextSequence());
+      this.sequence = undefined;
+    }
+    this.sequence ??= host.nextSequence();
+    host.traffic.send({kind: 'move', direction, speed}, this.sequence);
+    this.repeat.set(MOVE_REPEAT_MS, () => this.resend());
+  }
+
+  cancel(): void {
+    this.repeat.clear();
+    this.silence.clear();
+  }
+
+  /** Guarantee 1: between pad and zoom, a stop goes first. */
+  private takeOverFrom(previous: Direction | null): void {
+    if (previous && !shareMotor(previous, this.direction)) {
+      this.stopFirstId = this.host.traffic.nextId;
+    }
+    this.resend();
+  }
+
+  private expectAnswer(): void {
+    this.silence.set(HOLD_SILENCE_MS, () => this.fail({kind: 'unreachable'}));
+  }
+
+  /** Guarantee 7. */
+  private fail(problem: Problem): void {
+    this.host.stop();
+    this.host.report(problem);
+  }
+}

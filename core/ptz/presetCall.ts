@@ -1,0 +1,87 @@
+import type {Problem} from '../problem';
+import {Alarm} from './alarm';
+import type {Intent, IntentHost} from './intent';
+import {mayOverrule, type Outcome} from './link';
+import {Retry} from './retry';
+import {PRESET_WINDOW_MS} from './timing';
+import type {Flight} from './traffic';
+
+/** The camera should be at a preset: calls it, for a short time (guarantee 9). */
+export class PresetCall implements Intent {
+  /** Within the window, the preset stands in for any stop that is owed. */
+  open = true;
+  private readonly retry: Retry;
+  private readonly window: Alarm;
+
+  constructor(
+    private readonly host: IntentHost,
+    index: number,
+  ) {
+    this.retry = new Retry(host, {kind: 'preset', index});
+    this.window = new Alarm(host.clock);
+  }
+
+  start(): void {
+    this.window.set(PRESET_WINDOW_MS, () =>
+      this.close(this.retry.running ? {kind: 'unreachable'} : undefined),
+    );
+    this.retry.start();
+  }
+
+  answered(flight: Flight, outcome: Outcome): void {
+    if (!this.retry.owns(flight)) {
+      if (mayOverrule(outcome)) {
+        this.overruled(flight);
+      }
+    } else if (this.retry.running) {
+      if (this.retry.isConfirmedBy(flight, outcome)) {
+        this.confirm(outcome.kind === 'done' && outcome.ordered);
+      } else if ('problem' in outcome && outcome.problem.status) {
+        this.close(outcome.problem);
+      }
+    }
+  }
+
+  resend(): void {
+    if (this.retry.running) {
+      this.retry.start();
+    }
+  }
+
+  cancel(): void {
+    this.open = false;
+    this.retry.end();
+    this.window.clear();
+  }
+
+  private overruled({command}: Flight): void {
+    if (this.open) {
+      // Guarantee 8.
+      this.retry.start();
+    } else if (command.kind === 'move') {
+      this.host.stop();
+      this.host.view.update({preset: null});
+    }
+  }
+
+  private confirm(ordered: boolean): void {
+    const {clock, traffic, owesStop} = this.host;
+    this.retry.end();
+    traffic.moved = false;
+    if (ordered || !traffic.inDoubt(clock.now())) {
+      owesStop.set(false);
+    }
+  }
+
+  private close(problem?: Problem): void {
+    const {host} = this;
+    this.cancel();
+    if (host.owesStop.get()) {
+      host.stop();
+    }
+    if (problem) {
+      host.view.update({preset: null});
+      host.report(problem);
+    }
+  }
+}

@@ -1,0 +1,161 @@
+import type {Problem} from '../problem';
+import {Alarm} from './alarm';
+import {STOP} from './commands';
+import type {Intent, IntentHost} from './intent';
+import {mayOverrule, type Outcome} from './link';
+import {Retry} from './retry';
+import {
+  DOUBTFUL_STOP_MS,
+  SLOW_STOP_MS,
+  STOP_WINDOW_MS,
+  TRAILING_STOPS_MS,
+} from './timing';
+import type {Flight} from './traffic';
+
+/** No retry mends a withdrawn right or a removed camera. */
+const isFinal = ({kind}: Problem): boolean =>
+  kind === 'forbidden' || kind === 'notFound';
+
+/** The camera should be at rest: stops it, and again if a move may come later. */
+export class Stopping implements Intent {
+  private readonly retry: Retry;
+  private readonly window: Alarm;
+  private readonly warning: Alarm;
+  private readonly trailing: Alarm;
+  /** The latest stop has been acknowledged. */
+  private confirmed = false;
+  private firstConfirmedAt?: number;
+  private trailingLeft = TRAILING_STOPS_MS;
+
+  constructor(private readonly host: IntentHost) {
+    this.retry = new Retry(host, STOP);
+    this.window = new Alarm(host.clock);
+    this.warning = new Alarm(host.clock);
+    this.trailing = new Alarm(host.clock);
+  }
+
+  start(): void {
+    this.insist();
+    this.warnUnlessConfirmed();
+  }
+
+  answered(flight: Flight, outcome: Outcome): void {
+    if (flight.command.kind !== 'stop' && mayOverrule(outcome)) {
+      this.overruled();
+    } else if (this.retry.isConfirmedBy(flight, outcome)) {
+      this.confirm(outcome.kind === 'done' && outcome.ordered);
+    } else if (this.retry.owns(flight)) {
+      if (
+        outcome.kind === 'refused' &&
+        isFinal(outcome.problem) &&
+        !this.confirmed
+      ) {
+        this.abandon(outcome.problem);
+      }
+    } else if (this.confirmed && !this.mustWait()) {
+      this.finish();
+    }
+  }
+
+  resend(): void {
+    if (this.retry.running) {
+      this.retry.start();
+    }
+  }
+
+  /** Sends a stop now, and retries it for a minute (guarantees 2 and 4). */
+  insist(): void {
+    this.confirmed = false;
+    this.retry.start();
+    this.window.set(STOP_WINDOW_MS, () => {
+      this.cancel();
+      this.host.view.update({stopping: 'doubtful', stoppedAt: null});
+    });
+  }
+
+  cancel(): void {
+    this.retry.end();
+    this.window.clear();
+    this.warning.clear();
+    this.trailing.clear();
+  }
+
+  /** Guarantees 5 and 8: what was just answered may have run after our stop. */
+  private overruled(): void {
+    const {view, owesStop} = this.host;
+    this.insist();
+    if (view.get().stoppedAt !== null) {
+      this.warnUnlessConfirmed();
+    }
+    owesStop.set(true);
+    view.update({stoppedAt: null});
+  }
+
+  private confirm(ordered: boolean): void {
+    const {clock, traffic, view} = this.host;
+    this.cancel();
+    this.confirmed = true;
+    this.firstConfirmedAt ??= clock.now();
+    traffic.moved = false;
+    if (!ordered && this.mustWait()) {
+      this.planTrailingStop(this.firstConfirmedAt);
+    } else {
+      this.finish();
+    }
+    view.update({
+      stopping: 'no',
+      stoppedAt: view.get().stoppedAt ?? clock.now(),
+    });
+  }
+
+  /** The stop stays owed while a move is unanswered or a trailing stop is due. */
+  private mustWait(): boolean {
+    const {clock, traffic} = this.host;
+    return this.trailingLeft.length > 0
+      ? traffic.inDoubt(this.firstConfirmedAt ?? clock.now())
+      : traffic.awaitsMove;
+  }
+
+  /** Guarantee 6. */
+  private planTrailingStop(from: number): void {
+    const [delay, ...later] = this.trailingLeft;
+    if (delay !== undefined) {
+      const wait = Math.max(from + delay - this.host.clock.now(), 0);
+      this.trailing.set(wait, () => {
+        this.trailingLeft = later;
+        this.insist();
+      });
+    }
+  }
+
+  /** Guarantee 11. */
+  private warnUnlessConfirmed(): void {
+    const {view} = this.host;
+    this.warning.set(SLOW_STOP_MS, () => {
+      this.warning.set(DOUBTFUL_STOP_MS - SLOW_STOP_MS, () =>
+        view.update({stopping: 'doubtful'}),
+      );
+      if (view.get().stopping === 'no') {
+        view.update({stopping: 'slow'});
+      }
+    });
+  }
+
+  /**
+   * The stop is written off. Kept owed, it would be refused at every launch,
+   * and could cut into someone's work on the day that the right returns.
+   */
+  private abandon(problem: Problem): void {
+    const {traffic, view} = this.host;
+    this.finish();
+    const mayBeMoving = traffic.moved || traffic.awaitsMove;
+    view.update({stopping: mayBeMoving ? 'doubtful' : 'no'});
+    this.host.report(problem);
+  }
+
+  private finish(): void {
+    this.cancel();
+    this.trailingLeft = [];
+    this.host.owesStop.set(false);
+  }
+}

@@ -1,0 +1,95 @@
+import type {Cancel, Clock} from '../clock';
+import type {Command} from './commands';
+import type {Outcome, PtzLink} from './link';
+import {DOUBT_MS, LISTEN_MS, MOST_IN_FLIGHT} from './timing';
+
+/** One request. */
+export interface Flight {
+  /** Its place in the order of leaving. */
+  readonly id: number;
+  readonly command: Command;
+  readonly sequence: number;
+  readonly sentAt: number;
+}
+
+export interface TrafficListener {
+  answered(flight: Flight, outcome: Outcome): void;
+  renewed(): void;
+}
+
+/** One camera's unanswered requests, and what they leave unknown. */
+export class Traffic {
+  /** The id that the next flight will have. */
+  nextId = 0;
+  /** A move may have run since the camera was last known to be at rest. */
+  moved = false;
+  private readonly open = new Map<Flight, Cancel>();
+  private moveGivenUpAt = -Infinity;
+
+  constructor(
+    private readonly cameraId: string,
+    private readonly link: PtzLink,
+    private readonly clock: Clock,
+    private readonly listener: TrafficListener,
+  ) {}
+
+  /** Sends in this tick. Nothing is ever queued (guarantees 2 and 3). */
+  send(command: Command, sequence: number): void {
+    const [oldest, ...newer] = this.unanswered(command.kind);
+    if (oldest && newer.length + 1 >= MOST_IN_FLIGHT[command.kind]) {
+      this.abort(oldest);
+    }
+    const {cameraId, clock, listener} = this;
+    const flight = {id: this.nextId++, command, sequence, sentAt: clock.now()};
+    const abort = this.link.send(
+      {cameraId, command, sequence, timeoutMs: LISTEN_MS[command.kind]},
+      {
+        answered: outcome => {
+          if (this.close(flight, outcome.kind)) {
+            listener.answered(flight, outcome);
+          }
+        },
+        renewed: listener.renewed,
+      },
+    );
+    this.open.set(flight, abort);
+  }
+
+  /** Oldest first. */
+  unanswered(kind: Command['kind']): Flight[] {
+    return [...this.open.keys()].filter(({command}) => command.kind === kind);
+  }
+
+  get awaitsMove(): boolean {
+    return this.unanswered('move').length > 0;
+  }
+
+  /** Whether a move could still reach the camera after `time` (guarantee 6). */
+  inDoubt(time: number): boolean {
+    return this.awaitsMove || time - this.moveGivenUpAt < DOUBT_MS;
+  }
+
+  /** Frees the connection. The request itself may arrive all the same. */
+  abort(flight: Flight): void {
+    const abort = this.open.get(flight);
+    this.close(flight, 'failed');
+    abort?.();
+  }
+
+  /** Stops listening. Stops are left to arrive, as they can only help. */
+  dispose(): void {
+    this.unanswered('move').forEach(flight => this.abort(flight));
+    this.open.clear();
+  }
+
+  private close(flight: Flight, ending: Outcome['kind']): boolean {
+    const wasOpen = this.open.delete(flight);
+    if (wasOpen && flight.command.kind === 'move') {
+      this.moved ||= ending === 'done' || ending === 'failed';
+      if (ending === 'failed') {
+        this.moveGivenUpAt = this.clock.now();
+      }
+    }
+    return wasOpen;
+  }
+}

@@ -1,0 +1,99 @@
+import {SECOND} from '../core/clock';
+import {toProblem} from '../core/problem';
+import type {Envelope, LinkListener, Outcome, PtzLink} from '../core/ptz/link';
+import type {Paths} from './paths';
+import {errorBodyOf, isSuccess, statusProblem} from './replies';
+import type {Session} from './session';
+import type {HttpReply, HttpRequest} from './transport';
+
+export const CONTROLLER_HEADER = 'X-Ptz-Controller';
+export const SEQUENCE_HEADER = 'X-Ptz-Sequence';
+
+/** How long a stop waits for a refresh, which may be lost, before another goes. */
+const STOP_PATIENCE_MS = 2 * SECOND;
+
+function targetOf(
+  paths: Paths,
+  {cameraId, command}: Envelope,
+): Pick<HttpRequest, 'url' | 'json'> {
+  switch (command.kind) {
+    case 'move':
+      return {
+        url: paths.ptzMove(cameraId),
+        json: {direction: command.direction, speed: command.speed},
+      };
+    case 'stop':
+      return {url: paths.ptzStop(cameraId)};
+    case 'preset':
+      return {url: paths.ptzPreset(cameraId), json: {index: command.index}};
+  }
+}
+
+function outcomeOf(reply: HttpReply, sequence: number): Outcome {
+  if (isSuccess(reply.status)) {
+    const ordered = reply.header(SEQUENCE_HEADER) === String(sequence);
+    return {kind: 'done', ordered};
+  }
+  if (reply.status === 401) {
+    return {kind: 'unauthorized'};
+  }
+  const {problem} = statusProblem(reply.status, errorBodyOf(reply)?.message);
+  return {kind: reply.status < 500 ? 'refused' : 'failed', problem};
+}
+
+/** PTZ commands over the session. `controllerId` is one id a run of the app. */
+export function createPtzLink(session: Session, controllerId: string): PtzLink {
+  async function post(
+    envelope: Envelope,
+    signal: AbortSignal,
+  ): Promise<Outcome> {
+    try {
+      const {url, json} = targetOf(session.paths, envelope);
+      const reply = await session.sendNow({
+        method: 'POST',
+        url,
+        json,
+        headers: {
+          [CONTROLLER_HEADER]: controllerId,
+          [SEQUENCE_HEADER]: String(envelope.sequence),
+        },
+        timeoutMs: envelope.timeoutMs,
+        signal,
+      });
+      return outcomeOf(reply, envelope.sequence);
+    } catch (error) {
+      return {kind: 'failed', problem: toProblem(error)};
+    }
+  }
+
+  async function exchange(
+    envelope: Envelope,
+    listener: LinkListener,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const token = session.credentials.get()?.accessToken;
+    const outcome = await post(envelope, signal);
+    if (signal.aborted) {
+      return;
+    }
+    listener.answered(outcome);
+    if (outcome.kind === 'unauthorized') {
+      const isStop = envelope.command.kind === 'stop';
+      // If this fails, the controller's next try meets a 401 and asks again.
+      await session
+        .renew(token, isStop ? STOP_PATIENCE_MS : undefined)
+        .then(listener.renewed, () => {});
+    } else if (outcome.kind === 'refused' && outcome.problem.status === 403) {
+      session.hooks.forbidden();
+    }
+  }
+
+  return {
+    send(envelope, listener) {
+      const aborter = new AbortController();
+      void exchange(envelope, listener, aborter.signal);
+      return () => aborter.abort();
+    },
+    holdBack: () => session.holdBack(),
+  };
+}
