@@ -1,0 +1,41 @@
+/**
+ * Checks what can be known about the phone builds without an SDK.
+ * An argument runs only the checks whose claim contains it.
+ */
+import {androidChecks} from './androidChecks';
+import {bundleChecks} from './bundleChecks';
+import {buildBundles} from './bundles';
+import {iosChecks} from './iosChecks';
+import {linkingChecks} from './linkingChecks';
+import type {Platform} from './project';
+
+/** Builds both release bundles and returns their bytecode sizes in bytes. */
+export async function measureBytecode() {
+  const bundles = await buildBundles();
+  return Object.fromEntries(
+    bundles.map(({platform, bytecodeBytes}) => [platform, bytecodeBytes]),
+  ) as Record<Platform, number>;
+}
+
+async function runChecks(filter = '') {
+  const checks = [androidChecks, iosChecks, linkingChecks, bundleChecks]
+    .flatMap(group => Object.entries(group))
+    .filter(([claim]) => claim.includes(filter));
+  if (checks.length === 0) {
+    console.error(`No check's claim contains "${filter}"`);
+    process.exitCode = 1;
+  }
+  for (const [claim, check] of checks) {
+    try {
+      await check();
+      console.log(`ok   ${claim}`);
+    } catch (error) {
+      console.error(`FAIL ${claim}\n${(error as Error).message}\n`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+if (require.main === module) {
+  void runChecks(process.argv[2]);
+}

@@ -1,0 +1,30 @@
+import assert from 'node:assert/strict';
+import {existsSync} from 'node:fs';
+import {inProject, readText} from './project';
+
+/** Claims about the project, each with a function that throws if it is false. */
+export type Checks = Record<string, () => void | Promise<void>>;
+
+export function assertExists(...parts: string[]) {
+  assert.ok(existsSync(inProject(...parts)), `${parts.join('/')} is missing`);
+}
+
+export function assertSameItems(actual: unknown[], expected: unknown[]) {
+  assert.deepEqual([...actual].sort(), [...expected].sort());
+}
+
+const comments = /\/\*[\s\S]*?\*\/|^\s*(\/\/|#(?!import|if|else|endif)).*$/gm;
+
+/** Looks for patterns in a source file that has no parser here, comments aside. */
+export function assertCode(
+  file: string,
+  {has = [], lacks = []}: {has?: RegExp[]; lacks?: RegExp[]},
+) {
+  const code = readText(file).replace(comments, '');
+  for (const pattern of has) {
+    assert.ok(pattern.test(code), `${file} lacks ${pattern}`);
+  }
+  for (const pattern of lacks) {
+    assert.ok(!pattern.test(code), `${file} must not contain ${pattern}`);
+  }
+}
