@@ -1,6 +1,6 @@
 import {SECOND} from './clock';
 
-const RETRY_SECONDS = [2, 4, 8, 16];
+const RETRY_SECONDS = [2, 4, 8];
 const LONGEST_SECONDS = 30;
 
 /** How long to wait before the next try, after `failures` earlier waits. */

@@ -1,4 +1,4 @@
-import type {Schema} from 'yup';
+import {fit, type Shape} from '../core/fit';
 import {ProblemError} from '../core/problem';
 import {errorSchema} from './schemas';
 import type {HttpReply} from './transport';
@@ -13,19 +13,7 @@ export function jsonOf(reply: HttpReply): unknown {
   }
 }
 
-/** `value` as the schema describes it, or nothing if it does not fit. */
-export function fit<T>(schema: Schema<T>, value: unknown): T | undefined {
-  try {
-    return schema.validateSync(value, {
-      stripUnknown: true,
-      disableStackTrace: true,
-    });
-  } catch {
-    return undefined;
-  }
-}
-
-export function readReply<T>(schema: Schema<T>, reply: HttpReply): T {
+export function readReply<T>(schema: Shape<T>, reply: HttpReply): T {
   const value = fit(schema, jsonOf(reply));
   if (value === undefined) {
     throw new ProblemError('badReply');

@@ -1,0 +1,265 @@
+import {backoffDelay} from '../backoff';
+import {type Clock, MINUTE, SECOND} from '../clock';
+import type {Span} from '../model';
+import {Observable} from '../observable';
+import {
+  createMount,
+  type Mount,
+  PROGRESS_INTERVAL_MS,
+  type PlayerProgress,
+  type Still,
+} from '../player';
+import {type Problem, toProblem} from '../problem';
+import {ByteMeter} from '../stream/byteMeter';
+import type {OpenedStream} from '../stream/openedStream';
+import {reelAt, toClockTime, toPlayerTime} from './reel';
+import {holds, spanFrom} from './spans';
+
+export interface LaneView {
+  /** `broken` footage will not play; `waiting` is for a server that is away. */
+  status: 'gap' | 'loading' | 'ready' | 'broken' | 'waiting';
+  problem?: Problem;
+  mount: Mount | null;
+  /** The picture of the moment sought, until the player has it. */
+  still: Still | null;
+  paused: boolean;
+  rate: number;
+}
+
+export interface LaneParts {
+  clock: Clock;
+  spans: Span[];
+  open(reel: Span, signal: AbortSignal): Promise<OpenedStream>;
+  stillAt(time: number, signal: AbortSignal): Promise<Still | null>;
+}
+
+const BUFFER_MS = 12 * SECOND;
+const LANDING_TOLERANCE_MS = 0.75 * SECOND;
+const STUCK_AFTER_MS = 10 * SECOND;
+const STUCK_AFTER_FAULT_MS = SECOND;
+/** What will not play is crossed in strides, so little good footage goes with it. */
+const STRIDES = [0, 5, 10, 15, 30].map(n => n * SECOND);
+const LONGEST_STRIDE = MINUTE;
+
+/** A fault of the footage itself, which waiting will not mend. */
+const isBadFootage = ({kind, status}: Problem): boolean =>
+  ['notFound', 'badStream', 'tooLarge'].includes(kind) || status === 500;
+
+/** One camera's player in a playback. It goes where the conductor's clock is. */
+export class Lane {
+  readonly view = new Observable<LaneView>({
+    status: 'gap',
+    mount: null,
+    still: null,
+    paused: true,
+    rate: 1,
+  });
+  /** Told when the player has news that the clock may be waiting for. */
+  onChange = (): void => {};
+  canPlayFast = true;
+  /** The time on the picture, or the time it is being taken to. */
+  time = 0;
+  private reel?: Span;
+  private heardAt = 0;
+  private faulted = false;
+  private broken?: Span;
+  private failures = 0;
+  private retryAt = 0;
+  private opening = new AbortController();
+  private fetchingStill = new AbortController();
+
+  constructor(private readonly parts: LaneParts) {}
+
+  get status(): LaneView['status'] {
+    return this.view.get().status;
+  }
+
+  /** Where the picture is by now, between two reports of the player. */
+  get estimate(): number {
+    const {paused, rate, status} = this.view.get();
+    const since = this.parts.clock.now() - this.heardAt;
+    const running = status === 'ready' && !paused;
+    return (
+      this.time +
+      (running ? Math.min(since, 1.5 * PROGRESS_INTERVAL_MS) * rate : 0)
+    );
+  }
+
+  /** The first moment from `time` on that this camera can show. */
+  nextFootage(time: number): number {
+    const from = holds(this.broken, time) ? this.broken.end : time;
+    return Math.max(from, spanFrom(this.parts.spans, from)?.start ?? Infinity);
+  }
+
+  /** Keeps up with a clock that is running by itself. */
+  follow(time: number): void {
+    const now = this.parts.clock.now();
+    if (this.isStuck(now)) {
+      this.giveUp({kind: 'badStream'});
+    }
+    const due = this.status !== 'waiting' || now >= this.retryAt;
+    if (!holds(this.reel, time) && (due || this.nextFootage(time) > time)) {
+      this.enter(time);
+    }
+  }
+
+  /** Goes to `time`. A far jump is worth a still, which comes sooner than video. */
+  jump(time: number, withStill: boolean): void {
+    const {mount} = this.view.get();
+    if (mount && holds(this.reel, time) && !this.faulted) {
+      this.aimAt(time, withStill);
+      mount.handle.current?.seek(toPlayerTime(this.reel, time));
+    } else {
+      this.enter(time, withStill);
+    }
+  }
+
+  /** Forgets failures, so that the user's own seek or retry tries everything again. */
+  forgive(): void {
+    this.broken = undefined;
+    this.failures = 0;
+  }
+
+  drive(paused: boolean, rate: number): void {
+    if (paused !== this.view.get().paused && this.status === 'ready') {
+      this.heardAt = this.parts.clock.now();
+    }
+    // A new rate would start a paused iOS player for a moment.
+    this.view.update(paused ? {paused} : {paused, rate});
+  }
+
+  /** Lets the player go. The next `follow` mounts a new one. */
+  release(status: LaneView['status'] = 'loading', problem?: Problem): void {
+    this.opening.abort();
+    this.fetchingStill.abort();
+    this.reel = undefined;
+    this.retryAt = 0;
+    this.view.update({status, problem, mount: null, still: null});
+  }
+
+  private async enter(time: number, withStill = true): Promise<void> {
+    const recording = spanFrom(this.parts.spans, time);
+    if (!holds(recording, time) || holds(this.broken, time)) {
+      const status = holds(recording, time) ? 'broken' : 'gap';
+      return status === this.status ? undefined : this.release(status);
+    }
+    this.release();
+    const reel = (this.reel = reelAt(recording, time));
+    const {signal} = (this.opening = new AbortController());
+    this.faulted = false;
+    this.aimAt(time, withStill);
+    try {
+      const stream = await this.parts.open(reel, signal);
+      if (!signal.aborted) {
+        this.mount(stream, reel);
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        this.giveUp(toProblem(error));
+        this.onChange();
+      }
+    }
+  }
+
+  private async aimAt(time: number, withStill: boolean): Promise<void> {
+    this.time = time;
+    this.heardAt = this.parts.clock.now();
+    this.fetchingStill.abort();
+    this.view.update({status: 'loading', still: null});
+    if (withStill) {
+      const {signal} = (this.fetchingStill = new AbortController());
+      const still = await this.parts.stillAt(time, signal);
+      if (!signal.aborted && this.status === 'loading') {
+        this.view.update({still});
+      }
+    }
+  }
+
+  private mount({uri, headers, countSeconds}: OpenedStream, reel: Span): void {
+    const meter = new ByteMeter(false, countSeconds);
+    const startAt = toPlayerTime(reel, this.time);
+    const mounted = (): boolean => this.view.get().mount === mount;
+    const mount = createMount(
+      {uri, headers, startAt, bufferMs: BUFFER_MS},
+      {
+        onLoad: ({canPlayFast}) => (this.canPlayFast = canPlayFast),
+        // Paused at its very start, an iOS player reports no position.
+        onReady: () => {
+          if (mounted() && startAt === 0 && this.status === 'loading') {
+            this.hear({position: 0, bufferedTo: 0}, reel);
+          }
+        },
+        onProgress: progress => {
+          if (mounted()) {
+            meter.sample(progress, this.parts.clock.now());
+            this.hear(progress, reel);
+          }
+        },
+        onEnd: () => mounted() && this.finish(reel),
+        onFault: () => (this.faulted ||= mounted()),
+      },
+    );
+    this.heardAt = this.parts.clock.now();
+    this.view.update({mount});
+  }
+
+  private hear({position}: PlayerProgress, reel: Span): void {
+    const time = Math.min(toClockTime(reel, position), reel.end);
+    const landing = this.status === 'loading';
+    if (landing) {
+      const {paused, rate} = this.view.get();
+      const overrun = paused ? 0 : PROGRESS_INTERVAL_MS * rate;
+      const miss = time - this.time;
+      if (
+        miss < -LANDING_TOLERANCE_MS ||
+        miss > LANDING_TOLERANCE_MS + overrun
+      ) {
+        return;
+      }
+    } else if (time <= this.time) {
+      return;
+    } else {
+      this.failures = 0;
+    }
+    this.time = Math.max(time, this.time);
+    this.heardAt = this.parts.clock.now();
+    if (landing) {
+      this.view.update({status: 'ready', still: null});
+      this.onChange();
+    }
+  }
+
+  /** A reel that ends well short of its recording has a hole at its end. */
+  private finish(reel: Span): void {
+    if (reel.end - this.estimate > 2 * SECOND) {
+      this.broken = {start: this.time - SECOND, end: reel.end};
+      this.release('broken');
+    } else {
+      this.time = reel.end;
+      this.view.update({status: 'ready', still: null});
+    }
+    this.onChange();
+  }
+
+  private isStuck(now: number): boolean {
+    const {mount, paused, status} = this.view.get();
+    const expectsNews = mount && (status === 'loading' || !paused);
+    const patience = this.faulted ? STUCK_AFTER_FAULT_MS : STUCK_AFTER_MS;
+    return Boolean(expectsNews) && now - this.heardAt > patience;
+  }
+
+  /** The first stride is 0: a lost token or a blip deserves a second try in place. */
+  private giveUp(problem: Problem): void {
+    const failures = this.failures++;
+    if (isBadFootage(problem)) {
+      const stride = STRIDES[failures] ?? LONGEST_STRIDE;
+      this.broken = stride
+        ? {start: this.time - MINUTE, end: this.time + stride}
+        : undefined;
+      this.release(stride ? 'broken' : 'loading');
+    } else {
+      this.release('waiting', problem);
+      this.retryAt = this.parts.clock.now() + backoffDelay(failures);
+    }
+  }
+}

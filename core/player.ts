@@ -1,0 +1,66 @@
+/** What the rules need of a video player, on the phone and in the preview. */
+
+/** Fixed for the life of a mount: neither phone player takes a new token. */
+export interface PlayerSource {
+  uri: string;
+  headers: Record<string, string>;
+  /** How much to read ahead. */
+  bufferMs: number;
+  /** Where to begin a recording, in seconds. */
+  startAt?: number;
+  /** How far behind its newest picture to play a live stream. */
+  liveOffsetMs?: number;
+}
+
+export const PROGRESS_INTERVAL_MS = 200;
+/** A live player that has fallen behind runs this fast until it is back. */
+export const CATCH_UP_RATE = 1.05;
+
+export interface PlayerProgress {
+  /** In seconds, as is `bufferedTo`. On Android a live position can go down. */
+  position: number;
+  bufferedTo: number;
+  /** The date of the picture in ms, where the playlist gives one. */
+  pictureTime?: number;
+}
+
+/** Only a suspicion: iOS reports one player's error to all of them. */
+export type PlayerFault = 'decoder' | 'format' | 'other';
+
+export interface PlayerEvents {
+  onLoad?(abilities: {canPlayFast: boolean}): void;
+  /** The first picture is on screen. */
+  onReady?(): void;
+  onProgress(progress: PlayerProgress): void;
+  onEnd?(): void;
+  onFault(fault: PlayerFault): void;
+}
+
+export interface PlayerHandle {
+  seek(seconds: number): void;
+  /** Stops loading now, without waiting for a render. */
+  release(): void;
+  /** The picture as a JPEG, or nothing where the player cannot be captured. */
+  capture(): Promise<Uint8Array | null>;
+}
+
+/** One life of one player. A new `key` means a new player. */
+export interface Mount {
+  key: number;
+  source: PlayerSource;
+  events: PlayerEvents;
+  handle: {current: PlayerHandle | null};
+}
+
+let lastKey = 0;
+
+export const createMount = (
+  source: PlayerSource,
+  events: PlayerEvents,
+): Mount => ({key: ++lastKey, source, events, handle: {current: null}});
+
+/** A picture from the server, in memory, and the time it shows. */
+export interface Still {
+  uri: string;
+  at: number;
+}

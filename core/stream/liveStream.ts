@@ -1,0 +1,284 @@
+import {backoffDelay} from '../backoff';
+import {type Cancel, type Clock, every, SECOND} from '../clock';
+import {Observable} from '../observable';
+import {createMount, type Mount, type PlayerProgress} from '../player';
+import {type Problem, toProblem} from '../problem';
+import {ByteMeter} from './byteMeter';
+import {delayOf, isCurrent, liveSource, patienceFor} from './liveRules';
+import {LiveWatch} from './liveWatch';
+import type {OpenedStream} from './openedStream';
+import type {MediaList} from './playlist';
+import type {RestartQueue} from './restartQueue';
+
+export interface LiveView {
+  /** `stills`: the device has no decoder left, so snapshots stand in. */
+  status: 'connecting' | 'live' | 'frozen' | 'unplayable' | 'stills';
+  frozenSince?: number;
+  problem?: Problem;
+  mount: Mount | null;
+  /** The player has a picture, so no still needs to cover it. */
+  showsVideo: boolean;
+}
+
+export interface LiveParts {
+  clock: Clock;
+  serverNow(): number;
+  open(signal: AbortSignal): Promise<OpenedStream>;
+  /** Fetches a new still, and tells whether the server gave one. */
+  renewStill(signal: AbortSignal): Promise<boolean>;
+  onNewToken(listener: () => void): Cancel;
+  restarts: RestartQueue;
+  nearEdge: boolean;
+}
+
+export const IDLE_VIEW: LiveView = {
+  status: 'connecting',
+  mount: null,
+  showsVideo: false,
+};
+
+const WATCH_PERIOD_MS = SECOND / 2;
+const STILL_PERIOD_MS = 3 * SECOND;
+/** Stalls may put the picture this far behind before it is restarted. */
+const MOST_STALLED_MS = {watching: 8 * SECOND, steering: 3 * SECOND};
+
+/**
+ * One camera's live picture. It is `live` only while the picture moves and its
+ * playlist is known to be current, and it recovers by itself.
+ */
+export class LiveStream {
+  readonly view = new Observable(IDLE_VIEW);
+  /** How far the picture is behind, where the playlist tells. */
+  delayMs?: number;
+  /** The time on the picture that was last shown. */
+  pictureAt?: number;
+  private attempt = new AbortController();
+  private timers: Cancel[] = [];
+  private watch?: LiveWatch;
+  private failures = 0;
+  /** The playlist's end at the last try that found it standing still. */
+  private stoppedEdge?: number;
+  private leaveQueue?: Cancel;
+  private endTurn?: () => void;
+  private readonly unsubscribe: Cancel;
+
+  constructor(private readonly parts: LiveParts) {
+    this.unsubscribe = parts.onNewToken(() => this.queueRestart());
+    this.connect();
+  }
+
+  close(): void {
+    this.unsubscribe();
+    this.abandon();
+    this.leaveQueue?.();
+  }
+
+  /** Cuts a wait for the next try short. */
+  retry(): void {
+    if (['frozen', 'unplayable'].includes(this.view.get().status)) {
+      this.failures = 0;
+      this.connect();
+    }
+  }
+
+  /** Goes back to the live edge, if stalls have put the player behind it. */
+  catchUp(): void {
+    if (this.watch?.stalledMs) {
+      this.connect();
+    }
+  }
+
+  /** Opens the stream anew. A picture that is playing plays on meanwhile. */
+  private async connect(): Promise<void> {
+    const playing = this.view.get().status === 'live';
+    if (playing) {
+      this.attempt.abort();
+      this.attempt = new AbortController();
+    } else {
+      this.abandon();
+    }
+    const {signal} = this.attempt;
+    const still = this.parts.renewStill(signal);
+    try {
+      const stream = await this.parts.open(signal);
+      if (playing) {
+        await still;
+      }
+      if (!signal.aborted) {
+        this.consider(stream);
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        this.fail(toProblem(error));
+      }
+    }
+  }
+
+  /** A stopped playlist still has seconds of old video, which must not pass. */
+  private consider(stream: OpenedStream): void {
+    const {list} = stream;
+    const current =
+      isCurrent(list, this.parts.serverNow()) ||
+      (this.stoppedEdge !== undefined && list.edge !== this.stoppedEdge);
+    if (current || this.view.get().status !== 'frozen') {
+      this.play(stream, current);
+    } else {
+      this.freezeAt(list);
+    }
+  }
+
+  private play(stream: OpenedStream, current: boolean): void {
+    const {clock, nearEdge} = this.parts;
+    this.stopTimers();
+    this.stoppedEdge = undefined;
+    const watch = (this.watch = new LiveWatch(clock.now()));
+    const meter = new ByteMeter(true, stream.countSeconds);
+    const source = liveSource(stream, nearEdge);
+    const mount = createMount(source, {
+      onProgress: progress => {
+        if (watch === this.watch) {
+          meter.sample(progress, clock.now());
+          if (watch.progress(progress, clock.now())) {
+            this.moved(progress, source.liveOffsetMs ?? 0, current);
+          }
+        }
+      },
+      onFault: fault => watch.suspect(fault, clock.now()),
+    });
+    this.view.set({status: 'connecting', mount, showsVideo: false});
+    this.timers.push(every(clock, WATCH_PERIOD_MS, () => this.check(watch)));
+    if (!current) {
+      this.awaitNewSegment(stream.list, clock.now(), () => (current = true));
+    }
+  }
+
+  /** For a playlist with no usable dates, only a new segment proves it live. */
+  private awaitNewSegment(
+    first: MediaList,
+    since: number,
+    proven: () => void,
+  ): void {
+    const {clock, open} = this.parts;
+    const {signal} = this.attempt;
+    const look = async (): Promise<void> => {
+      const list = await open(signal).then(
+        stream => stream.list,
+        () => first,
+      );
+      if (signal.aborted) {
+        return;
+      }
+      if (list.edge !== first.edge) {
+        proven();
+      } else if (clock.now() - since > patienceFor(first)) {
+        this.freezeAt(first);
+      } else {
+        this.awaitNewSegment(first, since, proven);
+      }
+    };
+    this.timers.push(clock.after(Math.max(first.segmentMs / 2, SECOND), look));
+  }
+
+  private moved(
+    progress: PlayerProgress,
+    offsetMs: number,
+    current: boolean,
+  ): void {
+    const now = this.parts.serverNow();
+    this.delayMs = delayOf(progress.pictureTime, now);
+    this.view.update({showsVideo: true});
+    if (current) {
+      this.pictureAt =
+        now - (this.delayMs ?? offsetMs + (this.watch?.stalledMs ?? 0));
+      if (this.view.get().status !== 'live') {
+        this.failures = 0;
+        this.view.update({status: 'live'});
+        this.endTurn?.();
+      }
+    }
+  }
+
+  private check(watch: LiveWatch): void {
+    const mostStalled =
+      MOST_STALLED_MS[this.parts.nearEdge ? 'steering' : 'watching'];
+    if (!watch.isDead(this.parts.clock.now())) {
+      if (watch.stalledMs > mostStalled) {
+        watch.stalledMs = 0;
+        this.connect();
+      }
+    } else if (watch.fault === 'decoder') {
+      this.showStills();
+    } else if (watch.hasMoved) {
+      this.pictureAt ??= this.parts.serverNow();
+      this.fail();
+    } else {
+      this.fail({
+        kind: watch.fault === 'format' ? 'unsupportedVideo' : 'badStream',
+      });
+    }
+  }
+
+  private freezeAt(list: MediaList): void {
+    const now = this.parts.serverNow();
+    this.pictureAt ??= Math.min(list.endsAt ?? now, now);
+    this.fail();
+    this.stoppedEdge = list.edge;
+  }
+
+  private fail(problem?: Problem): void {
+    this.abandon();
+    const {mount, showsVideo} = this.view.get();
+    this.view.set({
+      status: this.pictureAt === undefined ? 'unplayable' : 'frozen',
+      frozenSince: this.pictureAt,
+      problem,
+      // The last picture stays up, paused, until there is a newer one.
+      mount: showsVideo ? mount : null,
+      showsVideo,
+    });
+    const delay = backoffDelay(this.failures++);
+    this.timers.push(this.parts.clock.after(delay, () => this.connect()));
+  }
+
+  private async showStills(): Promise<void> {
+    this.abandon();
+    const {signal} = this.attempt;
+    this.view.set({...IDLE_VIEW, status: 'stills'});
+    const renewed = await this.parts.renewStill(signal);
+    if (signal.aborted) {
+      return;
+    }
+    if (renewed) {
+      const {clock} = this.parts;
+      this.timers.push(clock.after(STILL_PERIOD_MS, () => this.showStills()));
+    } else {
+      this.fail({kind: 'unsupportedVideo'});
+    }
+  }
+
+  private queueRestart(): void {
+    const {mount} = this.view.get();
+    if (this.watch && mount?.source.headers.Authorization) {
+      this.leaveQueue?.();
+      this.leaveQueue = this.parts.restarts.add(done => {
+        if (this.watch && mount === this.view.get().mount) {
+          this.endTurn = done;
+          this.connect();
+        } else {
+          done();
+        }
+      });
+    }
+  }
+
+  private stopTimers(): void {
+    this.timers.splice(0).forEach(cancel => cancel());
+  }
+
+  private abandon(): void {
+    this.stopTimers();
+    this.watch = undefined;
+    this.attempt.abort();
+    this.attempt = new AbortController();
+  }
+}

@@ -1,0 +1,83 @@
+import {fromByteArray} from 'base64-js';
+import {isWholeJpeg} from '../core/media/wholeFile';
+import {Observable, type Readable} from '../core/observable';
+import type {Still} from '../core/player';
+import {ProblemError} from '../core/problem';
+import type {Session} from './session';
+
+const MOST_KEPT = 64;
+/** A few fixed widths, so that the server can keep its answers. */
+const WIDTHS = [320, 480, 640, 960, 1280];
+
+const stillWidth = (dp: number): number =>
+  WIDTHS.find(width => width >= dp) ?? 1280;
+
+/** The server's snapshots. They stay in memory, out of every disk cache. */
+export class Stills {
+  private readonly kept = new Observable(new Map<string, Still>());
+
+  constructor(
+    private readonly session: Session,
+    private readonly countBytes: (bytes: number) => void,
+  ) {}
+
+  /** The newest live still of one camera. */
+  of(cameraId: string): Readable<Still | undefined> {
+    return {
+      get: () => this.kept.get().get(cameraId),
+      subscribe: this.kept.subscribe,
+    };
+  }
+
+  /** Fetches a camera's live still, and tells whether there was one. */
+  async renew(
+    cameraId: string,
+    width: number,
+    signal: AbortSignal,
+  ): Promise<boolean> {
+    const still = await this.at(cameraId, undefined, width, signal);
+    if (still) {
+      const others = [...this.kept.get()].filter(([id]) => id !== cameraId);
+      this.kept.set(
+        new Map([...others.slice(1 - MOST_KEPT), [cameraId, still]]),
+      );
+    }
+    return still !== null;
+  }
+
+  /** A still only bridges a wait, so any failure just means going without. */
+  async at(
+    cameraId: string,
+    time: number | undefined,
+    width: number,
+    signal: AbortSignal,
+  ): Promise<Still | null> {
+    try {
+      const at = time ?? this.session.serverNow();
+      const jpeg = await this.jpeg(cameraId, time, stillWidth(width), signal);
+      return {uri: `data:image/jpeg;base64,${fromByteArray(jpeg)}`, at};
+    } catch {
+      return null;
+    }
+  }
+
+  /** With no `width`, at full size. */
+  async jpeg(
+    cameraId: string,
+    time: number | undefined,
+    width: number | undefined,
+    signal: AbortSignal,
+  ): Promise<Uint8Array> {
+    const url = this.session.paths.snapshot(cameraId, time, width);
+    const {bytes} = await this.session.request({url, binary: true, signal});
+    this.countBytes(bytes?.length ?? 0);
+    if (!bytes || !isWholeJpeg(bytes)) {
+      throw new ProblemError('brokenFile');
+    }
+    return bytes;
+  }
+
+  clear(): void {
+    this.kept.set(new Map());
+  }
+}
