@@ -4,7 +4,8 @@ import type {Checks} from './checks';
 
 const notForPhones = [
   /^(preview|stand-in|e2e|bench|testing)\//,
-  /\.web\.[^/]+$/,
+  // Ours only: Reanimated imports some of its own .web files on every platform.
+  /^(?!node_modules\/).*\.web\.[^/]+$/,
   /node_modules\/(hls\.js|react-native-web)\//,
 ];
 
