@@ -88,7 +88,7 @@ export class Stopping implements Intent {
       this.warnUnlessConfirmed();
     }
     owesStop.set(true);
-    view.update({stoppedAt: null});
+    view.update({stoppedAt: null, preset: null});
   }
 
   private confirm(ordered: boolean): void {

@@ -1,0 +1,211 @@
+import fc from 'fast-check';
+import type {Direction} from './commands';
+import {
+  BROKEN,
+  LOST,
+  Rig,
+  type Sent,
+  UNAUTHORIZED,
+  wordFor,
+} from './rig.test.kit';
+
+const SETTINGS = {seed: 20270106, numRuns: 400};
+
+const direction = fc.constantFrom<Direction>('left', 'up', 'zoomIn', 'zoomOut');
+const pick = fc.nat(7);
+const step = fc.oneof(
+  fc.record({do: fc.constantFrom('press', 'nudge'), direction}),
+  fc.record({
+    do: fc.constantFrom('release', 'stop', 'background', 'reconnect'),
+  }),
+  fc.record({do: fc.constant('preset'), index: fc.nat(2)}),
+  fc.record({do: fc.constantFrom('arrive', 'reply'), pick}),
+  fc.record({do: fc.constantFrom('arrive', 'reply'), pick}),
+  fc.record({do: fc.constantFrom('lose', 'break', 'expire'), pick}),
+  fc.record({
+    do: fc.constant('wait'),
+    ms: fc.constantFrom(50, 300, 700, 2600, 6000),
+  }),
+);
+type Step = typeof step extends fc.Arbitrary<infer T> ? T : never;
+const story = fc.record({
+  steps: fc.array(step, {maxLength: 40, size: 'max'}),
+  checksSequence: fc.boolean(),
+});
+
+/** A user, a network and a camera, each doing as the steps say. */
+class World {
+  readonly rig = new Rig();
+  /** The last command that the camera ran. */
+  camera = 'stop';
+  /** The last thing that the user asked for. */
+  wish = 'stop';
+  movesAfterRelease = 0;
+  readonly mostInFlight = {move: 0, stop: 0, preset: 0};
+  private heldUntil = -1;
+  private newestSequence = 0;
+  private healed = false;
+  private readonly travelling: Sent[] = [];
+  private readonly ran: Sent[] = [];
+
+  constructor(private readonly checksSequence: boolean) {
+    const {rig} = this;
+    rig.onSend = sent => {
+      const {kind} = sent.command;
+      this.mostInFlight[kind] = Math.max(
+        this.mostInFlight[kind],
+        rig.inFlight(kind).length,
+      );
+      if (kind === 'move' && sent.at > this.heldUntil) {
+        this.movesAfterRelease++;
+      }
+      this.travelling.push(sent);
+      if (this.healed) {
+        rig.clock.after(20, () => this.deliverAll());
+      }
+    };
+  }
+
+  async take(next: Step): Promise<void> {
+    const {ptz, fleet, clock} = this.rig;
+    switch (next.do) {
+      case 'press':
+      case 'nudge':
+        this.wish = 'stop';
+        this.heldUntil = next.do === 'press' ? Infinity : clock.now() + 300;
+        return ptz[next.do](next.direction, 5);
+      case 'release':
+        this.heldUntil = -1;
+        return ptz.release();
+      case 'background':
+        this.heldUntil = -1;
+        return fleet.enterBackground();
+      case 'stop':
+        this.heldUntil = -1;
+        this.wish = 'stop';
+        return ptz.stop();
+      case 'preset':
+        this.heldUntil = -1;
+        this.wish = `preset ${next.index}`;
+        return ptz.goTo(next.index);
+      case 'reconnect':
+        return fleet.sendOwed();
+      case 'wait':
+        return clock.advance(next.ms);
+      case 'arrive':
+        return this.arrive(takeOne(this.travelling, next.pick));
+      case 'reply':
+        return this.reply(takeOne(this.ran, next.pick));
+      case 'lose':
+        // The request may still arrive, or may have already.
+        return [...this.travelling, ...this.ran][next.pick]?.answer(LOST);
+      case 'break':
+        return takeOne(this.ran, next.pick)?.answer(BROKEN);
+      case 'expire': {
+        const sent = takeOne(this.travelling, next.pick);
+        sent?.answer(UNAUTHORIZED);
+        return sent?.renewed();
+      }
+    }
+  }
+
+  /**
+   * The finger lifts and the network mends. Requests that the app still awaits
+   * arrive, newest first. Those it gave up on cannot be answered, so they
+   * arrive only if `strays` is set.
+   */
+  async heal(strays: boolean): Promise<void> {
+    await this.take({do: 'release'});
+    this.healed = true;
+    const late = this.travelling.splice(0).reverse();
+    this.travelling.push(...late.filter(sent => strays || sent.open));
+    this.deliverAll();
+    this.rig.fleet.sendOwed();
+    await this.rig.clock.advance(120_000);
+  }
+
+  private deliverAll(): void {
+    this.travelling.splice(0).forEach(sent => this.arrive(sent));
+    this.ran.splice(0).forEach(sent => this.reply(sent));
+  }
+
+  private arrive(sent?: Sent): void {
+    if (sent) {
+      if (!this.checksSequence || sent.sequence >= this.newestSequence) {
+        this.newestSequence = sent.sequence;
+        this.camera = wordFor(sent.command);
+      }
+      this.ran.push(sent);
+    }
+  }
+
+  private reply(sent?: Sent): void {
+    sent?.answer({kind: 'done', ordered: this.checksSequence});
+  }
+}
+
+const takeOne = (list: Sent[], index: number): Sent | undefined =>
+  list.splice(index % Math.max(list.length, 1), 1)[0];
+
+function forEveryStory(check: (world: World, steps: Step[]) => Promise<void>) {
+  return fc.assert(
+    fc.asyncProperty(story, async ({steps, checksSequence}) => {
+      const world = new World(checksSequence);
+      for (const next of steps) {
+        await world.take(next);
+      }
+      await check(world, steps);
+    }),
+    SETTINGS,
+  );
+}
+
+test('no move leaves after release', () =>
+  forEveryStory(async world => {
+    await world.heal(true);
+    expect(world.movesAfterRelease).toBe(0);
+  }));
+
+test('the camera ends at rest once the network lets it', () =>
+  forEveryStory(async world => {
+    await world.heal(false);
+    expect(world.camera).toMatch(/^(stop|preset)/);
+    expect(world.rig.view).toMatchObject({direction: null, stopping: 'no'});
+  }));
+
+test('a preset called last is where the camera goes', () =>
+  forEveryStory(async world => {
+    await world.take({do: 'preset', index: 9});
+    await world.heal(false);
+    // Under doubt a stop follows, but only when the camera has had time to travel.
+    const {sent} = world.rig;
+    const called = sent.find(s => wordFor(s.command) === world.wish) as Sent;
+    const since = sent.slice(sent.indexOf(called));
+    const stops = since.filter(s => s.command.kind === 'stop');
+    expect(world.camera).toBe(stops.length ? 'stop' : world.wish);
+    expect(stops.filter(s => s.at < called.at + 5000)).toEqual([]);
+    expect(world.rig.view.preset).toBe(9);
+  }));
+
+test('nothing is left owed, awake, held back or timed', () =>
+  forEveryStory(async world => {
+    await world.heal(true);
+    expect(world.rig).toMatchObject({owed: [], awake: 0, heldBack: 0});
+    expect(world.rig.clock.pending).toBe(0);
+  }));
+
+test('the number of requests is bounded', () =>
+  forEveryStory(async ({rig, mostInFlight}, steps) => {
+    const seconds = rig.clock.now() / 1000;
+    // A step starts one round at most: two requests, then three quick retries.
+    expect(rig.sent.length).toBeLessThanOrEqual(5 * steps.length + 4 * seconds);
+
+    // With a network that stays dead, the controller falls silent by itself.
+    const before = rig.sent.length;
+    rig.ptz.release();
+    await rig.clock.advance(600_000);
+    expect(rig.sent.length - before).toBeLessThanOrEqual(7 + 63);
+    expect(mostInFlight.move).toBeLessThanOrEqual(3);
+    expect(mostInFlight.stop).toBeLessThanOrEqual(2);
+    expect(mostInFlight.preset).toBeLessThanOrEqual(2);
+  }));
