@@ -1,0 +1,82 @@
+import type {FastifyReply} from 'fastify';
+import {stringify, types} from 'hls-parser';
+import {RENDITIONS, type Rendition} from './footage/library';
+import {found} from './refusal';
+import type {Size} from './scenes/raster';
+import type {Features} from './state';
+
+export interface Variant {
+  size: Size;
+  codec: string;
+  peakRate: number;
+  averageRate: number;
+}
+
+export const PLAYLIST_TYPE = 'application/vnd.apple.mpegurl';
+
+export const sendPlaylist = (reply: FastifyReply, text: string) =>
+  reply.type(PLAYLIST_TYPE).send(text + '\n');
+
+export const sendVideo = (reply: FastifyReply, bytes: Buffer) =>
+  reply.type('video/mp4').send(bytes);
+
+const offered = (features: Features) =>
+  RENDITIONS.filter(name => name === 'main' || features.smallRendition);
+
+export const renditionNamed = (wanted: string) =>
+  found(
+    RENDITIONS.find(name => name === wanted),
+    'rendition',
+  );
+
+export const multivariantPlaylist = (
+  folder: string,
+  features: Features,
+  variants: Record<Rendition, Variant>,
+) =>
+  stringify(
+    new types.MasterPlaylist({
+      version: 6,
+      independentSegments: true,
+      variants: offered(features).map(name => {
+        const {size, codec, peakRate, averageRate} = variants[name];
+        return new types.Variant({
+          uri: `${folder}/${name}/index.m3u8`,
+          bandwidth: peakRate,
+          averageBandwidth: averageRate,
+          resolution: size,
+          codecs: codec,
+        });
+      }),
+    }),
+  );
+
+interface Media {
+  first: number;
+  /** The length of each segment in seconds. Segment n is named `n.m4s`. */
+  lengths: number[];
+  startsAt: number;
+  live: boolean;
+}
+
+export function mediaPlaylist({first, lengths, startsAt, live}: Media) {
+  const date = (i: number) =>
+    new Date(startsAt + i * lengths[0]! * 1000).toISOString();
+  return [
+    '#EXTM3U',
+    '#EXT-X-VERSION:6',
+    `#EXT-X-TARGETDURATION:${Math.ceil(lengths[0]!)}`,
+    `#EXT-X-MEDIA-SEQUENCE:${first}`,
+    ...(live ? [] : ['#EXT-X-PLAYLIST-TYPE:VOD']),
+    // Players count in whole target durations, which would waste short segments.
+    ...(live && lengths[0]! < 1
+      ? [`#EXT-X-START:TIME-OFFSET=${-3 * lengths[0]!}`]
+      : []),
+    '#EXT-X-MAP:URI="init.mp4"',
+    ...lengths.map(
+      (length, i) =>
+        `${live || i === 0 ? `#EXT-X-PROGRAM-DATE-TIME:${date(i)}\n` : ''}#EXTINF:${length},\n${first + i}.m4s`,
+    ),
+    ...(live ? [] : ['#EXT-X-ENDLIST']),
+  ].join('\n');
+}

@@ -1,0 +1,164 @@
+import {EventEmitter, once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
+import type {CameraRecord} from '../estate';
+import type {Feed} from '../feeds';
+import {fragmentedH264, type Ffmpeg} from '../ffmpeg';
+import {SIZES, TO_JPEG, type Rendition} from '../footage/library';
+import {pieces, retime} from '../footage/mp4';
+import type {Variant} from '../hls';
+import {film, rawInput} from '../scenes/film';
+import {views} from '../scenes/views';
+import type {State} from '../state';
+import type {Head} from './head';
+
+const FPS = 12;
+const SEGMENT_SECONDS = 0.5;
+const FRAMES = FPS * SEGMENT_SECONDS;
+/** Players want three seconds before they start, so an encoder begins in the past. */
+const BACKLOG = 6;
+const WINDOW = 12;
+const IDLE_MS = 5000;
+
+const DRAWN = {
+  main: {width: 768, height: 432},
+  small: {width: 640, height: 360},
+};
+
+/** The encoder holds these rates, so they are known before it starts. */
+export const PTZ_VARIANTS: Record<Rendition, Variant> = {
+  main: {
+    size: DRAWN.main,
+    codec: 'avc1.42c01f',
+    averageRate: 1_200_000,
+    peakRate: 1_800_000,
+  },
+  small: {
+    size: SIZES.small,
+    codec: 'avc1.42c01f',
+    averageRate: 240_000,
+    peakRate: 360_000,
+  },
+};
+
+/** Draws and encodes what the head points at, until nobody has asked for a while. */
+function startEncoder(
+  ffmpeg: Ffmpeg,
+  camera: CameraRecord,
+  head: Head,
+  rendition: Rendition,
+  onEnd: () => void,
+): Feed {
+  const first = Math.floor(Date.now() / 1000 / SEGMENT_SECONDS) - BACKLOG;
+  const segments = new Map<number, Buffer>();
+  const events = new EventEmitter().setMaxListeners(0);
+  const ready = once(events, 'ready');
+  let header: Buffer | undefined;
+  let next = first;
+  let askedAt = Date.now();
+
+  async function* frames() {
+    const frameAt = film(views[camera.view], DRAWN[rendition]);
+    let picture: Buffer | undefined;
+    for (let frame = first * FRAMES; Date.now() - askedAt < IDLE_MS; frame++) {
+      const due = (frame * 1000) / FPS;
+      const late = Date.now() - due;
+      await sleep(Math.max(0, -late), undefined, {ref: false});
+      // When behind, draw one frame a segment and repeat it.
+      if (!picture || late < 200 || frame % FRAMES === 0) {
+        picture = frameAt(frame / FPS, head.position(due));
+      }
+      yield picture;
+    }
+    onEnd();
+  }
+
+  async function encode() {
+    const {size, averageRate: rate} = PTZ_VARIANTS[rendition];
+    const {output, done} = ffmpeg.start(
+      [
+        ...rawInput(DRAWN[rendition], FPS),
+        ...`-s ${size.width}x${size.height} -threads 1 -preset superfast -tune zerolatency -profile:v baseline -level 3.1`.split(
+          ' ',
+        ),
+        ...`-b:v ${rate} -maxrate ${rate} -bufsize ${rate / 2} -x264-params nal-hrd=cbr -flush_packets 1`.split(
+          ' ',
+        ),
+        ...fragmentedH264(FRAMES),
+        'pipe:1',
+      ],
+      frames(),
+    );
+    await Promise.all([done, collect(output)]);
+  }
+
+  async function collect(output: AsyncIterable<Buffer>) {
+    for await (const piece of pieces(output)) {
+      if (!header) {
+        header = piece;
+        continue;
+      }
+      segments.set(next, retime(header, piece, next, SEGMENT_SECONDS));
+      segments.delete(++next - WINDOW * 3);
+      if (next - first === BACKLOG) {
+        events.emit('ready');
+      }
+    }
+  }
+
+  encode().catch(error => {
+    onEnd();
+    if (events.listenerCount('error')) {
+      events.emit('error', error);
+    }
+  });
+
+  async function asked() {
+    askedAt = Date.now();
+    await ready;
+  }
+
+  return {
+    segmentSeconds: SEGMENT_SECONDS,
+    header: () => asked().then(() => header!),
+    segment: index => asked().then(() => segments.get(index)),
+    async window(at) {
+      await asked();
+      const end = Math.min(next, Math.floor(at / 1000 / SEGMENT_SECONDS));
+      const count = end > first ? Math.min(WINDOW, end - first) : WINDOW;
+      return {first: end - count, count};
+    },
+  };
+}
+
+export function createPtzPictures(state: State, ffmpeg: Ffmpeg) {
+  const running = new Map<string, Feed>();
+  return {
+    feed(camera: CameraRecord, rendition: Rendition) {
+      const key = `${camera.id}/${rendition}`;
+      const feed: Feed =
+        running.get(key) ??
+        startEncoder(
+          ffmpeg,
+          camera,
+          state.headOf(camera.id),
+          rendition,
+          () => running.get(key) === feed && running.delete(key),
+        );
+      running.set(key, feed);
+      return feed;
+    },
+    still(camera: CameraRecord, at: number, width = SIZES.main.width) {
+      const frame = film(views[camera.view], SIZES.main)(
+        at / 1000,
+        state.headOf(camera.id).position(at),
+      );
+      const scale = `scale=${Math.min(width, SIZES.main.width)}:-1`;
+      return ffmpeg.run(
+        [...rawInput(SIZES.main, 1), '-vf', scale, ...TO_JPEG],
+        [frame],
+      );
+    },
+  };
+}
+
+export type PtzPictures = ReturnType<typeof createPtzPictures>;
