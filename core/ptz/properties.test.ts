@@ -110,18 +110,21 @@ class World {
   }
 
   /**
-   * The finger lifts and the network mends. Requests that the app still awaits
-   * arrive, newest first. Those it gave up on cannot be answered, so they
-   * arrive only if `strays` is set.
+   * The finger lifts and the network mends. Requests still on their way arrive
+   * `lateMs` later, newest first. The app cannot hear of those it gave up on,
+   * so they arrive only if `strays` is set.
    */
-  async heal(strays: boolean): Promise<void> {
+  async heal({strays = false, lateMs = 0} = {}): Promise<void> {
+    const {clock, fleet} = this.rig;
     await this.take({do: 'release'});
     this.healed = true;
     const late = this.travelling.splice(0).reverse();
+    this.deliverAll();
+    fleet.sendOwed();
+    await clock.advance(lateMs);
     this.travelling.push(...late.filter(sent => strays || sent.open));
     this.deliverAll();
-    this.rig.fleet.sendOwed();
-    await this.rig.clock.advance(120_000);
+    await clock.advance(120_000);
   }
 
   private deliverAll(): void {
@@ -162,21 +165,24 @@ function forEveryStory(check: (world: World, steps: Step[]) => Promise<void>) {
 
 test('no move leaves after release', () =>
   forEveryStory(async world => {
-    await world.heal(true);
+    await world.heal({strays: true});
     expect(world.movesAfterRelease).toBe(0);
   }));
 
-test('the camera ends at rest once the network lets it', () =>
-  forEveryStory(async world => {
-    await world.heal(false);
-    expect(world.camera).toMatch(/^(stop|preset)/);
-    expect(world.rig.view).toMatchObject({direction: null, stopping: 'no'});
-  }));
+test.each([0, 1000, 20_000])(
+  'the camera ends at rest when the last requests arrive after %d ms',
+  lateMs =>
+    forEveryStory(async world => {
+      await world.heal({lateMs});
+      expect(world.camera).toMatch(/^(stop|preset)/);
+      expect(world.rig.view).toMatchObject({direction: null, stopping: 'no'});
+    }),
+);
 
 test('a preset called last is where the camera goes', () =>
   forEveryStory(async world => {
     await world.take({do: 'preset', index: 9});
-    await world.heal(false);
+    await world.heal();
     // Under doubt a stop follows, but only when the camera has had time to travel.
     const {sent} = world.rig;
     const called = sent.find(s => wordFor(s.command) === world.wish) as Sent;
@@ -189,7 +195,7 @@ test('a preset called last is where the camera goes', () =>
 
 test('nothing is left owed, awake, held back or timed', () =>
   forEveryStory(async world => {
-    await world.heal(true);
+    await world.heal({strays: true});
     expect(world.rig).toMatchObject({owed: [], awake: 0, heldBack: 0});
     expect(world.rig.clock.pending).toBe(0);
   }));
