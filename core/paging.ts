@@ -6,3 +6,6 @@ export const pageCount = (cameras: number, size: GridSize): number =>
 
 export const pageOf = <T>(cameras: T[], size: GridSize, page: number): T[] =>
   cameras.slice((page - 1) * size, page * size);
+
+export const asGridSize = (value: unknown): GridSize | undefined =>
+  GRID_SIZES.find(size => size === value);

@@ -1,6 +1,6 @@
 import {type Clock, SECOND} from '../core/clock';
 import {fileNameOf} from '../core/media/fileName';
-import type {DownloadReply, Files} from '../core/media/files';
+import type {DownloadReply, Downloads, Drafts} from '../core/media/files';
 import {MIME_TYPES, type SavedMedia} from '../core/media/savedMedia';
 import {watchDownload} from '../core/media/watchDownload';
 import {isBlankJpeg, isWholeJpeg, isWholeMp4} from '../core/media/wholeFile';
@@ -27,7 +27,8 @@ export interface SaveJob {
 
 interface SaverParts {
   clock: Clock;
-  files: Files;
+  drafts: Drafts;
+  downloads: Downloads;
   session: Session;
   stills: Stills;
   countBytes(bytes: number): void;
@@ -42,10 +43,10 @@ export class Saver {
 
   /** Resolves to what a finished item holds, or throws and leaves no file. */
   async save(job: SaveJob): Promise<Partial<SavedMedia>> {
-    const {files} = this.parts;
+    const {drafts, downloads} = this.parts;
     const {item} = job;
     const draft = `${item.id}.${item.type === 'image' ? 'jpg' : 'mp4'}`;
-    if (!(await files.askAccess())) {
+    if (!(await downloads.askAccess())) {
       throw new ProblemError('noFolderAccess');
     }
     const seconds =
@@ -68,13 +69,13 @@ export class Saver {
       }
       throw error;
     } finally {
-      await files.dropDraft(draft);
+      await drafts.drop(draft);
     }
   }
 
   /** Twice the size, because a draft is copied into Downloads. */
   private async expectRoom(bytes: number): Promise<void> {
-    const free = await this.parts.files.freeBytes();
+    const free = await this.parts.downloads.freeBytes();
     if (free !== undefined && free < 2 * bytes + SPARE_BYTES) {
       throw new ProblemError('noSpace');
     }
@@ -84,10 +85,10 @@ export class Saver {
     job: SaveJob,
     draft: string,
   ): Promise<Partial<SavedMedia>> {
-    const {files} = this.parts;
+    const {drafts} = this.parts;
     const {jpeg, at} = await this.picture(job);
-    await files.writeDraft(draft, jpeg);
-    if ((await files.draftSize(draft)) !== jpeg.length) {
+    await drafts.write(draft, jpeg);
+    if ((await drafts.size(draft)) !== jpeg.length) {
       throw new ProblemError('brokenFile');
     }
     return {bytes: jpeg.length, capturedAt: at};
@@ -125,7 +126,7 @@ export class Saver {
     job: SaveJob,
     draft: string,
   ): Promise<Partial<SavedMedia>> {
-    const {files, session} = this.parts;
+    const {drafts, session} = this.parts;
     const {cameraId, capturedAt, endsAt = capturedAt} = job.item;
     const url = session.paths.clip(cameraId, {start: capturedAt, end: endsAt});
     const reply = await session.withToken(url, () =>
@@ -134,16 +135,14 @@ export class Saver {
     if (!isSuccess(reply.status)) {
       throw statusProblem(reply.status);
     }
-    const bytes = await files.draftSize(draft);
+    const bytes = await drafts.size(draft);
     const whole =
       bytes === (reply.contentLength ?? bytes) &&
-      (await isWholeMp4(bytes, (at, length) =>
-        files.readDraft(draft, at, length),
-      ));
+      (await isWholeMp4(bytes, (at, length) => drafts.read(draft, at, length)));
     if (!whole) {
       throw new ProblemError('brokenFile');
     }
-    const thumbnailUri = await files.thumbnailOf(draft).catch(() => undefined);
+    const thumbnailUri = await drafts.thumbnail(draft).catch(() => undefined);
     return {bytes, thumbnailUri};
   }
 
@@ -153,18 +152,18 @@ export class Saver {
     draft: string,
     redirects = 0,
   ): Promise<DownloadReply> {
-    const {clock, files, session, countBytes} = this.parts;
-    await files.dropDraft(draft);
+    const {clock, drafts, session, countBytes} = this.parts;
+    await drafts.drop(draft);
     if (job.signal.aborted) {
       throw new ProblemError('interrupted');
     }
     let counted = 0;
     const reply = await watchDownload(
-      files.download(url, session.authorize(url), draft),
+      drafts.download(url, session.authorize(url), draft),
       {
         clock,
         signal: job.signal,
-        sizeOnDisk: () => files.draftSize(draft),
+        sizeOnDisk: () => drafts.size(draft),
         onGrowth: (bytes, total) => {
           countBytes(bytes - counted);
           counted = bytes;
@@ -184,13 +183,17 @@ export class Saver {
     item: SavedMedia,
     draft: string,
   ): Promise<Partial<SavedMedia>> {
-    const {files} = this.parts;
+    const {downloads} = this.parts;
     let copy = 1;
-    while (await files.isNameTaken(fileNameOf(item, copy))) {
+    while (await downloads.isNameTaken(fileNameOf(item, copy))) {
       copy++;
     }
     const fileName = fileNameOf(item, copy);
-    const fileUri = await files.publish(draft, fileName, MIME_TYPES[item.type]);
+    const fileUri = await downloads.publish(
+      draft,
+      fileName,
+      MIME_TYPES[item.type],
+    );
     return {fileName, fileUri};
   }
 }

@@ -7,7 +7,7 @@ import type {Session} from './session';
 
 const MOST_KEPT = 64;
 /** A few fixed widths, so that the server can keep its answers. */
-const WIDTHS = [320, 480, 640, 960, 1280];
+const WIDTHS = [320, 426, 640, 960, 1280];
 
 const stillWidth = (dp: number): number =>
   WIDTHS.find(width => width >= dp) ?? 1280;

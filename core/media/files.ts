@@ -13,30 +13,29 @@ export interface Download {
   cancel(): void;
 }
 
-/**
- * The device's files. A draft is private to the app, and becomes a file in
- * Downloads only after it has been checked.
- */
-export interface Files {
-  askAccess(): Promise<boolean>;
-  /** Nothing if the device will not say. */
-  freeBytes(): Promise<number | undefined>;
-
+/** Files that are private to the app until they have been checked. */
+export interface Drafts {
   download(
     url: string,
     headers: Record<string, string>,
     draft: string,
   ): Download;
-  writeDraft(draft: string, bytes: Uint8Array): Promise<void>;
-  draftSize(draft: string): Promise<number>;
-  readDraft(draft: string, offset: number, length: number): Promise<Uint8Array>;
-  /** A picture of a clip that has passed its checks, as a `uri`. */
-  thumbnailOf(draft: string): Promise<string>;
-  dropDraft(draft: string): Promise<void>;
-  dropAllDrafts(): Promise<void>;
+  write(draft: string, bytes: Uint8Array): Promise<void>;
+  size(draft: string): Promise<number>;
+  read(draft: string, offset: number, length: number): Promise<Uint8Array>;
+  /** A picture of a clip, as a `uri`. A broken clip can crash Android here. */
+  thumbnail(draft: string): Promise<string>;
+  drop(draft: string): Promise<void>;
+  dropAll(): Promise<void>;
+}
 
+/** The user's Downloads folder. */
+export interface Downloads {
+  askAccess(): Promise<boolean>;
+  /** Nothing if the device will not say. */
+  freeBytes(): Promise<number | undefined>;
   isNameTaken(name: string): Promise<boolean>;
-  /** Puts a draft in Downloads, and gives the `uri` to store for it. */
+  /** Puts a draft in the folder, and gives the `uri` to store for it. */
   publish(draft: string, name: string, mimeType: string): Promise<string>;
   /** An address that an image or a player can show, or null if the file is gone. */
   locate(uri: string): Promise<string | null>;

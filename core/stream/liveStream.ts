@@ -99,6 +99,8 @@ export class LiveStream {
     }
     const {signal} = this.attempt;
     const still = this.parts.renewStill(signal);
+    // Lets every tile ask for its still before any asks for a playlist.
+    await new Promise<void>(resolve => this.parts.clock.after(0, resolve));
     try {
       const stream = await this.parts.open(signal);
       if (playing) {

@@ -1,0 +1,22 @@
+import Slider from '@react-native-community/slider';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import type {StepSliderProps} from './contracts';
+
+const styles = StyleSheet.create({slider: {flex: 1, height: 44}});
+
+export const StepSlider: FC<StepSliderProps> = props => (
+  <Slider
+    style={styles.slider}
+    value={props.value}
+    minimumValue={props.min}
+    maximumValue={props.max}
+    step={1}
+    tapToSeek
+    disabled={props.disabled}
+    accessibilityLabel={props.label}
+    minimumTrackTintColor={props.color}
+    thumbTintColor={props.color}
+    onValueChange={props.onChange}
+  />
+);

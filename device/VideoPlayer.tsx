@@ -1,0 +1,149 @@
+import {toByteArray} from 'base64-js';
+import {type FC, useImperativeHandle, useMemo, useRef} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import Video, {
+  type OnLoadData,
+  type OnProgressData,
+  type OnVideoErrorData,
+  type ReactVideoSource,
+  type VideoRef,
+} from 'react-native-video';
+import {captureRef} from 'react-native-view-shot';
+import {
+  CATCH_UP_RATE,
+  type PlayerFault,
+  type PlayerSource,
+  PROGRESS_INTERVAL_MS,
+} from '../core/player';
+import type {VideoPlayerProps} from './contracts';
+
+const isAndroid = Platform.OS === 'android';
+const HIDE_LIVE_BADGE = {hideLiveBadge: true};
+
+/** Android's are "2" and a Media3 code; iOS's are AVFoundation's. */
+const FAULTS: Record<string, PlayerFault> = {
+  '24001': 'decoder',
+  '24003': 'decoder',
+  '24006': 'decoder',
+  '-11839': 'decoder',
+  '24004': 'format',
+  '24005': 'format',
+  '-11828': 'format',
+  '-11833': 'format',
+};
+
+const faultOf = ({error}: OnVideoErrorData): PlayerFault =>
+  FAULTS[String(error.errorCode ?? error.code)] ?? 'other';
+
+/** Milliseconds on Android, whole seconds on iOS, and not above 0 without a date. */
+function pictureTimeOf({
+  currentPlaybackTime = 0,
+}: {
+  currentPlaybackTime?: number;
+}) {
+  if (currentPlaybackTime > 0) {
+    return isAndroid ? currentPlaybackTime : (currentPlaybackTime + 0.5) * 1000;
+  }
+  return undefined;
+}
+
+const nativeSource = (source: PlayerSource): ReactVideoSource => ({
+  uri: source.uri,
+  type: 'm3u8',
+  headers: source.headers,
+  startPosition: source.startAt ? Math.round(source.startAt * 1000) : undefined,
+  bufferConfig: {
+    minBufferMs: source.bufferMs,
+    maxBufferMs: source.bufferMs,
+    bufferForPlaybackMs: 250,
+    bufferForPlaybackAfterRebufferMs: 1000,
+    ...(source.liveOffsetMs && {
+      live: {
+        targetOffsetMs: Math.round(source.liveOffsetMs),
+        maxPlaybackSpeed: CATCH_UP_RATE,
+      },
+    }),
+  },
+});
+
+export const VideoPlayer: FC<VideoPlayerProps> = ({
+  ref,
+  source,
+  events,
+  paused,
+  rate,
+}) => {
+  const frame = useRef<View>(null);
+  const video = useRef<VideoRef>(null);
+  const native = useMemo(() => nativeSource(source), [source]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      seek: seconds => video.current?.seek(seconds),
+      // Android applies no unmount in the background, but still takes commands.
+      // iOS unmounts in time, and its command rejects an empty source.
+      release: () =>
+        isAndroid ? video.current?.setSource(undefined) : undefined,
+      // iOS captures video as a blank picture.
+      capture: async () =>
+        isAndroid
+          ? toByteArray(
+              await captureRef(frame, {
+                format: 'jpg',
+                quality: 0.92,
+                result: 'base64',
+                handleGLSurfaceViewOnAndroid: true,
+              }),
+            )
+          : null,
+    }),
+    [],
+  );
+
+  const load = (data: OnLoadData & {canPlayFastForward?: boolean}): void =>
+    events.onLoad?.({
+      canPlayFast: isAndroid || Boolean(data.canPlayFastForward),
+    });
+  const progress = (
+    data: OnProgressData & {currentPlaybackTime?: number},
+  ): void =>
+    events.onProgress({
+      position: data.currentTime,
+      bufferedTo: data.playableDuration,
+      pictureTime: pictureTimeOf(data),
+    });
+
+  return (
+    <View ref={frame} collapsable={false} style={StyleSheet.absoluteFill}>
+      <Video
+        ref={video}
+        style={StyleSheet.absoluteFill}
+        source={native}
+        paused={paused}
+        rate={rate}
+        resizeMode="contain"
+        muted
+        // Each Android player would take the audio focus and pause the others.
+        disableFocus
+        mixWithOthers="mix"
+        playWhenInactive
+        preventsDisplaySleepDuringVideoPlayback
+        allowsExternalPlayback={false}
+        controlsStyles={HIDE_LIVE_BADGE}
+        preferredForwardBufferDuration={source.bufferMs / 1000}
+        progressUpdateInterval={PROGRESS_INTERVAL_MS}
+        onLoad={load}
+        onReadyForDisplay={events.onReady}
+        onProgress={progress}
+        // A paused iOS player tells of a finished seek here; Android does by progress.
+        onSeek={({currentTime}) =>
+          isAndroid ||
+          events.onProgress({position: currentTime, bufferedTo: currentTime})
+        }
+        onEnd={events.onEnd}
+        onError={data => events.onFault(faultOf(data))}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,73 @@
+import type {Ref} from 'react';
+import type {ViewProps} from 'react-native';
+import type {Cancel, Clock} from '../core/clock';
+import type {SsoConfig, SsoGrant} from '../core/model';
+import type {PlayerEvents, PlayerHandle, PlayerSource} from '../core/player';
+
+/** What a phone file and its `.web` twin both give. Neither holds a rule. */
+
+export interface VideoPlayerProps {
+  ref: Ref<PlayerHandle>;
+  source: PlayerSource;
+  events: PlayerEvents;
+  paused: boolean;
+  rate: number;
+}
+
+export interface ClipPlayerProps {
+  uri: string;
+  label: string;
+  paused: boolean;
+  onFail(): void;
+}
+
+/** The keychain's one item. */
+export interface Vault {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Resolves to null if the user gives up. */
+export type Authorize = (config: SsoConfig) => Promise<SsoGrant | null>;
+
+/** `inactive`: still on screen, but under the notification shade or a call. */
+export type AppPhase = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+  watchPhase(listener: (phase: AppPhase) => void): Cancel;
+  watchConnection(listener: (online: boolean) => void): Cancel;
+  /** Takes over the hardware Back button. */
+  catchBack(listener: () => void): Cancel;
+}
+
+export interface Background {
+  /** A clock whose timers fire in the background too. */
+  clock: Clock;
+  stayAwake(): Cancel;
+}
+
+export interface Feel {
+  tick(): void;
+  /** Props that call `run` when a screen reader or a keyboard activates a view. */
+  activation(run: () => void): ViewProps;
+}
+
+export interface MomentPickerProps {
+  mode: 'date' | 'time';
+  /** `2027-01-06` or `22:00`. */
+  value: string;
+  label: string;
+  color: string;
+  onChange(value: string): void;
+}
+
+export interface StepSliderProps {
+  value: number;
+  min: number;
+  max: number;
+  label: string;
+  color: string;
+  disabled: boolean;
+  onChange(value: number): void;
+}

@@ -1,0 +1,84 @@
+import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import {getFreeDiskStorage} from 'react-native-device-info';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import Share from 'react-native-share';
+import type {Downloads} from '../core/media/files';
+import {draftPath, removeIfThere} from './drafts';
+
+const {fs, MediaCollection} = BlobUtil;
+const androidApi = Platform.OS === 'android' ? Platform.Version : undefined;
+
+/** iOS has no shared Downloads folder: this one shows in the Files app. */
+const folder = androidApi
+  ? fs.dirs.LegacyDownloadDir
+  : `${fs.dirs.DocumentDir}/Downloads`;
+
+/** A stored `uri` is a MediaStore address, or relative: iOS moves the app's folders. */
+function pathOf(uri: string): string {
+  if (uri.startsWith('content:')) {
+    return uri;
+  }
+  return `${uri.startsWith('thumbnails/') ? fs.dirs.CacheDir : folder}/${uri}`;
+}
+
+const fileUrl = (path: string): string => `file://${encodeURI(path)}`;
+
+/** Makes the file and fills it, and takes it away again if that fails. */
+async function fill(
+  uri: string,
+  write: () => Promise<unknown>,
+): Promise<string> {
+  try {
+    await write();
+    return uri;
+  } catch (error) {
+    await removeIfThere(pathOf(uri));
+    throw error;
+  }
+}
+
+export const downloads: Downloads = {
+  // From Android 11 on no permission is needed, and asking comes back blocked.
+  askAccess: async () =>
+    !androidApi ||
+    androidApi >= 30 ||
+    (await request(PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE)) ===
+      RESULTS.GRANTED,
+  async freeBytes() {
+    const free = await getFreeDiskStorage('important');
+    return free > 0 ? free : undefined;
+  },
+  isNameTaken: name => fs.exists(pathOf(name)),
+  async publish(draft, name, mimeType) {
+    if (androidApi && androidApi >= 29) {
+      const uri = await MediaCollection.createMediafile(
+        {name, parentFolder: '', mimeType},
+        'Download',
+      );
+      return fill(uri, () =>
+        MediaCollection.writeToMediafile(uri, draftPath(draft)),
+      );
+    }
+    if (!(await fs.exists(folder))) {
+      await fs.mkdir(folder);
+    }
+    // A move on iOS is all or nothing. Old Android's Downloads is another volume.
+    return fill(name, () =>
+      (androidApi ? fs.cp : fs.mv)(draftPath(draft), pathOf(name)),
+    );
+  },
+  async locate(uri) {
+    const path = pathOf(uri);
+    if (!(await fs.exists(path))) {
+      return null;
+    }
+    return path === uri ? uri : fileUrl(path);
+  },
+  remove: uri => removeIfThere(pathOf(uri)),
+  async share(uri, _name, type) {
+    // The library would take a content address for a path.
+    const {path} = await fs.stat(pathOf(uri));
+    await Share.open({url: fileUrl(path), type, failOnCancel: false});
+  },
+};

@@ -1,0 +1,49 @@
+import {createContext, useContext, useMemo} from 'react';
+import {Navigation} from 'react-native-navigation';
+import {Observable, type Readable} from '../core/observable';
+import {useServices, useValue} from './services';
+
+/** The navigator's id of the screen that a component is on. */
+export const ScreenIdContext = createContext('');
+
+const shown = new Observable<string[]>([]);
+
+export function markShown(screenId: string, isShown: boolean): void {
+  const others = shown.get().filter(id => id !== screenId);
+  shown.set(isShown ? [...others, screenId] : others);
+}
+
+/** Listens before any screen exists, so that no first appearance is missed. */
+export function trackScreens(): void {
+  const events = Navigation.events();
+  events.registerComponentDidAppearListener(({componentId}) =>
+    markShown(componentId, true),
+  );
+  events.registerComponentDidDisappearListener(({componentId}) =>
+    markShown(componentId, false),
+  );
+}
+
+/**
+ * Whether this screen is in front of the user. Hidden screens stay mounted, and
+ * iOS sends no disappearance for the background, so both are watched.
+ */
+export function useVisibility(): Readable<boolean> {
+  const screenId = useContext(ScreenIdContext);
+  const {foreground} = useServices();
+  return useMemo(
+    () => ({
+      get: () => foreground.get() && shown.get().includes(screenId),
+      subscribe(listener) {
+        const cancels = [
+          foreground.subscribe(listener),
+          shown.subscribe(listener),
+        ];
+        return () => cancels.forEach(cancel => cancel());
+      },
+    }),
+    [foreground, screenId],
+  );
+}
+
+export const useIsVisible = (): boolean => useValue(useVisibility());

@@ -1,0 +1,60 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {string} from 'yup';
+import {fit, fitEach} from '../core/fit';
+import {asGridSize, type GridSize} from '../core/paging';
+import {persisted, readRecord} from './persisted';
+
+interface PreferencesState {
+  lastServerUrl: string;
+  defaultGridSize: GridSize;
+  /** Camera ids, by owner. */
+  hidden: Record<string, string[]>;
+}
+
+const initialState: PreferencesState = {
+  lastServerUrl: '',
+  defaultGridSize: 4,
+  hidden: {},
+};
+const NONE: string[] = [];
+
+const slice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    serverUsed(state, {payload}: PayloadAction<string>) {
+      state.lastServerUrl = payload;
+    },
+    defaultGridSizeChosen(state, {payload}: PayloadAction<GridSize>) {
+      state.defaultGridSize = payload;
+    },
+    hiddenChanged(
+      state,
+      {
+        payload,
+      }: PayloadAction<{owner: string; cameraIds: string[]; hidden: boolean}>,
+    ) {
+      const changed = new Set(payload.cameraIds);
+      const others = (state.hidden[payload.owner] ?? []).filter(
+        id => !changed.has(id),
+      );
+      state.hidden[payload.owner] = payload.hidden
+        ? [...others, ...changed]
+        : others;
+    },
+  },
+  selectors: {
+    selectLastServerUrl: state => state.lastServerUrl,
+    selectDefaultGridSize: state => state.defaultGridSize,
+    selectHiddenOf: (state, owner: string) => state.hidden[owner] ?? NONE,
+  },
+});
+
+export const preferencesReducer = persisted(slice, {
+  lastServerUrl: stored => fit(string().strict(), stored),
+  defaultGridSize: asGridSize,
+  hidden: readRecord(stored => fitEach(string().required(), stored)),
+});
+export const {serverUsed, defaultGridSizeChosen, hiddenChanged} = slice.actions;
+export const {selectLastServerUrl, selectDefaultGridSize, selectHiddenOf} =
+  slice.selectors;

@@ -1,0 +1,30 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {number} from 'yup';
+import {fit} from '../core/fit';
+import type {UsageDays} from '../core/usage';
+import {persisted, readRecord} from './persisted';
+
+const initialState: {days: UsageDays} = {days: {}};
+
+const slice = createSlice({
+  name: 'usage',
+  initialState,
+  reducers: {
+    bytesUsed(
+      {days},
+      {payload: {day, bytes}}: PayloadAction<{day: string; bytes: number}>,
+    ) {
+      days[day] = (days[day] ?? 0) + bytes;
+    },
+    usageReset(state) {
+      state.days = {};
+    },
+  },
+  selectors: {selectUsageDays: state => state.days},
+});
+
+export const usageReducer = persisted(slice, {
+  days: readRecord(stored => fit(number().min(0), stored)),
+});
+export const {bytesUsed, usageReset} = slice.actions;
+export const {selectUsageDays} = slice.selectors;

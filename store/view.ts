@@ -1,0 +1,94 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {number} from 'yup';
+import {fit} from '../core/fit';
+import type {Site} from '../core/model';
+import {asGridSize, type GridSize} from '../core/paging';
+import {isKnownZone} from '../core/zonedTime';
+import {siteSchema} from '../vms/schemas';
+import {signedOut} from './account';
+import {persisted} from './persisted';
+import {serverData} from './serverData';
+
+interface ViewState {
+  /** The whole site, so that its name and zone are known offline. */
+  site: Site | null;
+  /** Null until the user picks a layout: the default applies. */
+  gridSize: GridSize | null;
+  page: number;
+  /** A camera that Single camera has handed to the Playback tab. */
+  playbackRequest: {cameraId: string} | null;
+}
+
+const initialState: ViewState = {
+  site: null,
+  gridSize: null,
+  page: 1,
+  playbackRequest: null,
+};
+
+function moveTo(state: ViewState, site: Site | null): void {
+  if (site?.id !== state.site?.id) {
+    state.page = 1;
+    state.playbackRequest = null;
+  }
+  state.site = site;
+}
+
+const slice = createSlice({
+  name: 'view',
+  initialState,
+  reducers: {
+    siteChosen: (state, {payload}: PayloadAction<Site>) =>
+      moveTo(state, payload),
+    gridSizeChosen(state, {payload}: PayloadAction<GridSize>) {
+      state.gridSize = payload;
+    },
+    pageChosen(state, {payload}: PayloadAction<number>) {
+      state.page = payload;
+    },
+    playbackRequested(state, {payload}: PayloadAction<string>) {
+      state.playbackRequest = {cameraId: payload};
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => initialState)
+      .addMatcher(
+        serverData.endpoints.sites.matchFulfilled,
+        (state, {payload: {items, skipped}}) => {
+          const only =
+            items.length === 1 && !skipped && !state.site
+              ? items[0]
+              : undefined;
+          moveTo(
+            state,
+            items.find(({id}) => id === state.site?.id) ?? only ?? null,
+          );
+        },
+      ),
+  selectors: {
+    selectSite: state => state.site,
+    selectZone: state => state.site?.timeZone,
+    selectChosenGridSize: state => state.gridSize,
+    selectChosenPage: state => state.page,
+    selectPlaybackRequest: state => state.playbackRequest,
+  },
+});
+
+export const viewReducer = persisted(slice, {
+  site(stored) {
+    const site = fit(siteSchema, stored);
+    return site?.timeZone && !isKnownZone(site.timeZone) ? undefined : site;
+  },
+  gridSize: asGridSize,
+  page: stored => fit(number().integer().min(1), stored),
+});
+export const {siteChosen, gridSizeChosen, pageChosen, playbackRequested} =
+  slice.actions;
+export const {
+  selectSite,
+  selectZone,
+  selectChosenGridSize,
+  selectChosenPage,
+  selectPlaybackRequest,
+} = slice.selectors;
