@@ -64,3 +64,17 @@ export interface Still {
   uri: string;
   at: number;
 }
+
+/** A player's own picture, and the time it shows. */
+export interface Shot {
+  jpeg: Uint8Array;
+  at: number;
+}
+
+export async function shoot(
+  mount: Mount | null,
+  at: number | undefined,
+): Promise<Shot | null> {
+  const jpeg = await mount?.handle.current?.capture();
+  return jpeg && at !== undefined ? {jpeg, at: Math.round(at)} : null;
+}

@@ -36,3 +36,9 @@ export function lengthText(ms: number): string {
   const seconds = Math.round(ms / 1000);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
+
+/** `Wed 6 Jan 2027, 14:02:11`, and the zone if it is not the phone's. */
+export function momentText(at: number, zone: Zone): string {
+  const place = zoneName(at, zone);
+  return `${dayText(at, zone)}, ${timeText(at, zone)}${place ? ` (${place})` : ''}`;
+}

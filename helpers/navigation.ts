@@ -4,7 +4,7 @@ import {markShown, ScreenIdContext} from './visibility';
 
 /** Every screen, and what it is opened with. */
 export interface Routes {
-  SignIn: object;
+  SignIn: {suggestedServer?: string};
   SitePicker: {canGoBack?: boolean};
   LiveGrid: object;
   CameraFilter: object;

@@ -1,5 +1,5 @@
 import {nanoid} from '@reduxjs/toolkit';
-import type {SavedMedia} from '../core/media/savedMedia';
+import {MIME_TYPES, type SavedMedia} from '../core/media/savedMedia';
 import type {Camera, Span} from '../core/model';
 import {type Problem, ProblemError, toProblem} from '../core/problem';
 import {downloads} from '../device/downloads';
@@ -101,3 +101,8 @@ export const deleteMedia =
     }
     dispatch(mediaForgotten(id));
   };
+
+export const shareMedia =
+  ({fileUri = '', fileName = '', type}: SavedMedia): Thunk<Promise<void>> =>
+  () =>
+    downloads.share(fileUri, fileName, MIME_TYPES[type]);

@@ -4,6 +4,7 @@ import type {DownloadReply, Downloads, Drafts} from '../core/media/files';
 import {MIME_TYPES, type SavedMedia} from '../core/media/savedMedia';
 import {watchDownload} from '../core/media/watchDownload';
 import {isBlankJpeg, isWholeJpeg, isWholeMp4} from '../core/media/wholeFile';
+import type {Shot} from '../core/player';
 import {isProblem, ProblemError} from '../core/problem';
 import {resolveUrl} from '../core/url';
 import {isSuccess, statusProblem} from './replies';
@@ -16,7 +17,7 @@ const SPARE_BYTES = 20_000_000;
 const MOST_REDIRECTS = 3;
 
 /** The player's own picture and its time, for a server with no snapshots. */
-export type Capture = () => Promise<{jpeg: Uint8Array; at: number} | null>;
+export type Capture = () => Promise<Shot | null>;
 
 export interface SaveJob {
   item: SavedMedia;
@@ -94,11 +95,7 @@ export class Saver {
     return {bytes: jpeg.length, capturedAt: at};
   }
 
-  private async picture({
-    item,
-    signal,
-    capture,
-  }: SaveJob): Promise<{jpeg: Uint8Array; at: number}> {
+  private async picture({item, signal, capture}: SaveJob): Promise<Shot> {
     const at = item.capturedAt;
     try {
       return {

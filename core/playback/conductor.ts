@@ -19,6 +19,7 @@ export interface PlayState {
 }
 
 const TICK_MS = 50;
+const SKIP_NOTICE_MS = 8 * SECOND;
 /** In real time: a lane this far ahead of the slowest waits for it. */
 const MOST_AHEAD_MS = 200;
 const STEP_MS = SECOND / 2;
@@ -35,6 +36,7 @@ export class Conductor {
   /** Where the lanes are sent. While stepping, `time` follows once they arrive. */
   private target: number;
   private steppedAt = 0;
+  private skippedAt = 0;
   private stopTicking?: Cancel;
 
   constructor(
@@ -80,6 +82,10 @@ export class Conductor {
 
   pause(): void {
     this.change({playing: false});
+  }
+
+  toggle(): void {
+    return this.state.get().playing ? this.pause() : this.play();
   }
 
   setSpeed(speed: Speed): void {
@@ -131,6 +137,9 @@ export class Conductor {
       this.target = Math.min(...this.active.map(lane => lane.time));
       this.time.set(this.target);
     }
+    if (this.clock.now() - this.skippedAt > SKIP_NOTICE_MS) {
+      this.state.update({skipped: null});
+    }
     if (this.state.get().playing) {
       this.crossGap();
     }
@@ -161,6 +170,7 @@ export class Conductor {
       this.state.update({
         skipped: {start: goesOn ? last.start : start, end, broken},
       });
+      this.skippedAt = this.clock.now();
       this.jump(end);
     }
   }

@@ -7,6 +7,8 @@ import {
   type Mount,
   PROGRESS_INTERVAL_MS,
   type PlayerProgress,
+  shoot,
+  type Shot,
   type Still,
 } from '../player';
 import {type Problem, toProblem} from '../problem';
@@ -22,6 +24,8 @@ export interface LaneView {
   mount: Mount | null;
   /** The picture of the moment sought, until the player has it. */
   still: Still | null;
+  /** It is loading a step, and the clock still shows the time of its last picture. */
+  stepping: boolean;
   paused: boolean;
   rate: number;
 }
@@ -51,6 +55,7 @@ export class Lane {
     status: 'gap',
     mount: null,
     still: null,
+    stepping: false,
     paused: true,
     rate: 1,
   });
@@ -60,6 +65,7 @@ export class Lane {
   /** The time on the picture, or the time it is being taken to. */
   time = 0;
   private reel?: Span;
+  private steppedFrom = 0;
   private heardAt = 0;
   private faulted = false;
   private broken?: Span;
@@ -83,6 +89,12 @@ export class Lane {
       this.time +
       (running ? Math.min(since, 1.5 * PROGRESS_INTERVAL_MS) * rate : 0)
     );
+  }
+
+  /** The time of what is on screen, which during a step is still the last picture. */
+  get pictureAt(): number {
+    const {status, stepping} = this.view.get();
+    return status === 'loading' && stepping ? this.steppedFrom : this.estimate;
   }
 
   /** The first moment from `time` on that this camera can show. */
@@ -114,6 +126,11 @@ export class Lane {
     }
   }
 
+  async capture(): Promise<Shot | null> {
+    const {mount, status} = this.view.get();
+    return status === 'ready' ? shoot(mount, this.estimate) : null;
+  }
+
   /** Forgets failures, so that the user's own seek or retry tries everything again. */
   forgive(): void {
     this.broken = undefined;
@@ -134,7 +151,13 @@ export class Lane {
     this.fetchingStill.abort();
     this.reel = undefined;
     this.retryAt = 0;
-    this.view.update({status, problem, mount: null, still: null});
+    this.view.update({
+      status,
+      problem,
+      mount: null,
+      still: null,
+      stepping: false,
+    });
   }
 
   private async enter(time: number, withStill = true): Promise<void> {
@@ -162,10 +185,12 @@ export class Lane {
   }
 
   private async aimAt(time: number, withStill: boolean): Promise<void> {
+    this.steppedFrom = this.time;
     this.time = time;
     this.heardAt = this.parts.clock.now();
     this.fetchingStill.abort();
-    this.view.update({status: 'loading', still: null});
+    const stepping = !withStill && this.view.get().mount !== null;
+    this.view.update({status: 'loading', still: null, stepping});
     if (withStill) {
       const {signal} = (this.fetchingStill = new AbortController());
       const still = await this.parts.stillAt(time, signal);

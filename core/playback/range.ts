@@ -1,8 +1,8 @@
-import {HOUR, MINUTE, SECOND} from '../clock';
+import {HOUR, SECOND} from '../clock';
 import {limits} from '../limits';
 import type {Span} from '../model';
 import {momentOf, shiftDay, wallClock, type Zone} from '../zonedTime';
-import {fitInside, lengthOf} from './spans';
+import {lengthOf} from './spans';
 
 /** A period as the form holds it, in the site's time. */
 export interface RangeDraft {
@@ -20,9 +20,8 @@ export type RangeFault =
   | 'endsInFuture';
 
 const NIGHT = {start: '22:00', end: '06:00', endsNextDay: true};
-const CLIP_AROUND_PLAYHEAD_MS = 2 * MINUTE;
 
-const wholeSecond = (time: number): number =>
+export const wholeSecond = (time: number): number =>
   Math.floor(time / SECOND) * SECOND;
 
 export function spanOfDraft(draft: RangeDraft, zone: Zone): Span {
@@ -79,13 +78,3 @@ export function lastNight(now: number, zone: Zone): Span {
   const day = shiftDay(wallClock(now, zone).day, -1);
   return untilNow(spanOfDraft({day, ...NIGHT}, zone), now);
 }
-
-/** The searched range if a clip can hold it, or else the playhead's surroundings. */
-export const suggestedClip = (range: Span, playhead: number): Span =>
-  lengthOf(range) <= limits.clipMs
-    ? range
-    : fitInside(
-        wholeSecond(playhead) - CLIP_AROUND_PLAYHEAD_MS / 2,
-        CLIP_AROUND_PLAYHEAD_MS,
-        range,
-      );

@@ -77,6 +77,14 @@ export function zoomView(
 export const centreView = (view: Span, time: number, range: Span): Span =>
   fitInside(time - lengthOf(view) / 2, lengthOf(view), range);
 
+/** The same view, unless `time` has come close to one of its edges. */
+export function followView(view: Span, time: number, range: Span): Span {
+  const margin = lengthOf(view) / 20;
+  const centred = centreView(view, time, range);
+  const nearEdge = time < view.start + margin || time > view.end - margin;
+  return nearEdge && centred.start !== view.start ? centred : view;
+}
+
 export const canZoomIn = (view: Span): boolean =>
   lengthOf(view) > NARROWEST_VIEW_MS + 1;
 

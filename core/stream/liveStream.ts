@@ -1,7 +1,13 @@
 import {backoffDelay} from '../backoff';
 import {type Cancel, type Clock, every, SECOND} from '../clock';
 import {Observable} from '../observable';
-import {createMount, type Mount, type PlayerProgress} from '../player';
+import {
+  createMount,
+  type Mount,
+  type PlayerProgress,
+  shoot,
+  type Shot,
+} from '../player';
 import {type Problem, toProblem} from '../problem';
 import {ByteMeter} from './byteMeter';
 import {delayOf, isCurrent, liveSource, patienceFor} from './liveRules';
@@ -86,6 +92,11 @@ export class LiveStream {
     if (this.watch?.stalledMs) {
       this.connect();
     }
+  }
+
+  async capture(): Promise<Shot | null> {
+    const {mount, showsVideo} = this.view.get();
+    return showsVideo ? shoot(mount, this.pictureAt) : null;
   }
 
   /** Opens the stream anew. A picture that is playing plays on meanwhile. */

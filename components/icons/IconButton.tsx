@@ -1,0 +1,83 @@
+import type {FC} from 'react';
+import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {chrome, TOUCH} from '../../helpers/theme';
+import {Icon, type IconName} from './Icon';
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  captioned: {flex: 1, paddingVertical: 8, gap: 4},
+  pressed: {backgroundColor: '#88888855'},
+  disabled: {opacity: 0.4},
+  caption: {fontSize: 12, textAlign: 'center'},
+  count: {
+    position: 'absolute',
+    right: 5,
+    bottom: 7,
+    minWidth: 14,
+    height: 14,
+    paddingHorizontal: 3,
+    borderRadius: 7,
+    backgroundColor: chrome.count,
+  },
+  countText: {
+    color: chrome.white,
+    fontSize: 10,
+    lineHeight: 14,
+    fontWeight: '700',
+    textAlign: 'center',
+  },
+});
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  /** White, for the black bars, unless given. */
+  color?: string;
+  size?: number;
+  /** Writes the label under the icon, and shares a row with its neighbours. */
+  captioned?: boolean;
+  count?: number;
+  disabled?: boolean;
+  expanded?: boolean;
+}
+
+export const IconButton: FC<Props> = ({
+  icon,
+  label,
+  onPress,
+  color = chrome.white,
+  size,
+  captioned,
+  count,
+  disabled,
+  expanded,
+}) => (
+  <Pressable
+    role="button"
+    aria-label={label}
+    aria-expanded={expanded}
+    disabled={disabled}
+    onPress={onPress}
+    style={({pressed}) => [
+      styles.button,
+      captioned && styles.captioned,
+      (pressed || expanded) && styles.pressed,
+      disabled && styles.disabled,
+    ]}>
+    <Icon name={icon} color={color} size={size} />
+    {captioned && <Text style={[styles.caption, {color}]}>{label}</Text>}
+    {Boolean(count) && (
+      <View style={styles.count}>
+        <Text style={styles.countText} allowFontScaling={false}>
+          {count}
+        </Text>
+      </View>
+    )}
+  </Pressable>
+);

@@ -1,0 +1,38 @@
+import {MINUTE} from '../clock';
+import {limits} from '../limits';
+import type {Span} from '../model';
+import {wholeSecond} from './range';
+import {fitInside, holds, lengthOf, spanFrom} from './spans';
+
+const CLIP_AROUND_PLAYHEAD_MS = 2 * MINUTE;
+
+/** The searched range if a clip can hold it, or else the playhead's surroundings. */
+export const suggestedClip = (range: Span, playhead: number): Span =>
+  lengthOf(range) <= limits.clipMs
+    ? range
+    : fitInside(
+        wholeSecond(playhead) - CLIP_AROUND_PLAYHEAD_MS / 2,
+        CLIP_AROUND_PLAYHEAD_MS,
+        range,
+      );
+
+type ClipFault = 'clipBackwards' | 'clipTooLong' | 'clipEmpty';
+
+export function faultOfClip(
+  clip: Span,
+  recordings: Span[],
+): ClipFault | undefined {
+  if (lengthOf(clip) <= 0) {
+    return 'clipBackwards';
+  }
+  if (lengthOf(clip) > limits.clipMs) {
+    return 'clipTooLong';
+  }
+  const first = spanFrom(recordings, clip.start);
+  return first && first.start < clip.end ? undefined : 'clipEmpty';
+}
+
+export function hasGap(clip: Span, recordings: Span[]): boolean {
+  const first = spanFrom(recordings, clip.start);
+  return !holds(first, clip.start) || first.end < clip.end;
+}

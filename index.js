@@ -1,0 +1,4 @@
+import {createApp} from './store/createApp';
+import {launch} from './views/launch';
+
+launch(createApp());

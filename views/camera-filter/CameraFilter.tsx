@@ -1,0 +1,77 @@
+import {FlashList} from '@shopify/flash-list';
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Paragraph} from '../../components/forms/Group';
+import {SwitchRow} from '../../components/forms/SwitchRow';
+import {IconButton} from '../../components/icons/IconButton';
+import {Screen} from '../../components/Screen';
+import {useNavigator} from '../../helpers/navigation';
+import {useText} from '../../helpers/text';
+import {setHidden, showAllCameras} from '../../store/cameraThunks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {
+  selectHiddenCount,
+  selectHiddenIds,
+  selectSiteCameras,
+} from '../../store/selectors';
+import {messages} from './messages';
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: 20,
+    paddingRight: 8,
+  },
+});
+
+export const CameraFilter: FC = () => {
+  const say = useText(messages);
+  const dispatch = useAppDispatch();
+  const navigator = useNavigator();
+  const cameras = useAppSelector(selectSiteCameras);
+  const hidden = useAppSelector(selectHiddenIds);
+  const hiddenCount = useAppSelector(selectHiddenCount);
+
+  return (
+    <Screen
+      title={say('title')}
+      actions={
+        <IconButton
+          icon="close"
+          label={say('close')}
+          onPress={() => navigator.showFilter(false)}
+        />
+      }>
+      <View style={styles.heading}>
+        <Paragraph quiet>
+          {say('shown', {
+            shown: cameras.length - hiddenCount,
+            total: cameras.length,
+          })}
+        </Paragraph>
+        <Button
+          label={say('showAll')}
+          disabled={!hiddenCount}
+          onPress={() => dispatch(showAllCameras())}
+        />
+      </View>
+      <FlashList
+        data={cameras}
+        extraData={hidden}
+        keyExtractor={({id}) => id}
+        renderItem={({item: {id, name, online}}) => (
+          <SwitchRow
+            title={name}
+            detail={online ? undefined : say('offline')}
+            value={!hidden.has(id)}
+            onChange={shown => dispatch(setHidden([id], !shown))}
+          />
+        )}
+      />
+    </Screen>
+  );
+};

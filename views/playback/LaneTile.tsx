@@ -1,0 +1,71 @@
+import type {FC} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {NameStrip, Veil} from '../../components/video/Overlays';
+import {Picture} from '../../components/video/Picture';
+import {PinchZoom} from '../../components/video/PinchZoom';
+import {PlayerMount} from '../../components/video/PlayerMount';
+import type {Lane} from '../../core/playback/lane';
+import type {Frame} from '../../core/tiling';
+import {useProblemText} from '../../helpers/problemText';
+import {useValue} from '../../helpers/services';
+import {useText} from '../../helpers/text';
+import {chrome} from '../../helpers/theme';
+import {messages} from './messages';
+
+const styles = StyleSheet.create({
+  tile: {
+    position: 'absolute',
+    overflow: 'hidden',
+    backgroundColor: chrome.well,
+  },
+  edge: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: chrome.black,
+    pointerEvents: 'none',
+  },
+  marked: {borderWidth: 2, borderColor: chrome.white},
+});
+
+interface Props {
+  lane: Lane;
+  name: string;
+  frame: Frame;
+  /** The one of several that a screenshot or a clip is of. */
+  marked: boolean;
+  onPress(): void;
+}
+
+export const LaneTile: FC<Props> = ({lane, name, frame, marked, onPress}) => {
+  const say = useText(messages);
+  const explain = useProblemText();
+  const {status, problem, mount, still, paused, rate, stepping} = useValue(
+    lane.view,
+  );
+
+  let trouble: string | undefined;
+  if (status === 'waiting') {
+    trouble = explain(problem ?? {kind: 'unreachable'});
+  } else if (status !== 'ready' && !still && !stepping) {
+    // Until the player arrives, its old picture is not of the time on the clock.
+    trouble = say(status);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[name, trouble, marked && say('selected')]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={[styles.tile, frame]}>
+      <PinchZoom>
+        {mount && <PlayerMount mount={mount} paused={paused} rate={rate} />}
+        {still && <Picture uri={still.uri} />}
+      </PinchZoom>
+      {trouble !== undefined && <Veil text={trouble} width={frame.width} />}
+      <NameStrip name={name} width={frame.width} />
+      <View style={[styles.edge, marked && styles.marked]} />
+    </Pressable>
+  );
+};

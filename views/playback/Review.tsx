@@ -1,0 +1,138 @@
+import {
+  type FC,
+  type PropsWithChildren,
+  type RefObject,
+  useEffect,
+  useState,
+} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import type {Camera, Listing, Span} from '../../core/model';
+import {suggestedClip} from '../../core/playback/clip';
+import {FULL_WIDTH} from '../../core/stream/playlist';
+import {
+  arrangeAround,
+  arrangeTiles,
+  CAMERA_ASPECT,
+  type Size,
+} from '../../core/tiling';
+import {useSize} from '../../helpers/useSize';
+import {ClipDialog} from './ClipDialog';
+import {Controls} from './Controls';
+import {Evidence} from './Evidence';
+import {Stage} from './Stage';
+import {Timeline} from './timeline/Timeline';
+import {type Bookmark, useConductor} from './useConductor';
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
+});
+
+const SIDE_WIDTH = 340;
+
+interface Props {
+  cameras: Camera[];
+  recordings: Listing<Span>[];
+  range: Span;
+  bookmark: RefObject<Bookmark>;
+}
+
+function stageSize({width, height}: Size, enlarged: boolean): Size {
+  if (width > height) {
+    return {width: width - SIDE_WIDTH, height};
+  }
+  const wanted = (width / CAMERA_ASPECT) * (enlarged ? 4 / 3 : 1);
+  return {width, height: Math.min(wanted, height / 2)};
+}
+
+const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
+  cameras,
+  recordings,
+  range,
+  bookmark,
+  size,
+  children,
+}) => {
+  const [selected, setSelected] = useState(0);
+  const [enlarged, setEnlarged] = useState(false);
+  const [clip, setClip] = useState<Span>();
+  const stage = stageSize(size, enlarged);
+  const frames = enlarged
+    ? arrangeAround(selected, cameras.length, stage)
+    : arrangeTiles(cameras.length, stage);
+  const sharp = enlarged || cameras.length === 1 ? selected : undefined;
+  const conductor = useConductor({
+    cameraIds: cameras.map(({id}) => id),
+    recordings,
+    range,
+    bookmark,
+    minWidthOf: lane =>
+      lane === sharp ? FULL_WIDTH : (frames[lane]?.width ?? 0),
+  });
+  const camera = cameras[selected];
+  const lane = conductor.lanes[selected];
+
+  // The enlarged camera changes to its best rendition.
+  useEffect(() => {
+    if (enlarged && lane) {
+      conductor.reload([lane]);
+    }
+  }, [conductor, enlarged, lane]);
+
+  const tap = (index: number): void => {
+    if (cameras.length > 1) {
+      setEnlarged(!(enlarged && index === selected));
+      setSelected(index);
+    } else {
+      conductor.toggle();
+    }
+  };
+
+  return (
+    <View style={[styles.fill, size.width > size.height && styles.row]}>
+      <Stage
+        conductor={conductor}
+        cameras={cameras}
+        size={stage}
+        frames={frames}
+        selected={selected}
+        onTap={tap}
+      />
+      <ScrollView style={styles.fill}>
+        <Timeline
+          conductor={conductor}
+          cameras={cameras}
+          recordings={recordings}
+        />
+        <Controls conductor={conductor} />
+        {camera && lane && (
+          <Evidence
+            camera={camera}
+            lane={lane}
+            onClip={() => setClip(suggestedClip(range, conductor.time.get()))}
+          />
+        )}
+        {children}
+      </ScrollView>
+      {clip && camera && (
+        <ClipDialog
+          camera={camera}
+          recordings={recordings[selected]?.items ?? []}
+          range={range}
+          clip={clip}
+          onChange={setClip}
+        />
+      )}
+    </View>
+  );
+};
+
+/** The pictures, the timeline and the controls, with the search form beneath them. */
+export const Review: FC<PropsWithChildren<Props>> = props => {
+  const [size, onLayout] = useSize();
+  return (
+    <View style={styles.fill} onLayout={onLayout}>
+      {size && <Desk {...props} size={size} />}
+    </View>
+  );
+};

@@ -1,0 +1,69 @@
+import type {ComponentType, FC, PropsWithChildren} from 'react';
+import {RawIntlProvider} from 'react-intl';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Navigation} from 'react-native-navigation';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {ToastHost} from '../components/Toast';
+import type {Routes} from '../helpers/navigation';
+import {ServicesContext} from '../helpers/services';
+import {intl} from '../helpers/text';
+import {ScreenIdContext} from '../helpers/visibility';
+import type {App} from '../store/createApp';
+import {CameraFilter} from './camera-filter/CameraFilter';
+import {LiveGrid} from './live-grid/LiveGrid';
+import {MediaViewer} from './media-viewer/MediaViewer';
+import {Playback} from './playback/Playback';
+import {SavedMedia} from './saved-media/SavedMedia';
+import {Settings} from './settings/Settings';
+import {SignIn} from './sign-in/SignIn';
+import {SingleCamera} from './single-camera/SingleCamera';
+import {SitePicker} from './site-picker/SitePicker';
+
+const styles = StyleSheet.create({root: {flex: 1}});
+
+const screens: {[Name in keyof Routes]: ComponentType<Routes[Name]>} = {
+  SignIn,
+  SitePicker,
+  LiveGrid,
+  CameraFilter,
+  SingleCamera,
+  Playback,
+  SavedMedia,
+  MediaViewer,
+  Settings,
+};
+
+/** Each screen is a React root of its own, so each needs all of these. */
+const Surroundings: FC<PropsWithChildren<{app: App; screenId: string}>> = ({
+  app,
+  screenId,
+  children,
+}) => (
+  <GestureHandlerRootView style={styles.root}>
+    <SafeAreaProvider>
+      <RawIntlProvider value={intl}>
+        <Provider store={app.store}>
+          <ServicesContext value={app.services}>
+            <ScreenIdContext value={screenId}>
+              <ToastHost>{children}</ToastHost>
+            </ScreenIdContext>
+          </ServicesContext>
+        </Provider>
+      </RawIntlProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+export function registerScreens(app: App): void {
+  for (const [name, screen] of Object.entries(screens)) {
+    const Content = screen as ComponentType;
+    const Registered: FC<{componentId: string}> = ({componentId, ...props}) => (
+      <Surroundings app={app} screenId={componentId}>
+        <Content {...props} />
+      </Surroundings>
+    );
+    Navigation.registerComponent(name, () => Registered);
+  }
+}

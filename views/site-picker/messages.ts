@@ -1,0 +1,12 @@
+export const messages = {
+  scope: 'sitePicker',
+  english: {
+    title: 'Choose a site',
+    search: 'Search sites',
+    counts:
+      '{cameras, plural, one {# camera} other {# cameras}}, {online, number} online',
+    current: '{counts}, current site',
+    none: 'No sites assigned; contact your administrator.',
+    checkAgain: 'Check again',
+  },
+};
