@@ -1,0 +1,7 @@
+/** Runs a command's `main`. A failure is one line and a non-zero exit. */
+export function command(main: () => Promise<void>): void {
+  main().catch((error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  });
+}

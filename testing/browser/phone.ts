@@ -1,0 +1,102 @@
+import type {Locator, Page} from '@playwright/test';
+import {DEMO_PASSWORD} from '../../stand-in/accounts';
+import {Fingers} from './fingers';
+
+export interface VideoState {
+  time: number;
+  frames: number;
+  width: number;
+  paused: boolean;
+}
+
+/** Drives the preview as a person would: by the labels of what is on screen. */
+export class Phone {
+  readonly fingers: Fingers;
+
+  constructor(
+    readonly page: Page,
+    readonly url: string,
+  ) {
+    this.fingers = new Fingers(page);
+  }
+
+  /** Hidden screens stay mounted, so only what is visible counts. */
+  control(label: string | RegExp): Locator {
+    return this.page.getByLabel(label, {exact: true}).filter({visible: true});
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text, {exact: true}).filter({visible: true});
+  }
+
+  /** A tile or a row, whose label starts with its name. */
+  named(name: string): Locator {
+    return this.control(new RegExp(`^${name.replace(/[^\w ]/g, '\\$&')}(,|$)`));
+  }
+
+  tap(label: string | RegExp): Promise<void> {
+    return this.control(label).last().tap();
+  }
+
+  tab(name: string): Promise<void> {
+    return this.page.getByRole('tab', {name}).tap();
+  }
+
+  async signIn(username = 'employee', password = DEMO_PASSWORD): Promise<void> {
+    if (!this.page.url().startsWith(this.url)) {
+      await this.page.goto(this.url);
+    }
+    await this.control('Username').fill(username);
+    await this.control('Password').fill(password);
+    await this.tap('Sign in');
+  }
+
+  /** Signs in and reaches the grid of the 20-camera site. */
+  async openGrid(username = 'employee'): Promise<void> {
+    await this.signIn(username);
+    if (username === 'manager') {
+      await this.named('High Street Store').tap();
+    }
+    await this.control('Next page').waitFor();
+  }
+
+  /** Waits until that many pictures say that they are live. */
+  async untilLive(count: number): Promise<void> {
+    await this.control(/, Live$/)
+      .nth(count - 1)
+      .waitFor();
+  }
+
+  async chooseCameras(...names: string[]): Promise<void> {
+    await this.named('Cameras').tap();
+    for (const name of names) {
+      await this.page.getByRole('switch', {name, exact: true}).tap();
+    }
+    await this.tap('Done');
+  }
+
+  videos(): Promise<VideoState[]> {
+    return this.page.evaluate(() =>
+      [...document.querySelectorAll('video')].map(video => ({
+        time: video.currentTime,
+        frames: video.getVideoPlaybackQuality().totalVideoFrames,
+        width: video.videoWidth,
+        paused: video.paused,
+      })),
+    );
+  }
+
+  /** Headless Chromium never hides a page, so this tells the page that it has. */
+  setBackground(hidden: boolean): Promise<void> {
+    return this.page.evaluate(
+      value => {
+        Object.defineProperty(document, 'visibilityState', {
+          value,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      hidden ? 'hidden' : 'visible',
+    );
+  }
+}
