@@ -64,7 +64,6 @@ export function tabsRoot(hasSite: boolean): Layout {
       options: {
         bottomTab: {
           text: say(tab),
-          accessibilityLabel: say(tab),
           testID: `${tab}Tab`,
           icon: ICONS[tab],
         },

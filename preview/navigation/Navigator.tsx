@@ -27,7 +27,7 @@ const Tab: FC<{stack: StackNode; index: number; selected: boolean}> = ({
   return (
     <button
       role="tab"
-      aria-label={tab?.accessibilityLabel}
+      aria-label={tab?.text}
       aria-selected={selected}
       style={{
         color: String(selected ? look?.selectedTextColor : look?.textColor),

@@ -1,0 +1,174 @@
+import type {Browser} from '@playwright/test';
+import {nat, noBias, sample} from 'fast-check';
+import {ensureProgram} from '../../scripts/programs';
+import {type StandIn, startStandIn} from '../../stand-in/server';
+import {PHONE} from './chromium';
+import {Phone} from './phone';
+import {lookAround, type Sight} from './sight';
+
+interface WalkPlan {
+  browser: Browser;
+  previewDir: string;
+  seed: number;
+  steps: number;
+}
+
+/** The stand-in's cameras are numbered site by site. */
+const siteOf = (camera: number): string =>
+  camera <= 20 ? 's1' : camera <= 25 ? 's2' : 's3';
+const PTZ_CAMERAS = ['c1', 'c7', 'c21'];
+const STOP_WITHIN_MS = 10_000;
+
+/** Seeded random use of the whole app, which lists every broken promise it meets. */
+export async function randomWalk({
+  browser,
+  previewDir,
+  seed,
+  steps,
+}: WalkPlan): Promise<{steps: number; violations: string[]}> {
+  const options = {
+    previewDir,
+    ffmpeg: ensureProgram('ffmpeg'),
+    ptzVideo: false,
+  };
+  let server: StandIn = await startStandIn(options);
+  const context = await browser.newContext({...PHONE, acceptDownloads: false});
+  const page = await context.newPage();
+  const phone = new Phone(page, server.url);
+  const {fingers} = phone;
+  const dice = sample(noBias(nat({max: 9999})), {seed, numRuns: 2 * steps});
+  const violations: string[] = [];
+  const trail: string[] = [];
+  const fail = (what: string): number =>
+    violations.push(`${what}, after: ${trail.slice(-6).join(' > ')}`);
+  let asked: number[] = [];
+  let offline = false;
+
+  page.on('pageerror', error => fail(`Threw ${error.stack}`));
+  page.on('request', request => {
+    // An owed stop is sent whatever site is showing.
+    const camera = /\/cameras\/c(\d+)\/(?!ptz\/stop)/.exec(request.url())?.[1];
+    asked = camera ? [...asked, Number(camera)] : asked;
+  });
+
+  const tap = async ({controls}: Sight, roll: number): Promise<void> => {
+    const control = controls[roll % controls.length];
+    if (control) {
+      trail.push(control.label);
+      await fingers.tap(control);
+    }
+  };
+  const hold = async (sight: Sight, roll: number): Promise<void> => {
+    const arrow = sight.controls.find(({label}) => label.startsWith('Pan'));
+    const way = sight.controls.find(({label}) =>
+      /^(PTZ$|(Main aisle|Loading dock|Dispatch), )/.test(label),
+    );
+    if (!arrow) {
+      return way ? fingers.tap(way) : undefined;
+    }
+    await fingers.down(arrow);
+    await page.waitForTimeout(roll % 100);
+    await [fingers.up, fingers.cancel][roll % 2]?.call(fingers);
+  };
+  const moves: [
+    string,
+    number,
+    (sight: Sight, roll: number) => Promise<unknown>,
+  ][] = [
+    ['tap', 150, tap],
+    ['hold', 16, hold],
+    [
+      'swipe',
+      12,
+      (_, roll) =>
+        fingers.drag({x: 200, y: 250}, {x: roll % 2 ? 330 : 70, y: 250}),
+    ],
+    ['wait', 8, () => page.waitForTimeout(200)],
+    [
+      'rotate',
+      4,
+      (_, roll) =>
+        page.setViewportSize(
+          roll % 2 ? PHONE.viewport : {width: 844, height: 390},
+        ),
+    ],
+    ['network', 4, (_, roll) => context.setOffline((offline = roll % 4 === 0))],
+    ['expiry', 2, async () => server.control.expireAccessTokens()],
+    [
+      'background',
+      3,
+      async () => {
+        await phone.setBackground(true);
+        if ((await lookAround(page)).players) {
+          fail('A player lived on in the background');
+        }
+        await phone.setBackground(false);
+      },
+    ],
+    [
+      'restart',
+      1,
+      async () => {
+        await server.close();
+        server = await startStandIn({
+          ...options,
+          port: Number(new URL(server.url).port),
+        });
+      },
+    ],
+  ];
+  const deck = moves.flatMap(move => Array<typeof move>(move[1]).fill(move));
+
+  const expectStill = async (): Promise<void> => {
+    const deadline = Date.now() + STOP_WITHIN_MS;
+    const runaway = (id: string): boolean =>
+      server.control.head(id).moving &&
+      server.control.ptzCommands(id).at(-1)?.kind !== 'preset';
+    while (PTZ_CAMERAS.some(runaway) && Date.now() < deadline) {
+      await page.waitForTimeout(20);
+    }
+    PTZ_CAMERAS.filter(runaway).forEach(id => fail(`${id} was left moving`));
+  };
+
+  try {
+    await phone.signIn('manager');
+    let sight = await lookAround(page);
+    let recentSites = [sight.siteId];
+    for (let step = 0; step < steps && violations.length < 10; step++) {
+      const [name, , act] = deck[
+        (dice[2 * step] ?? 0) % deck.length
+      ] as (typeof moves)[number];
+      trail.push(name);
+      if (sight.signedOut) {
+        await context.setOffline((offline = false));
+        await phone.signIn('manager').catch(() => {});
+        await page
+          .getByRole('tablist')
+          .waitFor({timeout: 3000})
+          .catch(() => {});
+      } else {
+        await act(sight, dice[2 * step + 1] ?? 0);
+      }
+      const cameras = asked;
+      asked = [];
+      sight = await lookAround(page);
+      // A request is reported a little after it left, so the last site still counts.
+      recentSites = [...recentSites.slice(-2), sight.siteId];
+      if (cameras.some(camera => !recentSites.includes(siteOf(camera)))) {
+        fail(`Asked for cameras ${cameras} at ${sight.siteId}`);
+      }
+      if (sight.players > sight.playersAllowed) {
+        fail(
+          `${sight.players} players where ${sight.playersAllowed} are allowed`,
+        );
+      }
+      if (!offline && !sight.signedOut) {
+        await expectStill();
+      }
+    }
+  } finally {
+    await context.close();
+    await server.close();
+  }
+  return {steps, violations};
+}
