@@ -27,6 +27,7 @@ const neededPermissions = [
   'ACCESS_NETWORK_STATE',
   'INTERNET',
   'READ_EXTERNAL_STORAGE up to 29',
+  'VIBRATE',
   'WAKE_LOCK',
   'WRITE_EXTERNAL_STORAGE up to 29',
 ];

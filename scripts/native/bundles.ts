@@ -67,3 +67,11 @@ export const buildBundles = () =>
       withTempFolder(folder => build(platform, folder)),
     ),
   );
+
+/** Builds both release bundles and returns their bytecode sizes in bytes. */
+export async function measureBytecode() {
+  const bundles = await buildBundles();
+  return Object.fromEntries(
+    bundles.map(({platform, bytecodeBytes}) => [platform, bytecodeBytes]),
+  ) as Record<Platform, number>;
+}

@@ -4,18 +4,8 @@
  */
 import {androidChecks} from './androidChecks';
 import {bundleChecks} from './bundleChecks';
-import {buildBundles} from './bundles';
 import {iosChecks} from './iosChecks';
 import {linkingChecks} from './linkingChecks';
-import type {Platform} from './project';
-
-/** Builds both release bundles and returns their bytecode sizes in bytes. */
-export async function measureBytecode() {
-  const bundles = await buildBundles();
-  return Object.fromEntries(
-    bundles.map(({platform, bytecodeBytes}) => [platform, bytecodeBytes]),
-  ) as Record<Platform, number>;
-}
 
 async function runChecks(filter = '') {
   const checks = [androidChecks, iosChecks, linkingChecks, bundleChecks]
@@ -36,6 +26,4 @@ async function runChecks(filter = '') {
   }
 }
 
-if (require.main === module) {
-  void runChecks(process.argv[2]);
-}
+void runChecks(process.argv[2]);

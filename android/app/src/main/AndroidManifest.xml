@@ -3,6 +3,8 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+    <!-- A tick under the thumb when a PTZ arrow is pressed. -->
+    <uses-permission android:name="android.permission.VIBRATE" />
     <!-- Keeps the processor awake while a PTZ stop is still owed in the background. -->
     <uses-permission android:name="android.permission.WAKE_LOCK" />
 
