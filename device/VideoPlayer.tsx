@@ -12,6 +12,7 @@ import {captureRef} from 'react-native-view-shot';
 import {
   CATCH_UP_RATE,
   type PlayerFault,
+  type PlayerProgress,
   type PlayerSource,
   PROGRESS_INTERVAL_MS,
 } from '../core/player';
@@ -47,6 +48,13 @@ function pictureTimeOf({
   return undefined;
 }
 
+/** Neither player answers a seek to where it is, so that one goes a hair further. */
+const HAIR_SECONDS = 0.005;
+const seekTarget = (seconds: number, position: number): number =>
+  Math.abs(seconds - position) < HAIR_SECONDS / 2
+    ? seconds + HAIR_SECONDS
+    : seconds;
+
 const nativeSource = (source: PlayerSource): ReactVideoSource => ({
   uri: source.uri,
   type: 'm3u8',
@@ -75,12 +83,14 @@ export const VideoPlayer: FC<VideoPlayerProps> = ({
 }) => {
   const frame = useRef<View>(null);
   const video = useRef<VideoRef>(null);
+  const position = useRef(source.startAt ?? 0);
   const native = useMemo(() => nativeSource(source), [source]);
 
   useImperativeHandle(
     ref,
     () => ({
-      seek: seconds => video.current?.seek(seconds),
+      seek: seconds =>
+        video.current?.seek(seekTarget(seconds, position.current)),
       // Android applies no unmount in the background, but still takes commands.
       // iOS unmounts in time, and its command rejects an empty source.
       release: () =>
@@ -105,10 +115,14 @@ export const VideoPlayer: FC<VideoPlayerProps> = ({
     events.onLoad?.({
       canPlayFast: isAndroid || Boolean(data.canPlayFastForward),
     });
+  const report = (news: PlayerProgress): void => {
+    position.current = news.position;
+    events.onProgress(news);
+  };
   const progress = (
     data: OnProgressData & {currentPlaybackTime?: number},
   ): void =>
-    events.onProgress({
+    report({
       position: data.currentTime,
       bufferedTo: data.playableDuration,
       pictureTime: pictureTimeOf(data),
@@ -138,8 +152,7 @@ export const VideoPlayer: FC<VideoPlayerProps> = ({
         onProgress={progress}
         // A paused iOS player tells of a finished seek here; Android does by progress.
         onSeek={({currentTime}) =>
-          isAndroid ||
-          events.onProgress({position: currentTime, bufferedTo: currentTime})
+          isAndroid || report({position: currentTime, bufferedTo: currentTime})
         }
         onEnd={events.onEnd}
         onError={data => events.onFault(faultOf(data))}

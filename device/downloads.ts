@@ -7,10 +7,13 @@ import type {Downloads} from '../core/media/files';
 import {draftPath, removeIfThere} from './drafts';
 
 const {fs, MediaCollection} = BlobUtil;
-const androidApi = Platform.OS === 'android' ? Platform.Version : undefined;
+const isAndroid = Platform.OS === 'android';
+
+const isAndroidFrom = (api: number): boolean =>
+  Platform.OS === 'android' && Platform.Version >= api;
 
 /** iOS has no shared Downloads folder: this one shows in the Files app. */
-const folder = androidApi
+const folder = isAndroid
   ? fs.dirs.LegacyDownloadDir
   : `${fs.dirs.DocumentDir}/Downloads`;
 
@@ -41,8 +44,8 @@ async function fill(
 export const downloads: Downloads = {
   // From Android 11 on no permission is needed, and asking comes back blocked.
   askAccess: async () =>
-    !androidApi ||
-    androidApi >= 30 ||
+    !isAndroid ||
+    isAndroidFrom(30) ||
     (await request(PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE)) ===
       RESULTS.GRANTED,
   async freeBytes() {
@@ -51,7 +54,7 @@ export const downloads: Downloads = {
   },
   isNameTaken: name => fs.exists(pathOf(name)),
   async publish(draft, name, mimeType) {
-    if (androidApi && androidApi >= 29) {
+    if (isAndroidFrom(29)) {
       const uri = await MediaCollection.createMediafile(
         {name, parentFolder: '', mimeType},
         'Download',
@@ -63,9 +66,13 @@ export const downloads: Downloads = {
     if (!(await fs.exists(folder))) {
       await fs.mkdir(folder);
     }
+    if (!isAndroid) {
+      // iOS would copy the footage into the user's own iCloud backup.
+      await BlobUtil.ios.excludeFromBackupKey(folder);
+    }
     // A move on iOS is all or nothing. Old Android's Downloads is another volume.
     return fill(name, () =>
-      (androidApi ? fs.cp : fs.mv)(draftPath(draft), pathOf(name)),
+      (isAndroid ? fs.cp : fs.mv)(draftPath(draft), pathOf(name)),
     );
   },
   async locate(uri) {
