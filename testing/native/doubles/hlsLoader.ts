@@ -1,0 +1,52 @@
+import {URL} from 'node:url';
+import {load} from '../network';
+
+const RELOAD_MS = 500;
+
+/** Reads a media playlist and its segments, with the same headers for every host. */
+export class HlsLoader {
+  live = true;
+  seconds = 0;
+  private segments: {url: string; end: number}[] = [];
+  private readonly fetched = new Set<string>();
+  private readAt = -Infinity;
+
+  constructor(
+    readonly uri: string,
+    readonly headers: Record<string, string>,
+  ) {}
+
+  /** Fetches what `position` needs, or the newest segment of a live stream. */
+  async fill(position: number): Promise<void> {
+    if (this.live && Date.now() - this.readAt >= RELOAD_MS) {
+      this.readAt = Date.now();
+      this.parse(await this.get(this.uri));
+    }
+    const segment =
+      (!this.live && this.segments.find(({end}) => end > position)) ||
+      this.segments.at(-1);
+    if (segment && !this.fetched.has(segment.url)) {
+      this.fetched.add(segment.url);
+      await this.get(segment.url);
+    }
+  }
+
+  private parse(text: string): void {
+    this.live = !text.includes('#EXT-X-ENDLIST');
+    this.seconds = 0;
+    this.segments = [...text.matchAll(/#EXTINF:([\d.]+).*\n(.+)/g)].map(
+      ([, length, name = '']) => ({
+        url: new URL(name, this.uri).href,
+        end: (this.seconds += Number(length)),
+      }),
+    );
+  }
+
+  private async get(url: string): Promise<string> {
+    const {status, text} = await load({url, headers: this.headers});
+    if (status !== 200) {
+      throw new Error(`Response code: ${status}`);
+    }
+    return text;
+  }
+}
