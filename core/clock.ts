@@ -27,3 +27,6 @@ export function every(clock: Clock, periodMs: number, run: () => void): Cancel {
   let cancel = clock.after(periodMs, tick);
   return () => cancel();
 }
+
+export const wait = (clock: Clock, delayMs: number): Promise<void> =>
+  new Promise(resolve => clock.after(delayMs, resolve));

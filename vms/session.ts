@@ -104,10 +104,17 @@ export class Session {
 
   /** An ordinary call: a 401 renews the token and tries once more. */
   async request(request: HttpRequest): Promise<HttpReply> {
-    const reply = await this.withToken(request.url, () =>
-      this.sendNow(request),
+    const {generation} = this;
+    await this.heldBack;
+    this.assertSame(generation);
+    return this.requestNow(request);
+  }
+
+  /** The same, but never held back: for the picture that a hold is steering by. */
+  async requestNow(request: HttpRequest): Promise<HttpReply> {
+    return expectSuccess(
+      await this.withToken(request.url, () => this.sendNow(request)),
     );
-    return expectSuccess(reply);
   }
 
   /** Runs `attempt` with a live token, and again with a new one after a 401. */
@@ -116,8 +123,6 @@ export class Session {
     attempt: () => Promise<Reply>,
   ): Promise<Reply> {
     const {generation} = this;
-    await this.heldBack;
-    this.assertSame(generation);
     if (!this.isOwn(url)) {
       return attempt();
     }

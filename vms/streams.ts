@@ -102,7 +102,7 @@ export class Streams {
     try {
       const reply = this.refusing.has(url)
         ? expectSuccess(await this.session.sendNow({url, signal}))
-        : await this.session.request({url, signal});
+        : await this.session.requestNow({url, signal});
       this.refusing.delete(url);
       this.countBytes(reply.text.length);
       const playlist = readPlaylist(reply.text, reply.url);

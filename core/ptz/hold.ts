@@ -15,6 +15,8 @@ export class Hold implements Intent {
   private sequence?: number;
   /** While set, the other motor may be running: a stop from this id on ends it. */
   private stopFirstId?: number;
+  /** Why no move has been acknowledged, should that go on for too long. */
+  private cause: Problem = {kind: 'unreachable'};
 
   constructor(
     private readonly host: IntentHost,
@@ -63,8 +65,12 @@ export class Hold implements Intent {
         // Guarantee 8: the camera may be following the older command.
         this.takeOverFrom(other);
       }
-    } else if (isOwnMove && outcome.kind !== 'unauthorized') {
-      this.fail(outcome.problem);
+    } else if (isOwnMove) {
+      if (outcome.kind === 'unauthorized') {
+        this.cause = {kind: 'unauthorized'};
+      } else {
+        this.fail(outcome.problem);
+      }
     }
   }
 
@@ -93,7 +99,8 @@ export class Hold implements Intent {
   }
 
   private expectAnswer(): void {
-    this.silence.set(HOLD_SILENCE_MS, () => this.fail({kind: 'unreachable'}));
+    this.cause = {kind: 'unreachable'};
+    this.silence.set(HOLD_SILENCE_MS, () => this.fail(this.cause));
   }
 
   /** Guarantee 7. */

@@ -12,6 +12,8 @@ export class PresetCall implements Intent {
   open = true;
   private readonly retry: Retry;
   private readonly window: Alarm;
+  /** Why it was not acknowledged, should the window close first. */
+  private cause: Problem = {kind: 'unreachable'};
 
   constructor(
     private readonly host: IntentHost,
@@ -23,7 +25,7 @@ export class PresetCall implements Intent {
 
   start(): void {
     this.window.set(PRESET_WINDOW_MS, () =>
-      this.close(this.retry.running ? {kind: 'unreachable'} : undefined),
+      this.close(this.retry.running ? this.cause : undefined),
     );
     this.retry.start();
   }
@@ -38,6 +40,8 @@ export class PresetCall implements Intent {
         this.confirm(outcome.kind === 'done' && outcome.ordered);
       } else if ('problem' in outcome && outcome.problem.status) {
         this.close(outcome.problem);
+      } else if (outcome.kind === 'unauthorized') {
+        this.cause = {kind: 'unauthorized'};
       }
     }
   }

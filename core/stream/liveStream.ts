@@ -1,5 +1,5 @@
 import {backoffDelay} from '../backoff';
-import {type Cancel, type Clock, every, SECOND} from '../clock';
+import {type Cancel, type Clock, every, SECOND, wait} from '../clock';
 import {Observable} from '../observable';
 import {
   createMount,
@@ -44,6 +44,8 @@ export const IDLE_VIEW: LiveView = {
 };
 
 const WATCH_PERIOD_MS = SECOND / 2;
+/** A restart waits this long for a fresh still to hide behind. */
+const STILL_PATIENCE_MS = SECOND / 2;
 const STILL_PERIOD_MS = 3 * SECOND;
 /** Stalls may put the picture this far behind before it is restarted. */
 const MOST_STALLED_MS = {watching: 8 * SECOND, steering: 3 * SECOND};
@@ -111,11 +113,11 @@ export class LiveStream {
     const {signal} = this.attempt;
     const still = this.parts.renewStill(signal);
     // Lets every tile ask for its still before any asks for a playlist.
-    await new Promise<void>(resolve => this.parts.clock.after(0, resolve));
+    await wait(this.parts.clock, 0);
     try {
       const stream = await this.parts.open(signal);
       if (playing) {
-        await still;
+        await Promise.race([still, wait(this.parts.clock, STILL_PATIENCE_MS)]);
       }
       if (!signal.aborted) {
         this.consider(stream);
