@@ -120,16 +120,25 @@ export class Conductor {
     }
   }
 
+  /** The lanes that the clock goes by. A late one counts only if all are late. */
   private get active(): Lane[] {
-    return this.lanes.filter(
+    const lanes = this.lanes.filter(
       ({status}) => status === 'ready' || status === 'loading',
     );
+    const onTime = lanes.filter(lane => !lane.isLate);
+    return onTime.length ? onTime : lanes;
   }
 
   private tick(): void {
     if (!this.stopTicking) {
       return;
     }
+    // A late lane arrives where the clock was, and must not pull it back.
+    this.active
+      .filter(
+        ({status, time}) => status === 'ready' && this.target - time > SECOND,
+      )
+      .forEach(lane => lane.jump(this.target, true));
     if (
       this.active.length &&
       this.active.every(lane => lane.status === 'ready')

@@ -39,6 +39,7 @@ export interface LaneParts {
 
 const BUFFER_MS = 12 * SECOND;
 const LANDING_TOLERANCE_MS = 0.75 * SECOND;
+const LATE_AFTER_MS = 5 * SECOND;
 const STUCK_AFTER_MS = 10 * SECOND;
 const STUCK_AFTER_FAULT_MS = SECOND;
 /** What will not play is crossed in strides, so little good footage goes with it. */
@@ -66,6 +67,7 @@ export class Lane {
   time = 0;
   private reel?: Span;
   private steppedFrom = 0;
+  private aimedAt = 0;
   private heardAt = 0;
   private faulted = false;
   private broken?: Span;
@@ -78,6 +80,12 @@ export class Lane {
 
   get status(): LaneView['status'] {
     return this.view.get().status;
+  }
+
+  /** It is loading after a failure, or slowly, and the others should not wait. */
+  get isLate(): boolean {
+    const slow = this.parts.clock.now() - this.aimedAt > LATE_AFTER_MS;
+    return this.status === 'loading' && (slow || this.failures > 0);
   }
 
   /** Where the picture is by now, between two reports of the player. */
@@ -109,6 +117,10 @@ export class Lane {
     if (this.isStuck(now)) {
       this.giveUp({kind: 'badStream'});
     }
+    if (time - this.time > LANDING_TOLERANCE_MS) {
+      // The clock has gone on without this lane, so its still is out of date.
+      this.view.update({still: null});
+    }
     const due = this.status !== 'waiting' || now >= this.retryAt;
     if (!holds(this.reel, time) && (due || this.nextFootage(time) > time)) {
       this.enter(time);
@@ -119,6 +131,7 @@ export class Lane {
   jump(time: number, withStill: boolean): void {
     const {mount} = this.view.get();
     if (mount && holds(this.reel, time) && !this.faulted) {
+      this.failures = this.status === 'ready' ? 0 : this.failures;
       this.aimAt(time, withStill);
       mount.handle.current?.seek(toPlayerTime(this.reel, time));
     } else {
@@ -187,7 +200,7 @@ export class Lane {
   private async aimAt(time: number, withStill: boolean): Promise<void> {
     this.steppedFrom = this.time;
     this.time = time;
-    this.heardAt = this.parts.clock.now();
+    this.aimedAt = this.heardAt = this.parts.clock.now();
     this.fetchingStill.abort();
     const stepping = !withStill && this.view.get().mount !== null;
     this.view.update({status: 'loading', still: null, stepping});

@@ -48,7 +48,7 @@ export function faultOfDraft(
   zone: Zone,
   now: number,
 ): RangeFault | undefined {
-  if (!/^\d{4}-/.test(draft.day) || !draft.start || !draft.end) {
+  if (!/^[12]\d{3}-/.test(draft.day) || !draft.start || !draft.end) {
     return 'incomplete';
   }
   const span = spanOfDraft(draft, zone);
