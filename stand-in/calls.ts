@@ -1,7 +1,3 @@
-import type {Account} from './accounts';
-import type {CameraRecord} from './estate';
-import type {LoggedRequest} from './requestLog';
-
 /** What a call needs: nothing, a token, or a token and a right. */
 export const CALLS = {
   login: 'nothing',
@@ -45,17 +41,3 @@ export const call = (
     },
   },
 });
-
-declare module 'fastify' {
-  interface FastifyContextConfig {
-    call?: CallName;
-  }
-  interface FastifyRequest {
-    /** Set on every named call. */
-    logged: LoggedRequest;
-    /** Set on calls that need a token. */
-    account: Account;
-    /** Set on calls whose path has a `cameraId`. */
-    camera: CameraRecord;
-  }
-}

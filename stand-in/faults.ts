@@ -1,7 +1,6 @@
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {CallName} from './calls';
-import type {State} from './state';
 
 /** With `after`, the server acts first and the fault strikes the reply. */
 export type Fault =
@@ -79,7 +78,10 @@ async function strike({fault, raw}: FastifyRequest, reply: FastifyReply) {
 const strikesAfter = ({fault}: FastifyRequest) =>
   fault && 'after' in fault && fault.after;
 
-export function injectFaults(app: FastifyInstance, state: State) {
+export function injectFaults(
+  app: FastifyInstance,
+  state: {faults: FaultRule[]},
+) {
   // The body has been read by now, so a delayed call acts even if its client has left.
   app.addHook('preValidation', async (request, reply) => {
     request.fault = request.logged && takeFault(state.faults, request);
