@@ -1,4 +1,4 @@
-import type {FC, PropsWithChildren, ReactNode} from 'react';
+import {type FC, type PropsWithChildren, type ReactNode, useRef} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -65,6 +65,8 @@ export const Dialog: FC<PropsWithChildren<Props>> = ({
 }) => {
   const styles = useLook();
   const say = useText(messages);
+  // The lift of the long press that opened it is no tap outside.
+  const touchedOutside = useRef(false);
   useBackButton(onClose);
   return (
     <KeyboardAvoidingView
@@ -75,7 +77,8 @@ export const Dialog: FC<PropsWithChildren<Props>> = ({
       style={styles.cover}>
       <Pressable
         style={StyleSheet.absoluteFill}
-        onPress={onClose}
+        onPressIn={() => (touchedOutside.current = true)}
+        onPress={() => touchedOutside.current && onClose()}
         accessible={false}
         tabIndex={-1}
       />

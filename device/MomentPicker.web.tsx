@@ -6,7 +6,7 @@ const FIELD = {
   padding: 0,
   border: 0,
   background: 'none',
-  font: '16px system-ui',
+  font: '16px Roboto, system-ui',
   width: '100%',
 };
 

@@ -12,3 +12,18 @@ launch(createApp(), demoServer?.startsWith('http') ? demoServer : undefined);
 createRoot(document.getElementById('device') as HTMLElement).render(
   <Navigator />,
 );
+
+// A browser makes a fling of any quick drag, even one that scrolls nothing, and
+// swallows the next tap to end it.
+addEventListener(
+  'touchmove',
+  event => {
+    if (
+      event.cancelable &&
+      (event.target as Element).closest('[style*="touch-action: none"]')
+    ) {
+      event.preventDefault();
+    }
+  },
+  {passive: false},
+);

@@ -3,7 +3,7 @@ import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {chrome, TOUCH, useTheme} from '../../helpers/theme';
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', flexWrap: 'wrap'},
   option: {
     flexGrow: 1,
     minWidth: TOUCH,

@@ -37,12 +37,12 @@ interface Props {
   bookmark: RefObject<Bookmark>;
 }
 
-function stageSize({width, height}: Size, enlarged: boolean): Size {
+/** Upright, it is `rows` full-width pictures high, where there is room. */
+function stageSize({width, height}: Size, rows: number): Size {
   if (width > height) {
     return {width: width - SIDE_WIDTH, height};
   }
-  const wanted = (width / CAMERA_ASPECT) * (enlarged ? 4 / 3 : 1);
-  return {width, height: Math.min(wanted, height / 2)};
+  return {width, height: Math.min((width / CAMERA_ASPECT) * rows, height / 2)};
 }
 
 const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
@@ -56,7 +56,10 @@ const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
   const [selected, setSelected] = useState(0);
   const [enlarged, setEnlarged] = useState(false);
   const [clip, setClip] = useState<Span>();
-  const stage = stageSize(size, enlarged);
+  const stage = stageSize(
+    size,
+    enlarged ? 4 / 3 : cameras.length === 2 ? 2 : 1,
+  );
   const frames = enlarged
     ? arrangeAround(selected, cameras.length, stage)
     : arrangeTiles(cameras.length, stage);

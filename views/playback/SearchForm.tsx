@@ -103,8 +103,8 @@ export const SearchForm: FC<Props> = ({
             onPress={() => onShow(lastNight(serverNow(), zone))}
           />
         </View>
+        {picker('day')}
         <View style={styles.fields}>
-          {picker('day')}
           {picker('start')}
           {picker('end')}
         </View>

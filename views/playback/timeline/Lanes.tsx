@@ -13,7 +13,7 @@ const ROOM_FOR_GAP_LABEL = 76;
 
 const useLook = themed(theme => ({
   lanes: {pointerEvents: 'none', userSelect: 'none', gap: 2},
-  ruler: {height: 20},
+  ruler: {height: 20, overflow: 'hidden'},
   tick: {
     position: 'absolute',
     bottom: 0,

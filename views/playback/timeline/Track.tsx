@@ -29,18 +29,25 @@ const READER_STEPS = 20;
 const READER_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 const useLook = themed(theme => ({
-  track: {minHeight: TOUCH, paddingBottom: 6, overflow: 'hidden'},
+  track: {minHeight: TOUCH, paddingBottom: 14},
   playhead: {
     position: 'absolute',
-    top: 14,
+    top: 16,
     bottom: 0,
-    width: 4,
-    marginLeft: -2,
-    backgroundColor: theme.text,
-    borderWidth: 1,
-    borderColor: theme.page,
+    width: 12,
+    marginLeft: -6,
+    alignItems: 'center',
     pointerEvents: 'none',
   },
+  line: {
+    flex: 1,
+    width: 4,
+    backgroundColor: theme.text,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: theme.page,
+  },
+  knob: {width: 12, height: 12, borderRadius: 6, backgroundColor: theme.text},
   bubble: {
     position: 'absolute',
     top: 0,
@@ -134,7 +141,12 @@ export const Track: FC<PropsWithChildren<Props>> = ({children, ...props}) => {
         onAccessibilityAction={adjust}
         style={styles.track}>
         {children}
-        <View style={[styles.playhead, {left: x}]} />
+        {x >= 0 && x <= width && (
+          <View style={[styles.playhead, {left: x}]}>
+            <View style={styles.line} />
+            <View style={styles.knob} />
+          </View>
+        )}
         {scrubbed !== undefined && (
           <Text
             allowFontScaling={false}

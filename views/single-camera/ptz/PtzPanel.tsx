@@ -1,5 +1,6 @@
 import {type FC, useEffect, useState} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/icons/IconButton';
 import type {Camera} from '../../../core/model';
 import {MAX_SPEED, MIN_SPEED} from '../../../core/ptz/commands';
@@ -73,6 +74,7 @@ export const PtzPanel: FC<Props> = ({camera, stream, beside, onClose}) => {
   const [size, onLayout] = useSize();
   const [presetsTurn, setPresetsTurn] = useState(false);
   const cramped = size !== undefined && size.height < ROOM_FOR_BOTH;
+  const padAway = cramped && presetsTurn;
   const disabled = !online || !camera.online;
 
   useBackButton(onClose);
@@ -98,12 +100,16 @@ export const PtzPanel: FC<Props> = ({camera, stream, beside, onClose}) => {
               : undefined
           }
         />
+        {padAway && (
+          <Button
+            kind="danger"
+            label={say('stop')}
+            onPress={() => controller.stop()}
+          />
+        )}
         {cramped && (
-          <IconButton
-            icon="aim"
-            color={theme.text}
-            label={say('presets')}
-            expanded={presetsTurn}
+          <Button
+            label={say(presetsTurn ? 'arrows' : 'presets')}
             onPress={() => setPresetsTurn(!presetsTurn)}
           />
         )}
@@ -123,7 +129,7 @@ export const PtzPanel: FC<Props> = ({camera, stream, beside, onClose}) => {
           />
         )}
       </View>
-      {!(cramped && presetsTurn) && (
+      {!padAway && (
         <View style={styles.controls}>
           <View style={styles.speed}>
             <Text

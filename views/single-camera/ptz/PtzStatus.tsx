@@ -39,10 +39,10 @@ export const PtzStatus: FC<Props> = ({controller, stream, reason}) => {
       : say('behind', {seconds: (Math.round(delay / 500) / 2).toFixed(1)});
   }
   return (
-    // One line always, so that the pad never moves under a thumb.
+    // Never taller than its row, so that the pad does not move under a thumb.
     <Text
-      numberOfLines={1}
-      adjustsFontSizeToFit
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.25}
       style={[styles.status, reason !== undefined && styles.reason]}>
       {reason ?? text}
     </Text>

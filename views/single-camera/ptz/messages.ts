@@ -11,6 +11,7 @@ export const messages = {
     speed: 'Speed',
     close: 'Close panel',
     presets: 'Presets',
+    arrows: 'Arrows',
     lastCalled: 'Last called',
     noPresets: 'This camera has no presets.',
     hint: 'Hold an arrow to move',
