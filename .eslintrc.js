@@ -17,8 +17,8 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.mjs'],
-      parserOptions: {sourceType: 'module'},
+      files: ['*.mjs', '*.mts'],
+      parser: '@typescript-eslint/parser',
       env: {node: true},
     },
     {

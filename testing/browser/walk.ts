@@ -46,8 +46,11 @@ export async function randomWalk({
 
   page.on('pageerror', error => fail(`Threw ${error.stack}`));
   page.on('request', request => {
-    // An owed stop is sent whatever site is showing.
-    const camera = /\/cameras\/c(\d+)\/(?!ptz\/stop)/.exec(request.url())?.[1];
+    // An owed stop, and the retry of a failed save, are sent whatever site is showing.
+    const camera =
+      /\/cameras\/c(\d+)\/(?!ptz\/stop|clip|snapshot(?!.*width))/.exec(
+        request.url(),
+      )?.[1];
     asked = camera ? [...asked, Number(camera)] : asked;
   });
 

@@ -1,0 +1,64 @@
+import {
+  expect,
+  fillPeriod,
+  leaveAndReturn,
+  openPlayback,
+  test,
+} from './fixtures';
+
+test('2,000 sites are listed, and one more is refused', async ({
+  phone,
+  control,
+}) => {
+  control.generateSites(2000);
+  await phone.signIn('manager');
+  await phone.control('Search sites').fill('1999');
+  await expect(phone.control(/^Branch 1999,/)).toBeVisible();
+  control.generateSites(2001);
+  await leaveAndReturn(phone);
+  await expect(phone.text(/more than 2,000 sites/)).toBeVisible();
+});
+
+test('2,000 cameras are paged, and one more is refused', async ({
+  phone,
+  control,
+}) => {
+  control.generateCameras('s1', 2000);
+  await phone.openGrid();
+  await expect(phone.text('page 1 / 500')).toBeVisible();
+  control.generateCameras('s1', 2001);
+  await leaveAndReturn(phone);
+  await expect(phone.text(/more than 2,000 cameras/)).toBeVisible();
+});
+
+test('20,000 segments are drawn in a few views, and one more is refused', async ({
+  phone,
+  control,
+}) => {
+  const day = {
+    start: Date.parse('2025-01-15T00:00Z'),
+    end: Date.parse('2025-01-15T23:00Z'),
+  };
+  control.generateRecordings('c1', 20_000, day);
+  await openPlayback(phone);
+  await fillPeriod(phone, {day: '2025-01-15', start: '00:00', end: '23:00'});
+  await phone.tap('Show recording');
+  await expect(phone.control('Timeline')).toContainText('12:00');
+  expect(await phone.control('Timeline').locator('div').count()).toBeLessThan(
+    100,
+  );
+
+  control.generateRecordings('c1', 20_001, day);
+  await phone.control('End time').fill('23:30');
+  await phone.tap('Show recording');
+  await expect(phone.text(/more than 20,000 recordings/)).toBeVisible();
+});
+
+test('a reply of over 10 MB is refused', async ({phone, control}) => {
+  control.setFault('cameras', {
+    kind: 'junk',
+    body: `[${' '.repeat(10_000_000)}]`,
+  });
+  await phone.signIn();
+  await expect(phone.text(/over 10 MB/)).toBeVisible();
+});

@@ -1,0 +1,311 @@
+import {pointIn} from '../testing/browser/fingers';
+import {
+  expect,
+  leaveAndReturn,
+  openPtz,
+  signOut,
+  test,
+  until,
+} from './fixtures';
+
+const sent = control =>
+  control.ptzCommands('c1').map(({kind, direction}) => direction ?? kind);
+const moving = control => () => control.head('c1').moving;
+
+async function hold(phone, control, label = 'Pan left') {
+  await phone.fingers.down(await pointIn(phone.control(label)));
+  await until(moving(control)).toBe(true);
+}
+
+/** The head stands, and the next move that a hold would send never comes. */
+async function expectStopped({page}, control) {
+  await until(moving(control)).toBe(false);
+  const {position} = control.head('c1');
+  await page.waitForTimeout(700);
+  expect(control.head('c1')).toMatchObject({moving: false, position});
+  expect(sent(control).at(-1)).toBe('stop');
+}
+
+test('check 6: a hold moves at the chosen speed, a release stops, a preset is called', async ({
+  phone,
+  control,
+}) => {
+  await openPtz(phone);
+  const start = control.head('c1').position;
+  await hold(phone, control);
+  await until(() => sent(control).length).toBeGreaterThan(2);
+  await phone.fingers.up();
+  await expectStopped(phone, control);
+  expect(control.ptzCommands('c1')[0]).toMatchObject({
+    direction: 'left',
+    speed: 5,
+  });
+  expect(sent(control).join(' ')).toMatch(/^(left ){3,}stop( stop)?$/);
+  expect(control.head('c1').position.pan).toBeLessThan(start.pan);
+
+  const second = phone.page
+    .getByRole('group', {name: 'Presets'})
+    .getByRole('button')
+    .nth(1);
+  await second.tap();
+  await until(() => control.ptzCommands('c1').at(-1)).toMatchObject({
+    kind: 'preset',
+    index: 2,
+  });
+  await expect(second).toContainText('Last called');
+
+  await phone.control('Speed').fill('9');
+  await phone.tap('Back');
+  await phone.named('Main aisle').tap();
+  await phone.tap('PTZ');
+  await phone.fingers.tap(await pointIn(phone.control('Zoom in')));
+  await until(() => control.ptzCommands('c1')).toContainEqual(
+    expect.objectContaining({direction: 'zoomIn', speed: 9}),
+  );
+  await expect(phone.text('Last called')).toHaveCount(0);
+});
+
+test('check 7: there is no PTZ without the right, or on a fixed camera', async ({
+  phone,
+}) => {
+  await phone.openGrid('employee');
+  await phone.named('Main aisle').tap();
+  await expect(phone.control('Screenshot')).toBeVisible();
+  await expect(phone.control('PTZ')).toHaveCount(0);
+  await phone.tap('Back');
+  await signOut(phone);
+  await phone.openGrid('manager');
+  await phone.named('Tills').tap();
+  await expect(phone.control('Screenshot')).toBeVisible();
+  await expect(phone.control('PTZ')).toHaveCount(0);
+});
+
+// The finger stays down through each of these, so a control is pressed as a screen reader would.
+const press = (phone, label) => phone.control(label).dispatchEvent('click');
+
+const ENDINGS = {
+  'a cancelled touch': ({phone}) => phone.fingers.cancel(),
+  'sliding off the pad': ({phone}) =>
+    phone.fingers.moveTo({x: 5, y: 100}, 0, 1),
+  'closing the panel': ({page}) => page.keyboard.press('Escape'),
+  'leaving the screen': ({phone}) => press(phone, 'Back'),
+  'another tab': ({phone}) => press(phone, 'Open playback'),
+  rotation: ({page}) => page.setViewportSize({width: 844, height: 390}),
+  'going inactive': ({page}) =>
+    page.evaluate(() => dispatchEvent(new Event('blur'))),
+  'the background': ({phone}) => phone.setBackground(true),
+  'a second finger on Stop': async ({phone}) =>
+    phone.fingers.down(await pointIn(phone.control('Stop')), 1),
+  'losing the network': async ({phone, context}) => {
+    await context.setOffline(true);
+    await expect(phone.text('This device is offline.')).toBeVisible();
+    await expect(phone.control('Pan left')).toBeDisabled();
+    await context.setOffline(false);
+  },
+  'losing the camera': async ({phone, page, control}) => {
+    await page.route('**/cameras', async route => {
+      const cameras = await (await route.fetch()).json();
+      await route.fulfill({
+        json: cameras.map(camera => ({...camera, online: false})),
+      });
+    });
+    await page.clock.fastForward(30_000);
+    await expect(phone.text('The camera is offline.')).toBeVisible();
+    expect(sent(control)).toContain('stop');
+  },
+  'a reload': ({page}) => page.reload(),
+};
+
+for (const [name, end] of Object.entries(ENDINGS)) {
+  test(`a hold is ended by ${name}`, async ({
+    phone,
+    page,
+    context,
+    control,
+  }) => {
+    await page.clock.install();
+    await openPtz(phone);
+    await hold(phone, control);
+    await end({phone, page, context, control});
+    await expectStopped(phone, control);
+  });
+}
+
+test('losing the right ends the hold, tries the stop and takes the panel away', async ({
+  phone,
+  control,
+}) => {
+  await openPtz(phone);
+  await hold(phone, control);
+  control.setUser('manager', {canPtz: false});
+  await expect(phone.control('Pan left')).toHaveCount(0);
+  await until(() => control.requests({call: 'ptzStop'}).length).toBeGreaterThan(
+    0,
+  );
+});
+
+test('sign-out sends an owed stop before it drops the tokens', async ({
+  phone,
+  control,
+}) => {
+  await openPtz(phone);
+  await hold(phone, control);
+  control.setFault('ptzStop', {kind: 'status', status: 503});
+  await phone.fingers.up();
+  await phone.tap('Back');
+  await phone.tab('Settings');
+  await phone.tap('Sign out');
+  control.clearFaults();
+  await expect(phone.control('Password')).toBeVisible();
+  await expectStopped(phone, control);
+});
+
+test('the thumb slides between arrows, and a stop goes before a zoom', async ({
+  phone,
+  control,
+}) => {
+  await openPtz(phone);
+  await hold(phone, control);
+  await phone.fingers.moveTo(await pointIn(phone.control('Tilt up')), 0, 1);
+  await until(() => sent(control).at(-1)).toBe('up');
+  await phone.fingers.moveTo(await pointIn(phone.control('Zoom in')), 0, 1);
+  await until(() => sent(control).at(-1)).toBe('zoomIn');
+  await phone.fingers.up();
+  await expectStopped(phone, control);
+  expect(sent(control).join(' ')).toMatch(
+    /^(left )+(up )+(stop )+(zoomIn )+stop/,
+  );
+});
+
+test('only the finger that began a hold steers or ends it', async ({
+  phone,
+  control,
+}) => {
+  await openPtz(phone);
+  await hold(phone, control);
+  await phone.fingers.down(await pointIn(phone.control('Pan right')), 1);
+  await phone.fingers.up(1);
+  const before = sent(control).length;
+  await until(() => sent(control).length).toBeGreaterThan(before);
+  expect(new Set(sent(control))).toEqual(new Set(['left']));
+
+  await phone.fingers.down(await pointIn(phone.control('Tilt up')), 1);
+  await phone.fingers.up(0);
+  await expectStopped(phone, control);
+});
+
+test('a move that arrives after the stop is stopped too', async ({
+  phone,
+  control,
+}) => {
+  await openPtz(phone);
+  control.setFault('ptzMove', {kind: 'slow', ms: 800});
+  await phone.fingers.tap(await pointIn(phone.control('Pan left')));
+  await until(() => sent(control).join(' ')).toMatch(/^stop.* left.* stop$/);
+  await expectStopped(phone, control);
+});
+
+test('dropped stops are retried, and the screen is honest meanwhile', async ({
+  phone,
+  control,
+}) => {
+  await openPtz(phone);
+  await hold(phone, control);
+  control.setFault('ptzStop', {kind: 'drop'});
+  await phone.fingers.up();
+  await expect(phone.text(/Stopping…/)).toBeVisible();
+  await expect(phone.text(/Camera may still be moving/)).toBeVisible();
+  expect(control.head('c1').moving).toBe(true);
+  control.clearFaults();
+  await expectStopped(phone, control);
+  await expect(phone.text(/Camera may still be moving/)).toHaveCount(0);
+});
+
+test('a token that expires mid-hold is renewed, and the release still stops', async ({
+  phone,
+  control,
+}) => {
+  await openPtz(phone);
+  await phone.untilLive(1);
+  await hold(phone, control);
+  const expiredAt = Date.now();
+  control.expireAccessTokens();
+  await until(() =>
+    control
+      .requests({call: 'ptzMove'})
+      .map(({status}) => status)
+      .join(),
+  ).toMatch(/401,204/);
+  // The picture takes the new token too, without waiting for the hold to end.
+  await until(
+    () => control.requests({call: 'live', since: expiredAt}).length,
+  ).toBeGreaterThan(0);
+  control.expireAccessTokens();
+  await phone.fingers.up();
+  await expectStopped(phone, control);
+});
+
+test("a screen reader's activation gives a nudge", async ({phone, control}) => {
+  await openPtz(phone);
+  await phone.control('Tilt down').press('Enter');
+  await until(() => sent(control).join(' ')).toMatch(/^down stop/);
+});
+
+test('the last of 256 presets can be reached, and an empty list says so', async ({
+  phone,
+  page,
+  control,
+}) => {
+  const presets = Array.from({length: 256}, (_, n) => ({
+    id: `p${n}`,
+    name: n ? `Spot ${n}` : 'Home',
+    index: n,
+  }));
+  control.setPresets('c1', presets.reverse());
+  await openPtz(phone);
+  await phone.control('Home').hover();
+  await until(async () => {
+    await page.mouse.wheel(0, 5000);
+    return phone.control('Spot 255').count();
+  }).toBe(1);
+  await phone.tap('Spot 255');
+  await until(() => control.ptzCommands('c1')).toMatchObject([{index: 255}]);
+
+  control.setPresets('c1', []);
+  await phone.tap('Close panel');
+  await leaveAndReturn(phone);
+  await phone.tap('PTZ');
+  await expect(phone.text('This camera has no presets.')).toBeVisible();
+});
+
+test.describe('with a picture that follows the head', () => {
+  test.use({serverOptions: {ptzVideo: true}});
+
+  test('the panel tells the delay, and never covers the picture', async ({
+    phone,
+    page,
+    control,
+  }) => {
+    await openPtz(phone);
+    await expect(phone.text(/^Picture is \d\.\d s behind$/)).toBeVisible();
+    await hold(phone, control);
+    await phone.fingers.up();
+    await expect(phone.text('Stopped, picture catching up')).toBeVisible();
+
+    const boxes = () =>
+      Promise.all(
+        [
+          page.locator('video'),
+          phone.control('Close panel'),
+          phone.control('Pan left'),
+        ].map(part => part.boundingBox()),
+      );
+    const [picture, close] = await boxes();
+    expect(close.y).toBeGreaterThanOrEqual(picture.y + picture.height - 1);
+    await page.setViewportSize({width: 844, height: 390});
+    await until(async () => {
+      const [beside, , pad] = await boxes();
+      return pad.x - beside.x - beside.width;
+    }).toBeGreaterThan(0);
+  });
+});
