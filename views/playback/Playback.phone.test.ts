@@ -34,6 +34,7 @@ describe('a recording', () => {
   test('runs at 8×: by rate on Android, by steps on iOS', async () => {
     await openLastHour();
     const player = await recordingPlayer();
+    await eventually(() => expect(player.playing).toBe(true));
     await tap('8×');
     await eventually(() => expect(player.position).toBeGreaterThan(10));
 
