@@ -1,5 +1,5 @@
 import {fromByteArray} from 'base64-js';
-import {isWholeJpeg} from '../core/media/wholeFile';
+import {isWholeJpeg} from '../core/media/jpeg';
 import {Observable, type Readable} from '../core/observable';
 import type {Still} from '../core/player';
 import {ProblemError} from '../core/problem';
@@ -36,7 +36,8 @@ export class Stills {
     signal: AbortSignal,
   ): Promise<boolean> {
     const still = await this.at(cameraId, undefined, width, signal);
-    if (still) {
+    // The very same picture again is no newer, whenever it was asked for.
+    if (still && still.uri !== this.kept.get().get(cameraId)?.uri) {
       const others = [...this.kept.get()].filter(([id]) => id !== cameraId);
       this.kept.set(
         new Map([...others.slice(1 - MOST_KEPT), [cameraId, still]]),

@@ -84,7 +84,12 @@ export function useLiveFeed(
   ]);
 
   const view = useValue(wanted && stream ? stream.view : idle);
-  const still = useValue(useMemo(() => stills.of(id), [stills, id]));
+  const kept = useValue(useMemo(() => stills.of(id), [stills, id]));
+  // A frozen camera's snapshot is of its last picture, not of when it was asked for.
+  const still = kept && {
+    ...kept,
+    at: Math.min(kept.at, view.frozenSince ?? Infinity),
+  };
   return {
     ...view,
     status: online && camera.online ? view.status : 'offline',

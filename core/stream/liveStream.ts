@@ -47,6 +47,7 @@ const WATCH_PERIOD_MS = SECOND / 2;
 /** A restart waits this long for a fresh still to hide behind. */
 const STILL_PATIENCE_MS = SECOND / 2;
 const STILL_PERIOD_MS = 3 * SECOND;
+const STILLS_BEFORE_RETRY = 10;
 /** Stalls may put the picture this far behind before it is restarted. */
 const MOST_STALLED_MS = {watching: 8 * SECOND, steering: 3 * SECOND};
 
@@ -64,6 +65,7 @@ export class LiveStream {
   private timers: Cancel[] = [];
   private watch?: LiveWatch;
   private failures = 0;
+  private decoderFaults = 0;
   /** The playlist's end at the last try that found it standing still. */
   private stoppedEdge?: number;
   private leaveQueue?: Cancel;
@@ -91,7 +93,7 @@ export class LiveStream {
 
   /** Goes back to the live edge, if stalls have put the player behind it. */
   catchUp(): void {
-    if (this.watch?.stalledMs) {
+    if ((this.watch?.stalledMs ?? 0) > SECOND / 2) {
       this.connect();
     }
   }
@@ -132,10 +134,10 @@ export class LiveStream {
   /** A stopped playlist still has seconds of old video, which must not pass. */
   private consider(stream: OpenedStream): void {
     const {list} = stream;
-    const current =
-      isCurrent(list, this.parts.serverNow()) ||
-      (this.stoppedEdge !== undefined && list.edge !== this.stoppedEdge);
-    if (current || this.view.get().status !== 'frozen') {
+    const current = isCurrent(list, this.parts.serverNow());
+    // It has grown since the last try, but may have stopped again since.
+    const grew = list.edge !== (this.stoppedEdge ?? list.edge);
+    if (current || grew || this.view.get().status !== 'frozen') {
       this.play(stream, current);
     } else {
       this.freezeAt(list);
@@ -153,8 +155,8 @@ export class LiveStream {
       onProgress: progress => {
         if (watch === this.watch) {
           meter.sample(progress, clock.now());
-          if (watch.progress(progress, clock.now())) {
-            this.moved(progress, source.liveOffsetMs ?? 0, current);
+          if (watch.progress(progress, clock.now()) && current) {
+            this.moved(progress, (source.liveOffsetMs ?? 0) + watch.stalledMs);
           }
         }
       },
@@ -194,22 +196,14 @@ export class LiveStream {
     this.timers.push(clock.after(Math.max(first.segmentMs / 2, SECOND), look));
   }
 
-  private moved(
-    progress: PlayerProgress,
-    offsetMs: number,
-    current: boolean,
-  ): void {
+  private moved({pictureTime}: PlayerProgress, reckonedDelayMs: number): void {
     const now = this.parts.serverNow();
-    this.delayMs = delayOf(progress.pictureTime, now);
-    this.view.update({showsVideo: true});
-    if (current) {
-      this.pictureAt =
-        now - (this.delayMs ?? offsetMs + (this.watch?.stalledMs ?? 0));
-      if (this.view.get().status !== 'live') {
-        this.failures = 0;
-        this.view.update({status: 'live'});
-        this.endTurn?.();
-      }
+    this.delayMs = delayOf(pictureTime, now);
+    this.pictureAt = now - (this.delayMs ?? reckonedDelayMs);
+    if (this.view.get().status !== 'live') {
+      this.failures = 0;
+      this.view.update({status: 'live', showsVideo: true});
+      this.endTurn?.();
     }
   }
 
@@ -222,7 +216,8 @@ export class LiveStream {
         this.connect();
       }
     } else if (watch.fault === 'decoder') {
-      this.showStills();
+      // The first may be a passing fault. After a second, trying again would be a loop.
+      this.showStills(this.decoderFaults++ ? Infinity : STILLS_BEFORE_RETRY);
     } else if (watch.hasMoved) {
       this.pictureAt ??= this.parts.serverNow();
       this.fail();
@@ -255,7 +250,7 @@ export class LiveStream {
     this.timers.push(this.parts.clock.after(delay, () => this.connect()));
   }
 
-  private async showStills(): Promise<void> {
+  private async showStills(count: number): Promise<void> {
     this.abandon();
     const {signal} = this.attempt;
     this.view.set({...IDLE_VIEW, status: 'stills'});
@@ -265,7 +260,11 @@ export class LiveStream {
     }
     if (renewed) {
       const {clock} = this.parts;
-      this.timers.push(clock.after(STILL_PERIOD_MS, () => this.showStills()));
+      this.timers.push(
+        clock.after(STILL_PERIOD_MS, () =>
+          count > 1 ? this.showStills(count - 1) : this.connect(),
+        ),
+      );
     } else {
       this.fail({kind: 'unsupportedVideo'});
     }

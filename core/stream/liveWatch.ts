@@ -1,12 +1,14 @@
 import {SECOND} from '../clock';
-import type {PlayerFault, PlayerProgress} from '../player';
+import {
+  type PlayerFault,
+  type PlayerProgress,
+  PROGRESS_INTERVAL_MS,
+} from '../player';
 
 const FIRST_FRAME_MS = 15 * SECOND;
 const FROZEN_AFTER_MS = 5 * SECOND;
 /** An error counts only if no picture follows it for this long. */
 const FAULT_GRACE_MS = 2.5 * SECOND;
-/** A longer wait between pictures is a stall, and puts the player behind. */
-const STALL_MS = SECOND;
 
 /** Judges one live player by whether its picture moves, not by what it claims. */
 export class LiveWatch {
@@ -25,11 +27,14 @@ export class LiveWatch {
 
   /** Takes a progress report, and tells whether the picture has moved. */
   progress({position}: PlayerProgress, now: number): boolean {
-    const moved = this.position !== undefined && position !== this.position;
+    const step = (position - (this.position ?? position)) * SECOND;
+    const moved = step !== 0;
     this.position = position;
     if (moved) {
-      const wait = now - (this.movedAt ?? now);
-      this.stalledMs += wait > STALL_MS ? wait : 0;
+      // Android's position drops whenever its window slides, which hides that step.
+      const played = step > 0 ? step : PROGRESS_INTERVAL_MS;
+      const lost = now - (this.movedAt ?? now) - played;
+      this.stalledMs = Math.max(0, this.stalledMs + lost);
       this.movedAt = now;
       this.fault = undefined;
     }
