@@ -1,7 +1,7 @@
 import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {KeyboardAvoidingView, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useOnline} from '../helpers/services';
+import {useOnline, useServices, useValue} from '../helpers/services';
 import {useText} from '../helpers/text';
 import {chrome, themed} from '../helpers/theme';
 import {Banner} from './Banner';
@@ -19,18 +19,23 @@ interface Props extends TopBarProps {
   actions?: ReactNode;
   /** A screen of pictures is black in both themes. */
   dark?: boolean;
+  /** The camera whose PTZ warnings the screen gives by itself. */
+  steers?: string;
 }
 
 /** The black frame, the top bar and the Offline banner round a page. */
 export const Screen: FC<PropsWithChildren<Props>> = ({
   actions,
   dark,
+  steers,
   children,
   ...bar
 }) => {
   const styles = useLook();
   const say = useText(messages);
   const online = useOnline();
+  const {ptz} = useServices();
+  const runaways = useValue(ptz.inDoubt).filter(id => id !== steers);
   const {top, left, right, bottom} = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -44,6 +49,12 @@ export const Screen: FC<PropsWithChildren<Props>> = ({
         ]}>
         <TopBar {...bar}>{actions}</TopBar>
         {!online && <Banner text={say('offline')} />}
+        {runaways.length > 0 && (
+          <Banner
+            text={say('runaway')}
+            onRetry={() => runaways.forEach(id => ptz.controller(id).stop())}
+          />
+        )}
         <View
           style={[styles.page, dark && styles.dark, {paddingBottom: bottom}]}>
           {children}

@@ -215,6 +215,10 @@ test('dropped stops are retried, and the screen is honest meanwhile', async ({
   await phone.fingers.up();
   await expect(phone.text(/Stopping…/)).toBeVisible();
   await expect(phone.text(/Camera may still be moving/)).toBeVisible();
+  await phone.tap('Back');
+  await expect(
+    phone.text(/^Camera may still be moving: its stop/),
+  ).toBeVisible();
   expect(control.head('c1').moving).toBe(true);
   control.clearFaults();
   await expectStopped(phone, control);

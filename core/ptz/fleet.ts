@@ -1,4 +1,5 @@
 import type {Cancel, Clock} from '../clock';
+import {Observable} from '../observable';
 import {Alarm} from './alarm';
 import {PtzController} from './controller';
 import type {PtzLink} from './link';
@@ -21,6 +22,8 @@ export interface FleetOptions {
 
 /** One controller a camera, for longer than any screen lives. */
 export class PtzFleet {
+  /** The cameras that may still be moving, for a warning on any screen. */
+  readonly inDoubt = new Observable<string[]>([]);
   private readonly controllers = new Map<string, PtzController>();
   private readonly waiting = new Set<() => void>();
   /** Never restarts: the server remembers it for as long as the app runs. */
@@ -80,6 +83,7 @@ export class PtzFleet {
   reset(): void {
     const dropped = [...this.controllers.values()];
     this.controllers.clear();
+    this.inDoubt.set([]);
     dropped.forEach(controller => controller.dispose());
     this.stopWaiting();
   }
@@ -103,6 +107,19 @@ export class PtzFleet {
         }
       }
     });
+    const noteDoubt = (): void => {
+      const doubtful =
+        controller.owesStop.get() &&
+        controller.view.get().stopping === 'doubtful';
+      const ids = this.inDoubt.get();
+      if (doubtful !== ids.includes(cameraId)) {
+        this.inDoubt.set(
+          doubtful ? [...ids, cameraId] : ids.filter(id => id !== cameraId),
+        );
+      }
+    };
+    controller.view.subscribe(noteDoubt);
+    controller.owesStop.subscribe(noteDoubt);
     this.controllers.set(cameraId, controller);
     return controller;
   }

@@ -108,6 +108,7 @@ export const CameraWatch: FC<{camera: Camera}> = ({camera}) => {
     <View style={styles.fill} onLayout={onLayout}>
       <Screen
         dark
+        steers={camera.id}
         title={camera.name}
         onBack={navigator.back}
         actions={wide && buttons}>
@@ -124,7 +125,7 @@ export const CameraWatch: FC<{camera: Camera}> = ({camera}) => {
               words={words}
               width={size?.width ?? 0}
             />
-            {steerable && <PtzFeedback cameraId={camera.id} />}
+            {camera.ptz && <PtzFeedback cameraId={camera.id} />}
           </View>
           {panelOpen && (
             <PtzPanel
