@@ -128,6 +128,12 @@ export class Session {
     }
     if (this.clock.now() >= this.current.accessExpiresAt) {
       await this.renew();
+    } else if (
+      this.clock.now() >= this.current.renewAt &&
+      !this.renewalFailures
+    ) {
+      // The timer is late: it does not count the time that a phone is asleep.
+      this.renewAfter(0);
     }
     const {accessToken} = this.current;
     let reply = await attempt();
