@@ -27,20 +27,6 @@ function pathOf(uri: string): string {
 
 const fileUrl = (path: string): string => `file://${encodeURI(path)}`;
 
-/** Makes the file and fills it, and takes it away again if that fails. */
-async function fill(
-  uri: string,
-  write: () => Promise<unknown>,
-): Promise<string> {
-  try {
-    await write();
-    return uri;
-  } catch (error) {
-    await removeIfThere(pathOf(uri));
-    throw error;
-  }
-}
-
 export const downloads: Downloads = {
   // From Android 11 on no permission is needed, and asking comes back blocked.
   askAccess: async () =>
@@ -53,14 +39,11 @@ export const downloads: Downloads = {
     return free > 0 ? free : undefined;
   },
   isNameTaken: name => fs.exists(pathOf(name)),
-  async publish(draft, name, mimeType) {
+  async reserve(name, mimeType) {
     if (isAndroidFrom(29)) {
-      const uri = await MediaCollection.createMediafile(
+      return MediaCollection.createMediafile(
         {name, parentFolder: '', mimeType},
         'Download',
-      );
-      return fill(uri, () =>
-        MediaCollection.writeToMediafile(uri, draftPath(draft)),
       );
     }
     if (!(await fs.exists(folder))) {
@@ -70,10 +53,15 @@ export const downloads: Downloads = {
       // iOS would copy the footage into the user's own iCloud backup.
       await BlobUtil.ios.excludeFromBackupKey(folder);
     }
-    // A move on iOS is all or nothing. Old Android's Downloads is another volume.
-    return fill(name, () =>
-      (isAndroid ? fs.cp : fs.mv)(draftPath(draft), pathOf(name)),
-    );
+    return name;
+  },
+  async fill(uri, draft) {
+    if (isAndroidFrom(29)) {
+      await MediaCollection.writeToMediafile(uri, draftPath(draft));
+    } else {
+      // A move on iOS is all or nothing. Old Android's Downloads is another volume.
+      await (isAndroid ? fs.cp : fs.mv)(draftPath(draft), pathOf(uri));
+    }
   },
   async locate(uri) {
     const path = pathOf(uri);

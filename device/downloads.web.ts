@@ -26,10 +26,10 @@ export const downloads: Downloads = {
     return quota && quota - usage;
   },
   isNameTaken: async name => (await get(name, copies)) !== undefined,
-  async publish(draft, name, mimeType) {
+  reserve: async name => name,
+  async fill(name, draft, mimeType) {
     await set(name, draftBlob(draft, mimeType), copies);
     await handToBrowser(name, name);
-    return name;
   },
   locate,
   async remove(uri) {

@@ -220,7 +220,10 @@ export const SCENES = {
     500: WILL_NOT_PLAY,
     junk: WILL_NOT_PLAY,
   }),
-  playbackSegment: reviewing(always(WILL_NOT_PLAY), true),
+  playbackSegment: reviewing(
+    {...always(WILL_NOT_PLAY), hang: /will not play|Server unreachable/},
+    true,
+  ),
   snapshot: saving(
     async phone => {
       await phone.openGrid();
@@ -230,7 +233,7 @@ export const SCENES = {
       await phone.untilLive(1);
       await phone.tap('Screenshot');
     },
-    {403: /does not allow this/, 404: HARMLESS, junk: /arrived incomplete/},
+    {403: HARMLESS, 404: HARMLESS, junk: /arrived incomplete/},
   ),
   clip: saving(
     async phone => {

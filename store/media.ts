@@ -42,6 +42,8 @@ const itemSchema = object({
   cameraName: string().default(''),
   capturedAt: time.required(),
   endsAt: time,
+  footageMs: time,
+  partialUri: string(),
   timeZone: string().transform(zone => (isKnownZone(zone) ? zone : undefined)),
   status: string()
     .oneOf(['pending', 'downloading', 'done', 'failed'] as const)

@@ -3,9 +3,15 @@ import {MIME_TYPES, type SavedMedia} from '../core/media/savedMedia';
 import type {Camera, Span} from '../core/model';
 import {type Problem, ProblemError, toProblem} from '../core/problem';
 import {downloads} from '../device/downloads';
+import {drafts} from '../device/drafts';
 import type {Capture} from '../vms/saver';
 import {selectOwner} from './account';
-import {mediaAdded, mediaChanged, mediaForgotten} from './media';
+import {
+  mediaAdded,
+  mediaChanged,
+  mediaForgotten,
+  selectAllMedia,
+} from './media';
 import type {Thunk} from './rootReducer';
 import {selectZone} from './view';
 
@@ -17,6 +23,7 @@ const FRESH = {
   bytes: 0,
   progress: 0,
   problem: undefined,
+  partialUri: undefined,
 } as const;
 
 /** Saves an item that is in the list, for the first time or again. */
@@ -39,7 +46,7 @@ export const runSave =
         capture,
         report,
       });
-      report({...saved, status: 'done', progress: 1});
+      report({...saved, status: 'done', progress: 1, partialUri: undefined});
       return undefined;
     } catch (error) {
       const problem: Problem = save.signal.aborted
@@ -55,7 +62,7 @@ export const runSave =
 const saveNew =
   (
     camera: Camera,
-    what: Pick<SavedMedia, 'type' | 'capturedAt' | 'endsAt'>,
+    what: Pick<SavedMedia, 'type' | 'capturedAt' | 'endsAt' | 'footageMs'>,
     capture?: Capture,
   ): Saving =>
   (dispatch, getState) => {
@@ -79,8 +86,11 @@ export const saveStill = (
 ): Saving =>
   saveNew(camera, {type: 'image', capturedAt: Math.round(at)}, capture);
 
-export const saveClip = (camera: Camera, {start, end}: Span): Saving =>
-  saveNew(camera, {type: 'video', capturedAt: start, endsAt: end});
+export const saveClip = (
+  camera: Camera,
+  {start, end, footageMs}: Span & {footageMs: number},
+): Saving =>
+  saveNew(camera, {type: 'video', capturedAt: start, endsAt: end, footageMs});
 
 export const cancelSave =
   (id: string): Thunk =>
@@ -106,3 +116,15 @@ export const shareMedia =
   ({fileUri = '', fileName = '', type}: SavedMedia): Thunk<Promise<void>> =>
   () =>
     downloads.share(fileUri, fileName, MIME_TYPES[type]);
+
+/** Removes what a killed app left half written. */
+export const sweepUnfinished =
+  (): Thunk<Promise<void>> => async (dispatch, getState) => {
+    await drafts.dropAll();
+    for (const {id, partialUri} of selectAllMedia(getState())) {
+      if (partialUri) {
+        await downloads.remove(partialUri);
+        dispatch(mediaChanged({id, partialUri: undefined}));
+      }
+    }
+  };

@@ -1,9 +1,9 @@
 import {Dimensions} from 'react-native';
-import {drafts} from '../device/drafts';
 import {lifecycle} from '../device/lifecycle';
 import {selectAccount} from './account';
 import type {App} from './createApp';
 import {mirrorToKeychain, readKeychain} from './keychain';
+import {sweepUnfinished} from './mediaThunks';
 import {forgetSession, reloadAccess} from './sessionThunks';
 
 /**
@@ -47,8 +47,12 @@ export async function startApp(app: App): Promise<void> {
     forbidden: reload,
   };
 
-  await Promise.all([app.loaded, drafts.dropAll().catch(() => {})]);
-  await restoreSession(app);
+  await app.loaded;
+  // What cannot be swept now is tried again at the next launch.
+  await Promise.all([
+    restoreSession(app),
+    store.dispatch(sweepUnfinished()).catch(() => {}),
+  ]);
 
   lifecycle.watchPhase(phase => {
     if (phase === 'background') {

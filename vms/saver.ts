@@ -3,7 +3,8 @@ import {fileNameOf} from '../core/media/fileName';
 import type {DownloadReply, Downloads, Drafts} from '../core/media/files';
 import {MIME_TYPES, type SavedMedia} from '../core/media/savedMedia';
 import {watchDownload} from '../core/media/watchDownload';
-import {isBlankJpeg, isWholeJpeg, isWholeMp4} from '../core/media/wholeFile';
+import {isBlankJpeg, isWholeJpeg} from '../core/media/jpeg';
+import {isWholeMp4} from '../core/media/mp4';
 import type {Shot} from '../core/player';
 import {isProblem, ProblemError} from '../core/problem';
 import {resolveUrl} from '../core/url';
@@ -50,16 +51,16 @@ export class Saver {
     if (!(await downloads.askAccess())) {
       throw new ProblemError('noFolderAccess');
     }
-    const seconds =
-      ((item.endsAt ?? item.capturedAt) - item.capturedAt) / SECOND;
-    await this.expectRoom(seconds * CLIP_BYTES_PER_SECOND);
+    await this.expectRoom(
+      ((item.footageMs ?? 0) / SECOND) * CLIP_BYTES_PER_SECOND,
+    );
     job.report({status: 'downloading'});
     try {
       const made = await (item.type === 'image'
         ? this.draftStill(job, draft)
         : this.draftClip(job, draft));
       const published = this.publishing.then(() =>
-        this.publish({...item, ...made}, draft),
+        this.publish({...job, item: {...item, ...made}}, draft),
       );
       this.publishing = published.catch(() => {});
       return {...made, ...(await published)};
@@ -108,7 +109,7 @@ export class Saver {
         at,
       };
     } catch (error) {
-      if (!isProblem(error, 'notFound')) {
+      if (!isProblem(error, 'notFound', 'forbidden')) {
         throw error;
       }
     }
@@ -124,7 +125,7 @@ export class Saver {
     draft: string,
   ): Promise<Partial<SavedMedia>> {
     const {drafts, session} = this.parts;
-    const {cameraId, capturedAt, endsAt = capturedAt} = job.item;
+    const {cameraId, capturedAt, endsAt = capturedAt, footageMs = 0} = job.item;
     const url = session.paths.clip(cameraId, {start: capturedAt, end: endsAt});
     const reply = await session.withToken(url, () =>
       this.download(url, job, draft),
@@ -135,7 +136,11 @@ export class Saver {
     const bytes = await drafts.size(draft);
     const whole =
       bytes === (reply.contentLength ?? bytes) &&
-      (await isWholeMp4(bytes, (at, length) => drafts.read(draft, at, length)));
+      (await isWholeMp4(
+        bytes,
+        (at, length) => drafts.read(draft, at, length),
+        reply.contentLength ? undefined : footageMs,
+      ));
     if (!whole) {
       throw new ProblemError('brokenFile');
     }
@@ -177,7 +182,7 @@ export class Saver {
   }
 
   private async publish(
-    item: SavedMedia,
+    {item, report}: SaveJob,
     draft: string,
   ): Promise<Partial<SavedMedia>> {
     const {downloads} = this.parts;
@@ -186,11 +191,14 @@ export class Saver {
       copy++;
     }
     const fileName = fileNameOf(item, copy);
-    const fileUri = await downloads.publish(
-      draft,
-      fileName,
-      MIME_TYPES[item.type],
-    );
+    const fileUri = await downloads.reserve(fileName, MIME_TYPES[item.type]);
+    report({partialUri: fileUri});
+    try {
+      await downloads.fill(fileUri, draft, MIME_TYPES[item.type]);
+    } catch (error) {
+      await downloads.remove(fileUri);
+      throw error;
+    }
     return {fileName, fileUri};
   }
 }

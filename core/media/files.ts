@@ -35,8 +35,10 @@ export interface Downloads {
   /** Nothing if the device will not say. */
   freeBytes(): Promise<number | undefined>;
   isNameTaken(name: string): Promise<boolean>;
-  /** Puts a draft in the folder, and gives the `uri` to store for it. */
-  publish(draft: string, name: string, mimeType: string): Promise<string>;
+  /** Makes room for a file, and gives the `uri` to store for it. */
+  reserve(name: string, mimeType: string): Promise<string>;
+  /** Puts a draft there. */
+  fill(uri: string, draft: string, mimeType: string): Promise<void>;
   /** An address that an image or a player can show, or null if the file is gone. */
   locate(uri: string): Promise<string | null>;
   remove(uri: string): Promise<void>;

@@ -9,8 +9,9 @@ export interface SavedMedia {
   cameraName: string;
   /** The footage's time, not the time of saving. */
   capturedAt: number;
-  /** Where a clip ends. */
+  /** Where a clip ends, and how much was recorded up to there. */
   endsAt?: number;
+  footageMs?: number;
   /** The site's zone, which its times are shown in. */
   timeZone?: string;
   status: 'pending' | 'downloading' | 'done' | 'failed';
@@ -21,6 +22,8 @@ export interface SavedMedia {
   fileName?: string;
   fileUri?: string;
   thumbnailUri?: string;
+  /** The file in Downloads, for as long as it is still being written. */
+  partialUri?: string;
   problem?: Problem;
 }
 

@@ -2,7 +2,7 @@ import {MINUTE} from '../clock';
 import {limits} from '../limits';
 import type {Span} from '../model';
 import {wholeSecond} from './range';
-import {fitInside, holds, lengthOf, spanFrom} from './spans';
+import {fitInside, lengthOf, mergeSpans, spanFrom} from './spans';
 
 const CLIP_AROUND_PLAYHEAD_MS = 2 * MINUTE;
 
@@ -32,7 +32,15 @@ export function faultOfClip(
   return first && first.start < clip.end ? undefined : 'clipEmpty';
 }
 
-export function hasGap(clip: Span, recordings: Span[]): boolean {
-  const first = spanFrom(recordings, clip.start);
-  return !holds(first, clip.start) || first.end < clip.end;
+/** A clip cut down to its first and last recorded moments, and how much footage it holds. */
+export function recordedPart(
+  clip: Span,
+  recordings: Span[],
+): Span & {footageMs: number} {
+  const parts = mergeSpans(recordings, clip);
+  return {
+    start: parts[0]?.start ?? clip.start,
+    end: parts[parts.length - 1]?.end ?? clip.start,
+    footageMs: parts.reduce((sum, part) => sum + lengthOf(part), 0),
+  };
 }

@@ -9,7 +9,7 @@ const range = {start: 0, end: 3_600_000};
 /** A lane with a player that seeks in 100 ms, and runs at `pace` times what it is asked. */
 function playerLane(
   clock,
-  {spans = [range], pace = 1, fastest = 8, open = async () => {}},
+  {spans = [range], pace = 1, fastest = 8, fault, open = async () => {}},
 ) {
   const player = {position: 0, reel: undefined, rates: new Set()};
   const lane = new Lane({
@@ -25,8 +25,8 @@ function playerLane(
   let mounted;
   every(clock, 100, () => {
     const {mount, paused, rate} = lane.view.get();
-    if (!mount) {
-      return;
+    if (!mount || fault) {
+      return mount?.events.onFault(fault);
     }
     if (mount !== mounted) {
       mounted = mount;
@@ -187,4 +187,19 @@ test('a new player, for a token or after the background, begins at the same mome
     lanes[0].picture(),
     conductor.state.get().playing,
   ]).toEqual([left, left, false]);
+});
+
+test('a seek that a loading player lost is made again', async () => {
+  const {clock, lanes, conductor} = playing([{}], 1, 90_000);
+  await clock.advance(0);
+  conductor.seek(80_000);
+  await clock.advance(1000);
+  expect(Math.abs(lanes[0].picture() - 80_800)).toBeLessThan(300);
+});
+
+test('video that the device cannot decode says so, and nothing is skipped', async () => {
+  const {clock, lanes, conductor} = playing([{fault: 'format'}], 1, 90_000);
+  await clock.advance(60_000);
+  expect(lanes[0].lane.view.get().problem).toEqual({kind: 'unsupportedVideo'});
+  expect(conductor.time.get()).toBe(90_000);
 });

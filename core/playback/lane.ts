@@ -6,6 +6,7 @@ import {
   createMount,
   type Mount,
   PROGRESS_INTERVAL_MS,
+  type PlayerFault,
   type PlayerProgress,
   shoot,
   type Shot,
@@ -14,6 +15,12 @@ import {
 import {type Problem, toProblem} from '../problem';
 import {ByteMeter} from '../stream/byteMeter';
 import type {OpenedStream} from '../stream/openedStream';
+import {
+  isBadFootage,
+  patienceAfter,
+  strideAfter,
+  whyStuck,
+} from './laneTrouble';
 import {reelAt, toClockTime, toPlayerTime} from './reel';
 import {holds, spanFrom} from './spans';
 
@@ -40,15 +47,6 @@ export interface LaneParts {
 const BUFFER_MS = 12 * SECOND;
 const LANDING_TOLERANCE_MS = 0.75 * SECOND;
 const LATE_AFTER_MS = 5 * SECOND;
-const STUCK_AFTER_MS = 10 * SECOND;
-const STUCK_AFTER_FAULT_MS = SECOND;
-/** What will not play is crossed in strides, so little good footage goes with it. */
-const STRIDES = [0, 5, 10, 15, 30].map(n => n * SECOND);
-const LONGEST_STRIDE = MINUTE;
-
-/** A fault of the footage itself, which waiting will not mend. */
-const isBadFootage = ({kind, status}: Problem): boolean =>
-  ['notFound', 'badStream', 'tooLarge'].includes(kind) || status === 500;
 
 /** One camera's player in a playback. It goes where the conductor's clock is. */
 export class Lane {
@@ -62,14 +60,15 @@ export class Lane {
   });
   /** Told when the player has news that the clock may be waiting for. */
   onChange = (): void => {};
-  canPlayFast = true;
+  canPlayFast = false;
   /** The time on the picture, or the time it is being taken to. */
   time = 0;
   private reel?: Span;
   private steppedFrom = 0;
   private aimedAt = 0;
   private heardAt = 0;
-  private faulted = false;
+  private fault?: PlayerFault;
+  private hasPlayed = false;
   private broken?: Span;
   private failures = 0;
   private retryAt = 0;
@@ -115,7 +114,7 @@ export class Lane {
   follow(time: number): void {
     const now = this.parts.clock.now();
     if (this.isStuck(now)) {
-      this.giveUp({kind: 'badStream'});
+      this.giveUp(whyStuck(this.fault, this.hasPlayed, this.failures));
     }
     if (time - this.time > LANDING_TOLERANCE_MS) {
       // The clock has gone on without this lane, so its still is out of date.
@@ -130,7 +129,7 @@ export class Lane {
   /** Goes to `time`. A far jump is worth a still, which comes sooner than video. */
   jump(time: number, withStill: boolean): void {
     const {mount} = this.view.get();
-    if (mount && holds(this.reel, time) && !this.faulted) {
+    if (mount && holds(this.reel, time) && !this.fault) {
       this.failures = this.status === 'ready' ? 0 : this.failures;
       this.aimAt(time, withStill);
       mount.handle.current?.seek(toPlayerTime(this.reel, time));
@@ -182,7 +181,7 @@ export class Lane {
     this.release();
     const reel = (this.reel = reelAt(recording, time));
     const {signal} = (this.opening = new AbortController());
-    this.faulted = false;
+    this.fault = undefined;
     this.aimAt(time, withStill);
     try {
       const stream = await this.parts.open(reel, signal);
@@ -220,7 +219,17 @@ export class Lane {
     const mount = createMount(
       {uri, headers, startAt, bufferMs: BUFFER_MS},
       {
-        onLoad: ({canPlayFast}) => (this.canPlayFast = canPlayFast),
+        onLoad: ({canPlayFast}) => {
+          this.canPlayFast = canPlayFast;
+          // Both phone players lose a seek that is made before they have loaded.
+          if (
+            mounted() &&
+            this.status === 'loading' &&
+            this.time !== toClockTime(reel, startAt)
+          ) {
+            mount.handle.current?.seek(toPlayerTime(reel, this.time));
+          }
+        },
         // Paused at its very start, an iOS player reports no position.
         onReady: () => {
           if (mounted() && startAt === 0 && this.status === 'loading') {
@@ -234,7 +243,7 @@ export class Lane {
           }
         },
         onEnd: () => mounted() && this.finish(reel),
-        onFault: () => (this.faulted ||= mounted()),
+        onFault: fault => mounted() && (this.fault = fault),
       },
     );
     this.heardAt = this.parts.clock.now();
@@ -258,6 +267,7 @@ export class Lane {
       return;
     } else {
       this.failures = 0;
+      this.hasPlayed = true;
     }
     this.time = Math.max(time, this.time);
     this.heardAt = this.parts.clock.now();
@@ -282,15 +292,14 @@ export class Lane {
   private isStuck(now: number): boolean {
     const {mount, paused, status} = this.view.get();
     const expectsNews = mount && (status === 'loading' || !paused);
-    const patience = this.faulted ? STUCK_AFTER_FAULT_MS : STUCK_AFTER_MS;
+    const patience = patienceAfter(this.fault, this.failures);
     return Boolean(expectsNews) && now - this.heardAt > patience;
   }
 
-  /** The first stride is 0: a lost token or a blip deserves a second try in place. */
   private giveUp(problem: Problem): void {
     const failures = this.failures++;
     if (isBadFootage(problem)) {
-      const stride = STRIDES[failures] ?? LONGEST_STRIDE;
+      const stride = strideAfter(failures);
       this.broken = stride
         ? {start: this.time - MINUTE, end: this.time + stride}
         : undefined;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {momentOf, wallClock} from '../zonedTime';
-import {faultOfClip, suggestedClip} from './clip';
+import {faultOfClip, recordedPart, suggestedClip} from './clip';
 import {draftOfSpan, faultOfDraft, lastNight, spanOfDraft} from './range';
 import {ticksOf} from './timeline';
 
@@ -110,4 +110,17 @@ test('a clip is the whole of a short range, or two minutes of a long one', () =>
     'clipTooLong',
   );
   expect(faultOfClip({start: HOUR, end: HOUR + 1}, [long])).toBe('clipEmpty');
+});
+
+test('a clip over gaps begins and ends with its footage', () => {
+  const recordings = [
+    {start: 20, end: 30},
+    {start: 50, end: 70},
+    {start: 200, end: 300},
+  ];
+  expect(recordedPart({start: 0, end: 100}, recordings)).toEqual({
+    start: 20,
+    end: 70,
+    footageMs: 30,
+  });
 });

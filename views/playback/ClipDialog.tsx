@@ -9,7 +9,7 @@ import {IconButton} from '../../components/icons/IconButton';
 import {useSaveFeedback} from '../../components/useSaveFeedback';
 import {MINUTE, SECOND} from '../../core/clock';
 import type {Camera, Span} from '../../core/model';
-import {faultOfClip, hasGap} from '../../core/playback/clip';
+import {faultOfClip, recordedPart} from '../../core/playback/clip';
 import {clamp, fitInside, lengthOf} from '../../core/playback/spans';
 import {lengthText, timeText} from '../../helpers/format';
 import {useText} from '../../helpers/text';
@@ -56,10 +56,11 @@ export const ClipDialog: FC<Props> = ({
   const announce = useSaveFeedback();
   const zone = useAppSelector(selectZone);
   const fault = faultOfClip(clip, recordings);
+  const recorded = recordedPart(clip, recordings);
 
   const save = (): void => {
     onChange();
-    announce(dispatch(saveClip(camera, clip)));
+    announce(dispatch(saveClip(camera, recorded)));
   };
 
   const edgeRow = (edge: keyof Span, name: string) => {
@@ -136,10 +137,10 @@ export const ClipDialog: FC<Props> = ({
             <FormError text={say(fault)} />
           ) : (
             <Paragraph>
-              {say('clipLength', {length: lengthText(lengthOf(clip))})}
+              {say('clipLength', {length: lengthText(recorded.footageMs)})}
             </Paragraph>
           )}
-          {!fault && hasGap(clip, recordings) && (
+          {!fault && recorded.footageMs < lengthOf(clip) && (
             <Paragraph quiet>{say('clipHasGap')}</Paragraph>
           )}
         </Group>

@@ -61,7 +61,7 @@ export const messages = {
     clipTooLong: 'A clip can be 30 minutes at most.',
     clipBackwards: 'The clip must end after it starts.',
     clipEmpty: 'Nothing was recorded in these minutes.',
-    clipHasGap: 'Part of this clip has no recording.',
+    clipHasGap: 'Part of these minutes was not recorded.',
     saveClip: 'Save clip',
   },
 };

@@ -60,7 +60,7 @@ export const MediaRow: FC<Props> = ({item, onOpen, onShare, onDelete}) => {
   const say = useText(messages);
   const explain = useProblemText();
   const dispatch = useAppDispatch();
-  const {type, status, progress, capturedAt, endsAt = capturedAt} = item;
+  const {type, status, progress, capturedAt, footageMs = 0} = item;
   const file = useSavedFile(item.fileUri);
   const thumbnail = useSavedFile(
     type === 'image' ? item.fileUri : item.thumbnailUri,
@@ -81,7 +81,7 @@ export const MediaRow: FC<Props> = ({item, onOpen, onShare, onDelete}) => {
     done: () =>
       missing
         ? explain({kind: 'fileMissing'})
-        : say(type, {size, length: lengthText(endsAt - capturedAt)}),
+        : say(type, {size, length: lengthText(footageMs)}),
   };
   const state = states[status]();
   const moment = momentText(capturedAt, item.timeZone);

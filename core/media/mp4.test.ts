@@ -1,5 +1,6 @@
-import {encode} from 'jpeg-js';
-import {isBlankJpeg, isWholeJpeg, isWholeMp4} from './wholeFile';
+import {execFileSync} from 'node:child_process';
+import {ensureProgram} from '../../scripts/programs';
+import {isWholeMp4} from './mp4';
 
 function box(type, length) {
   const bytes = Buffer.alloc(length);
@@ -7,19 +8,12 @@ function box(type, length) {
   bytes.write(type, 4);
   return bytes;
 }
-const check = bytes =>
-  isWholeMp4(bytes.length, async (at, length) =>
-    bytes.subarray(at, at + length),
+const check = (bytes, footageMs) =>
+  isWholeMp4(
+    bytes.length,
+    async (at, length) => bytes.subarray(at, at + length),
+    footageMs,
   );
-const jpegOf = shade =>
-  encode(
-    {
-      width: 32,
-      height: 32,
-      data: Buffer.alloc(4096).map((_, index) => shade(index)),
-    },
-    90,
-  ).data;
 
 test('an MP4 is whole, and no shorter piece of it is', async () => {
   const clip = Buffer.concat([
@@ -49,13 +43,14 @@ test('an error page, a clip with no media and a dangling fragment are not whole'
   ).toBe(false);
 });
 
-test('a cut-off JPEG is not whole, and one of a single colour is blank', () => {
-  const picture = jpegOf(index => index % 251);
-  expect([isWholeJpeg(picture), isWholeJpeg(picture.subarray(0, -20))]).toEqual(
-    [true, false],
-  );
-  expect([isBlankJpeg(picture), isBlankJpeg(jpegOf(() => 0))]).toEqual([
+test('with no stated size, an export that ends between two fragments is not whole', async () => {
+  const args =
+    '-v error -f lavfi -i testsrc=d=20:s=64x64:r=5 -g 10 -movflags frag_keyframe+empty_moov -f mp4 -';
+  const clip = execFileSync(ensureProgram('ffmpeg'), args.split(' '));
+  const upTo = (type, from) => clip.subarray(0, clip.indexOf(type, from) - 4);
+  expect(await check(clip, 20_000)).toBe(true);
+  expect(await check(upTo('mfra', 0), 20_000)).toBe(true);
+  expect(await check(upTo('moof', Math.floor(clip.length / 2)), 20_000)).toBe(
     false,
-    true,
-  ]);
+  );
 });
