@@ -105,8 +105,10 @@ export class Session {
   /** An ordinary call: a 401 renews the token and tries once more. */
   async request(request: HttpRequest): Promise<HttpReply> {
     const {generation} = this;
-    await this.heldBack;
-    this.assertSame(generation);
+    if (this.heldBack) {
+      await this.heldBack;
+      this.assertSame(generation);
+    }
     return this.requestNow(request);
   }
 
@@ -177,7 +179,10 @@ export class Session {
   holdBack(): Cancel {
     let release: Cancel = () => {};
     const held = new Promise<void>(resolve => (release = resolve));
-    this.heldBack = Promise.all([this.heldBack, held]).then(() => {});
+    const all: Promise<void> = Promise.all([this.heldBack, held]).then(() => {
+      this.heldBack = this.heldBack === all ? undefined : this.heldBack;
+    });
+    this.heldBack = all;
     return release;
   }
 

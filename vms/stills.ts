@@ -1,4 +1,5 @@
 import {fromByteArray} from 'base64-js';
+import {SECOND} from '../core/clock';
 import {isWholeJpeg} from '../core/media/jpeg';
 import {Observable, type Readable} from '../core/observable';
 import type {Still} from '../core/player';
@@ -15,6 +16,10 @@ const stillWidth = (dp: number): number =>
 /** The server's snapshots. They stay in memory, out of every disk cache. */
 export class Stills {
   private readonly kept = new Observable(new Map<string, Still>());
+  private readonly prefetched = new Map<
+    string,
+    {fetching: Promise<boolean>; at: number}
+  >();
 
   constructor(
     private readonly session: Session,
@@ -29,12 +34,24 @@ export class Stills {
     };
   }
 
+  /** Asks for a still before its tile is drawn. The tile's own `renew` then joins in. */
+  prefetch(cameraId: string, width: number): void {
+    const fetching = this.renew(cameraId, width);
+    this.prefetched.set(cameraId, {fetching, at: this.session.serverNow()});
+  }
+
   /** Fetches a camera's live still, and tells whether there was one. */
   async renew(
     cameraId: string,
     width: number,
-    signal: AbortSignal,
+    signal?: AbortSignal,
   ): Promise<boolean> {
+    const early = this.prefetched.get(cameraId);
+    this.prefetched.delete(cameraId);
+    if (early && this.session.serverNow() - early.at < SECOND) {
+      return early.fetching;
+    }
+
     const still = await this.at(cameraId, undefined, width, signal);
     // The very same picture again is no newer, whenever it was asked for.
     if (still && still.uri !== this.kept.get().get(cameraId)?.uri) {
@@ -51,7 +68,7 @@ export class Stills {
     cameraId: string,
     time: number | undefined,
     width: number,
-    signal: AbortSignal,
+    signal?: AbortSignal,
   ): Promise<Still | null> {
     try {
       const at = time ?? this.session.serverNow();
@@ -67,7 +84,7 @@ export class Stills {
     cameraId: string,
     time: number | undefined,
     width: number | undefined,
-    signal: AbortSignal,
+    signal?: AbortSignal,
   ): Promise<Uint8Array> {
     const url = this.session.paths.snapshot(cameraId, time, width);
     const {bytes} = await this.session.request({url, binary: true, signal});
@@ -80,5 +97,6 @@ export class Stills {
 
   clear(): void {
     this.kept.set(new Map());
+    this.prefetched.clear();
   }
 }

@@ -74,7 +74,8 @@ export class LiveStream {
 
   constructor(private readonly parts: LiveParts) {
     this.unsubscribe = parts.onNewToken(() => this.queueRestart());
-    this.connect();
+    // After the tile has been drawn with the still that it has.
+    this.timers.push(parts.clock.after(0, () => this.connect()));
   }
 
   close(): void {
@@ -158,6 +159,12 @@ export class LiveStream {
           if (watch.progress(progress, clock.now()) && current) {
             this.moved(progress, (source.liveOffsetMs ?? 0) + watch.stalledMs);
           }
+        }
+      },
+      onReady: () => {
+        if (watch === this.watch && current && !watch.hasMoved) {
+          this.pictureAt = this.parts.serverNow() - (source.liveOffsetMs ?? 0);
+          this.view.update({showsVideo: true});
         }
       },
       onFault: fault => watch.suspect(fault, clock.now()),

@@ -8,6 +8,7 @@ import {IconButton} from '../../components/icons/IconButton';
 import {Screen} from '../../components/Screen';
 import {useNavigator} from '../../helpers/navigation';
 import {useText} from '../../helpers/text';
+import {useUnhurried} from '../../helpers/useUnhurried';
 import {setHidden, showAllCameras} from '../../store/cameraThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
@@ -32,7 +33,7 @@ export const CameraFilter: FC = () => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
-  const cameras = useAppSelector(selectSiteCameras);
+  const cameras = useUnhurried(useAppSelector(selectSiteCameras));
   const hidden = useAppSelector(selectHiddenIds);
   const hiddenCount = useAppSelector(selectHiddenCount);
 

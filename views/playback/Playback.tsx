@@ -3,6 +3,7 @@ import {Notice, Pending} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {useText} from '../../helpers/text';
 import {useSiteCameras} from '../../helpers/useSiteCameras';
+import {useUnhurried} from '../../helpers/useUnhurried';
 import {selectUser} from '../../store/account';
 import {useAppSelector} from '../../store/hooks';
 import {selectSiteCameras} from '../../store/selectors';
@@ -18,11 +19,12 @@ export const Playback: FC = () => {
     state => selectSiteCameras(state).length > 0,
   );
   const {loaded, problem, retry} = useSiteCameras();
+  const drawn = useUnhurried(loaded);
 
   let obstacle: ReactNode;
   if (!allowed || !siteId) {
     obstacle = <Notice text={say(allowed ? 'noSite' : 'noRight')} />;
-  } else if (!loaded) {
+  } else if (!loaded || !drawn) {
     obstacle = <Pending problem={problem} onRetry={retry} />;
   } else if (!hasCameras) {
     obstacle = <Notice text={say('noCameras')} />;
