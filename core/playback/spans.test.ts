@@ -8,12 +8,10 @@ const MINUTE = 60_000;
 const range = {start: 10 * MINUTE, end: 190 * MINUTE};
 // Whole minutes, so that segments often touch and overlap, and reach outside the range.
 const segments = fc.array(
-  fc
-    .tuple(fc.nat(200), fc.nat(50))
-    .map(([start, length]) => ({
-      start: start * MINUTE,
-      end: (start + length) * MINUTE,
-    })),
+  fc.tuple(fc.nat(200), fc.nat(50)).map(([start, length]) => ({
+    start: start * MINUTE,
+    end: (start + length) * MINUTE,
+  })),
   {maxLength: 12},
 );
 const moment = fc.integer({min: range.start, max: range.end - 1});
