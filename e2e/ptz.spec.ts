@@ -102,17 +102,6 @@ const ENDINGS = {
     await expect(phone.control('Pan left')).toBeDisabled();
     await context.setOffline(false);
   },
-  'losing the camera': async ({phone, page, control}) => {
-    await page.route('**/cameras', async route => {
-      const cameras = await (await route.fetch()).json();
-      await route.fulfill({
-        json: cameras.map(camera => ({...camera, online: false})),
-      });
-    });
-    await page.clock.fastForward(30_000);
-    await expect(phone.text('The camera is offline.')).toBeVisible();
-    expect(sent(control)).toContain('stop');
-  },
   'a reload': ({page}) => page.reload(),
 };
 
@@ -123,13 +112,27 @@ for (const [name, end] of Object.entries(ENDINGS)) {
     context,
     control,
   }) => {
-    await page.clock.install();
     await openPtz(phone);
     await hold(phone, control);
     await end({phone, page, context, control});
     await expectStopped(phone, control);
   });
 }
+
+test('a hold is ended by losing the camera', async ({phone, page, control}) => {
+  await openPtz(phone);
+  // The list is asked for before the hold, and answered during it.
+  const asked = new Promise(resolve => page.route('**/cameras', resolve));
+  await leaveAndReturn(phone);
+  const route = await asked;
+  const cameras = await (await route.fetch()).json();
+  await hold(phone, control);
+  await route.fulfill({
+    json: cameras.map(camera => ({...camera, online: false})),
+  });
+  await expect(phone.text('The camera is offline.')).toBeVisible();
+  await expectStopped(phone, control);
+});
 
 test('losing the right ends the hold, tries the stop and takes the panel away', async ({
   phone,
