@@ -7,6 +7,7 @@ import {SIZES, TO_JPEG, type Rendition} from '../footage/library';
 import {pieces, retime} from '../footage/mp4';
 import type {Variant} from '../hls';
 import {film, rawInput} from '../scenes/film';
+import {startPainter} from '../scenes/painter';
 import {views} from '../scenes/views';
 import type {State} from '../state';
 import type {Head} from './head';
@@ -57,17 +58,28 @@ function startEncoder(
   let askedAt = Date.now();
 
   async function* frames() {
-    const frameAt = film(views[camera.view], DRAWN[rendition]);
+    const painter = startPainter({view: camera.view, size: DRAWN[rendition]});
     let picture: Buffer | undefined;
-    for (let frame = first * FRAMES; Date.now() - askedAt < IDLE_MS; frame++) {
-      const due = (frame * 1000) / FPS;
-      const late = Date.now() - due;
-      await sleep(Math.max(0, -late), undefined, {ref: false});
-      // When behind, draw one frame a segment and repeat it.
-      if (!picture || late < 200 || frame % FRAMES === 0) {
-        picture = frameAt(frame / FPS, head.position(due));
+    try {
+      for (
+        let frame = first * FRAMES;
+        Date.now() - askedAt < IDLE_MS;
+        frame++
+      ) {
+        const due = (frame * 1000) / FPS;
+        const late = Date.now() - due;
+        await sleep(Math.max(0, -late), undefined, {ref: false});
+        // When behind, draw one frame a segment and repeat it.
+        if (!picture || late < 200 || frame % FRAMES === 0) {
+          picture = await painter.frameAt({
+            seconds: frame / FPS,
+            aim: head.position(due),
+          });
+        }
+        yield picture;
       }
-      yield picture;
+    } finally {
+      await painter.close();
     }
     onEnd();
   }
