@@ -1,17 +1,11 @@
 import {backoffDelay} from '../backoff';
-import {type Cancel, type Clock, every, SECOND, wait} from '../clock';
+import {type Cancel, SECOND, wait} from '../clock';
 import {Observable} from '../observable';
-import {
-  createMount,
-  type Mount,
-  type PlayerProgress,
-  shoot,
-  type Shot,
-} from '../player';
+import {type Mount, shoot, type Shot} from '../player';
 import {type Problem, toProblem} from '../problem';
-import {ByteMeter} from './byteMeter';
-import {delayOf, isCurrent, liveSource, patienceFor} from './liveRules';
-import {LiveWatch} from './liveWatch';
+import {LivePlayer, type PlayerParts} from './livePlayer';
+import {isCurrent} from './liveRules';
+import type {LiveWatch} from './liveWatch';
 import type {OpenedStream} from './openedStream';
 import type {MediaList} from './playlist';
 import type {RestartQueue} from './restartQueue';
@@ -26,15 +20,11 @@ export interface LiveView {
   showsVideo: boolean;
 }
 
-export interface LiveParts {
-  clock: Clock;
-  serverNow(): number;
-  open(signal: AbortSignal): Promise<OpenedStream>;
+export interface LiveParts extends PlayerParts {
   /** Fetches a new still, and tells whether the server gave one. */
   renewStill(signal: AbortSignal): Promise<boolean>;
   onNewToken(listener: () => void): Cancel;
   restarts: RestartQueue;
-  nearEdge: boolean;
 }
 
 export const IDLE_VIEW: LiveView = {
@@ -43,13 +33,10 @@ export const IDLE_VIEW: LiveView = {
   showsVideo: false,
 };
 
-const WATCH_PERIOD_MS = SECOND / 2;
 /** A restart waits this long for a fresh still to hide behind. */
 const STILL_PATIENCE_MS = SECOND / 2;
 const STILL_PERIOD_MS = 3 * SECOND;
 const STILLS_BEFORE_RETRY = 10;
-/** Stalls may put the picture this far behind before it is restarted. */
-const MOST_STALLED_MS = {watching: 8 * SECOND, steering: 3 * SECOND};
 
 /**
  * One camera's live picture. It is `live` only while the picture moves and its
@@ -62,8 +49,8 @@ export class LiveStream {
   /** The time on the picture that was last shown. */
   pictureAt?: number;
   private attempt = new AbortController();
-  private timers: Cancel[] = [];
-  private watch?: LiveWatch;
+  private cancelNext?: Cancel;
+  private player?: LivePlayer;
   private failures = 0;
   private decoderFaults = 0;
   /** The playlist's end at the last try that found it standing still. */
@@ -75,7 +62,7 @@ export class LiveStream {
   constructor(private readonly parts: LiveParts) {
     this.unsubscribe = parts.onNewToken(() => this.queueRestart());
     // After the tile has been drawn with the still that it has.
-    this.timers.push(parts.clock.after(0, () => this.connect()));
+    this.cancelNext = parts.clock.after(0, () => this.connect());
   }
 
   close(): void {
@@ -94,7 +81,7 @@ export class LiveStream {
 
   /** Goes back to the live edge, if stalls have put the player behind it. */
   catchUp(): void {
-    if ((this.watch?.stalledMs ?? 0) > SECOND / 2) {
+    if ((this.player?.watch.stalledMs ?? 0) > SECOND / 2) {
       this.connect();
     }
   }
@@ -139,74 +126,32 @@ export class LiveStream {
     // It has grown since the last try, but may have stopped again since.
     const grew = list.edge !== (this.stoppedEdge ?? list.edge);
     if (current || grew || this.view.get().status !== 'frozen') {
-      this.play(stream, current);
+      this.play(stream);
     } else {
       this.freezeAt(list);
     }
   }
 
-  private play(stream: OpenedStream, current: boolean): void {
-    const {clock, nearEdge} = this.parts;
-    this.stopTimers();
+  private play(stream: OpenedStream): void {
+    this.player?.stop();
     this.stoppedEdge = undefined;
-    const watch = (this.watch = new LiveWatch(clock.now()));
-    const meter = new ByteMeter(true, stream.countSeconds);
-    const source = liveSource(stream, nearEdge);
-    const mount = createMount(source, {
-      onProgress: progress => {
-        if (watch === this.watch) {
-          meter.sample(progress, clock.now());
-          if (watch.progress(progress, clock.now()) && current) {
-            this.moved(progress, (source.liveOffsetMs ?? 0) + watch.stalledMs);
-          }
-        }
+    this.player = new LivePlayer(stream, this.parts, {
+      ready: pictureAt => {
+        this.pictureAt = pictureAt;
+        this.view.update({showsVideo: true});
       },
-      onReady: () => {
-        if (watch === this.watch && current && !watch.hasMoved) {
-          this.pictureAt = this.parts.serverNow() - (source.liveOffsetMs ?? 0);
-          this.view.update({showsVideo: true});
-        }
-      },
-      onFault: fault => watch.suspect(fault, clock.now()),
+      moved: (pictureAt, delayMs) => this.moved(pictureAt, delayMs),
+      fellBehind: () => this.connect(),
+      playlistStopped: () => this.freezeAt(stream.list),
+      died: watch => this.explainDeath(watch),
     });
+    const {mount} = this.player;
     this.view.set({status: 'connecting', mount, showsVideo: false});
-    this.timers.push(every(clock, WATCH_PERIOD_MS, () => this.check(watch)));
-    if (!current) {
-      this.awaitNewSegment(stream.list, clock.now(), () => (current = true));
-    }
   }
 
-  /** For a playlist with no usable dates, only a new segment proves it live. */
-  private awaitNewSegment(
-    first: MediaList,
-    since: number,
-    proven: () => void,
-  ): void {
-    const {clock, open} = this.parts;
-    const {signal} = this.attempt;
-    const look = async (): Promise<void> => {
-      const list = await open(signal).then(
-        stream => stream.list,
-        () => first,
-      );
-      if (signal.aborted) {
-        return;
-      }
-      if (list.edge !== first.edge) {
-        proven();
-      } else if (clock.now() - since > patienceFor(first)) {
-        this.freezeAt(first);
-      } else {
-        this.awaitNewSegment(first, since, proven);
-      }
-    };
-    this.timers.push(clock.after(Math.max(first.segmentMs / 2, SECOND), look));
-  }
-
-  private moved({pictureTime}: PlayerProgress, reckonedDelayMs: number): void {
-    const now = this.parts.serverNow();
-    this.delayMs = delayOf(pictureTime, now);
-    this.pictureAt = now - (this.delayMs ?? reckonedDelayMs);
+  private moved(pictureAt: number, delayMs: number | undefined): void {
+    this.pictureAt = pictureAt;
+    this.delayMs = delayMs;
     if (this.view.get().status !== 'live') {
       this.failures = 0;
       this.view.update({status: 'live', showsVideo: true});
@@ -214,24 +159,15 @@ export class LiveStream {
     }
   }
 
-  private check(watch: LiveWatch): void {
-    const mostStalled =
-      MOST_STALLED_MS[this.parts.nearEdge ? 'steering' : 'watching'];
-    if (!watch.isDead(this.parts.clock.now())) {
-      if (watch.stalledMs > mostStalled) {
-        watch.stalledMs = 0;
-        this.connect();
-      }
-    } else if (watch.fault === 'decoder') {
+  private explainDeath({fault, hasMoved}: LiveWatch): void {
+    if (fault === 'decoder') {
       // The first may be a passing fault. After a second, trying again would be a loop.
       this.showStills(this.decoderFaults++ ? Infinity : STILLS_BEFORE_RETRY);
-    } else if (watch.hasMoved) {
+    } else if (hasMoved) {
       this.pictureAt ??= this.parts.serverNow();
       this.fail();
     } else {
-      this.fail({
-        kind: watch.fault === 'format' ? 'unsupportedVideo' : 'badStream',
-      });
+      this.fail({kind: fault === 'format' ? 'unsupportedVideo' : 'badStream'});
     }
   }
 
@@ -254,7 +190,7 @@ export class LiveStream {
       showsVideo,
     });
     const delay = backoffDelay(this.failures++);
-    this.timers.push(this.parts.clock.after(delay, () => this.connect()));
+    this.cancelNext = this.parts.clock.after(delay, () => this.connect());
   }
 
   private async showStills(count: number): Promise<void> {
@@ -266,11 +202,8 @@ export class LiveStream {
       return;
     }
     if (renewed) {
-      const {clock} = this.parts;
-      this.timers.push(
-        clock.after(STILL_PERIOD_MS, () =>
-          count > 1 ? this.showStills(count - 1) : this.connect(),
-        ),
+      this.cancelNext = this.parts.clock.after(STILL_PERIOD_MS, () =>
+        count > 1 ? this.showStills(count - 1) : this.connect(),
       );
     } else {
       this.fail({kind: 'unsupportedVideo'});
@@ -278,11 +211,11 @@ export class LiveStream {
   }
 
   private queueRestart(): void {
-    const {mount} = this.view.get();
-    if (this.watch && mount?.source.headers.Authorization) {
+    const {player} = this;
+    if (player?.mount.source.headers.Authorization) {
       this.leaveQueue?.();
       this.leaveQueue = this.parts.restarts.add(done => {
-        if (this.watch && mount === this.view.get().mount) {
+        if (player === this.player) {
           this.endTurn = done;
           this.connect();
         } else {
@@ -292,13 +225,10 @@ export class LiveStream {
     }
   }
 
-  private stopTimers(): void {
-    this.timers.splice(0).forEach(cancel => cancel());
-  }
-
   private abandon(): void {
-    this.stopTimers();
-    this.watch = undefined;
+    this.cancelNext?.();
+    this.player?.stop();
+    this.player = undefined;
     this.attempt.abort();
     this.attempt = new AbortController();
   }
