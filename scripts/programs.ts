@@ -20,12 +20,14 @@ const PROGRAMS = {
   chromium: {
     setting: 'CHROMIUM',
     names: [
+      // It draws no window round each page, which saves a fifth of the tests' time.
+      'chromium-headless-shell',
       'chromium',
       'chromium-browser',
       'google-chrome',
       '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
     ],
-    apt: 'chromium',
+    apt: 'chromium-headless-shell',
     // Homebrew's own Chromium cannot decode H.264.
     brew: ['--cask', 'google-chrome'],
   },

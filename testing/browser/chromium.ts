@@ -8,6 +8,8 @@ export const launchOptions = (): {executablePath: string; args: string[]} => ({
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    // A full Chromium would load its address bar's own pages for every test.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI',
   ],
 });
 
