@@ -60,6 +60,20 @@ export class Fingers {
     await this.up();
   }
 
+  /**
+   * A press for timing. The protocol dates any other touch first and then holds
+   * it back for a frame, which no real finger waits for.
+   */
+  async hold(point: Point, duration: number): Promise<void> {
+    await (
+      await this.protocol()
+    ).send('Input.synthesizeTapGesture', {
+      ...point,
+      duration,
+      gestureSourceType: 'touch',
+    });
+  }
+
   async drag(from: Point, to: Point): Promise<void> {
     await this.down(from);
     await this.moveTo(to);
@@ -78,14 +92,17 @@ export class Fingers {
     await this.up(0);
   }
 
+  private protocol(): Promise<CDPSession> {
+    return (this.session ??= this.page.context().newCDPSession(this.page));
+  }
+
   private async send(
     type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
     points: [number, Point][],
   ): Promise<void> {
-    this.session ??= this.page.context().newCDPSession(this.page);
     const touchPoints = points.map(([id, point]) => ({id, ...point}));
     await (
-      await this.session
+      await this.protocol()
     ).send('Input.dispatchTouchEvent', {type, touchPoints});
   }
 }
