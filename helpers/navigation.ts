@@ -1,5 +1,6 @@
 import {useContext, useMemo} from 'react';
 import {Navigation, type Options} from 'react-native-navigation';
+import {useServices} from './services';
 import {markShown, ScreenIdContext} from './visibility';
 
 /** Every screen, and what it is opened with. */
@@ -31,6 +32,7 @@ export const showTab = (tab: (typeof TABS)[number]): void =>
 
 export function useNavigator() {
   const screenId = useContext(ScreenIdContext);
+  const {handover} = useServices();
   return useMemo(() => {
     let pushing = false;
     return {
@@ -42,6 +44,7 @@ export function useNavigator() {
           return;
         }
         pushing = true;
+        handover.begin();
         // The navigator says so only afterwards, too late to free the decoders.
         markShown(screenId, false);
         await Navigation.push(screenId, {
@@ -58,5 +61,5 @@ export function useNavigator() {
       allowSwipeBack: (popGesture: boolean): void =>
         Navigation.mergeOptions(screenId, {popGesture}),
     };
-  }, [screenId]);
+  }, [screenId, handover]);
 }

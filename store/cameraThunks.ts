@@ -1,32 +1,48 @@
+import {wait} from '../core/clock';
 import type {Site} from '../core/model';
-import type {GridSize} from '../core/paging';
+import {firstStillWidth} from '../core/stream/widths';
 import {selectOwner} from './account';
 import {hiddenChanged} from './preferences';
 import type {Thunk} from './rootReducer';
 import {selectGrid, selectSiteCameras} from './selectors';
 import {serverData} from './serverData';
-import {siteChosen} from './view';
+import {pageChosen, siteChosen} from './view';
 
-/** A still only bridges the wait for video, so it need be no wider than a phone. */
-const stillWidthFor = (size: GridSize): number => (size > 4 ? 320 : 426);
+/** Asks for the page's missing stills without waiting for its tiles to be drawn. */
+const prefetchStills =
+  (): Thunk =>
+  (_, getState, {stills, foreground}) => {
+    const {cameras, size} = selectGrid(getState());
+    cameras
+      .filter(
+        ({id, online}) => online && foreground.get() && !stills.of(id).get(),
+      )
+      .forEach(({id}) => stills.prefetch(id, firstStillWidth(size)));
+  };
 
-/** Asks for the cameras, and then their stills, without waiting for the grid to be drawn. */
 export const chooseSite =
   (site: Site): Thunk<Promise<void>> =>
-  async (dispatch, getState, {stills, foreground}) => {
+  async (dispatch, _, {clock}) => {
     const cameras = dispatch(
       serverData.endpoints.cameras.initiate(site.id, {
         forceRefetch: true,
         subscribe: false,
       }),
     );
+    // Lets the request leave before the screens change.
+    await wait(clock, 0);
     dispatch(siteChosen(site));
-    await cameras;
-    const grid = selectGrid(getState());
-    for (const {id, online, siteId} of grid.cameras) {
-      if (online && siteId === site.id && foreground.get()) {
-        stills.prefetch(id, stillWidthFor(grid.size));
-      }
+    cameras.then(() => dispatch(prefetchStills()));
+  };
+
+export const turnPage =
+  (by: number): Thunk =>
+  (dispatch, getState, {handover}) => {
+    const {page, pages} = selectGrid(getState());
+    if (page + by >= 1 && page + by <= pages) {
+      handover.begin();
+      dispatch(pageChosen(page + by));
+      dispatch(prefetchStills());
     }
   };
 

@@ -2,6 +2,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {systemClock as clock} from '../core/clock';
 import {Observable} from '../core/observable';
 import {type OwedStops, PtzFleet} from '../core/ptz/fleet';
+import {Handover} from '../core/stream/handover';
 import {RestartQueue} from '../core/stream/restartQueue';
 import {UsageCounter} from '../core/usage';
 import {background} from '../device/background';
@@ -33,6 +34,7 @@ export function createServices({addUsage, owed}: Records) {
     gate: new Gate(xhrTransport, clock, session),
     streams: new Streams(session, usage.add),
     restarts: new RestartQueue(clock),
+    handover: new Handover(clock),
     saver: new Saver({
       clock,
       drafts,

@@ -27,7 +27,7 @@ async function restoreSession({
 /** Restores the session, and is the one listener to the app's phase and network. */
 export async function startApp(app: App): Promise<void> {
   const {store, services} = app;
-  const {session, ptz, foreground, online} = services;
+  const {session, ptz, handover, foreground, online} = services;
 
   // A 403 to the reload itself must not start another.
   let reloading: Promise<unknown> | undefined;
@@ -58,6 +58,7 @@ export async function startApp(app: App): Promise<void> {
     if (phase === 'background') {
       ptz.enterBackground();
       foreground.set(false);
+      handover.end();
       app.flush();
     } else if (phase === 'inactive') {
       ptz.releaseAll();

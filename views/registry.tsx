@@ -1,9 +1,12 @@
 import type {ComponentType, FC, PropsWithChildren} from 'react';
 import {RawIntlProvider} from 'react-intl';
-import {StyleSheet} from 'react-native';
+import {Dimensions, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Navigation} from 'react-native-navigation';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {ToastHost} from '../components/Toast';
 import type {Routes} from '../helpers/navigation';
@@ -22,6 +25,12 @@ import {SingleCamera} from './single-camera/SingleCamera';
 import {SitePicker} from './site-picker/SitePicker';
 
 const styles = StyleSheet.create({root: {flex: 1}});
+
+/** Without these, a screen would stay blank until it had been measured. */
+const firstMetrics = initialWindowMetrics ?? {
+  insets: {top: 0, right: 0, bottom: 0, left: 0},
+  frame: {x: 0, y: 0, ...Dimensions.get('window')},
+};
 
 const screens: {[Name in keyof Routes]: ComponentType<Routes[Name]>} = {
   SignIn,
@@ -42,7 +51,7 @@ const Surroundings: FC<PropsWithChildren<{app: App; screenId: string}>> = ({
   children,
 }) => (
   <GestureHandlerRootView style={styles.root}>
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={firstMetrics}>
       <RawIntlProvider value={intl}>
         <Provider store={app.store}>
           <ServicesContext value={app.services}>

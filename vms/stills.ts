@@ -4,14 +4,10 @@ import {isWholeJpeg} from '../core/media/jpeg';
 import {Observable, type Readable} from '../core/observable';
 import type {Still} from '../core/player';
 import {ProblemError} from '../core/problem';
+import {steppedWidth} from '../core/stream/widths';
 import type {Session} from './session';
 
 const MOST_KEPT = 64;
-/** A few fixed widths, so that the server can keep its answers. */
-const WIDTHS = [320, 426, 640, 960, 1280];
-
-const stillWidth = (dp: number): number =>
-  WIDTHS.find(width => width >= dp) ?? 1280;
 
 /** The server's snapshots. They stay in memory, out of every disk cache. */
 export class Stills {
@@ -72,7 +68,7 @@ export class Stills {
   ): Promise<Still | null> {
     try {
       const at = time ?? this.session.serverNow();
-      const jpeg = await this.jpeg(cameraId, time, stillWidth(width), signal);
+      const jpeg = await this.jpeg(cameraId, time, steppedWidth(width), signal);
       return {uri: `data:image/jpeg;base64,${fromByteArray(jpeg)}`, at};
     } catch {
       return null;

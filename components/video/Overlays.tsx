@@ -1,4 +1,4 @@
-import type {FC, PropsWithChildren} from 'react';
+import {type FC, memo, type PropsWithChildren} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {chrome} from '../../helpers/theme';
 import {Icon, type IconName} from '../icons/Icon';
@@ -51,13 +51,15 @@ const MOST_GROWTH = 1.3;
 const fontSizeFor = (width: number): number =>
   Math.round(Math.min(16, Math.max(11, 8 + width / 48)));
 
-export const NameStrip: FC<{name: string; width: number}> = ({name, width}) => (
-  <Text
-    numberOfLines={1}
-    maxFontSizeMultiplier={MOST_GROWTH}
-    style={[styles.name, {fontSize: fontSizeFor(width)}]}>
-    {name}
-  </Text>
+export const NameStrip = memo(
+  ({name, width}: {name: string; width: number}) => (
+    <Text
+      numberOfLines={1}
+      maxFontSizeMultiplier={MOST_GROWTH}
+      style={[styles.name, {fontSize: fontSizeFor(width)}]}>
+      {name}
+    </Text>
+  ),
 );
 
 /** Dims a picture that is not what it seems, and says why. */

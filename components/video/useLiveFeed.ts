@@ -1,21 +1,16 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo} from 'react';
 import type {Camera} from '../../core/model';
-import {Observable} from '../../core/observable';
 import type {Still} from '../../core/player';
-import {
-  IDLE_VIEW,
-  LiveStream,
-  type LiveView,
-} from '../../core/stream/liveStream';
+import {LiveStream, type LiveView} from '../../core/stream/liveStream';
 import {useOnline, useServices, useValue} from '../../helpers/services';
 import {useLatest} from '../../helpers/useLatest';
-import {useIsVisible} from '../../helpers/visibility';
+import {useVisibility} from '../../helpers/visibility';
 
 export interface LiveFeed extends Omit<LiveView, 'status'> {
   /** `offline`: the camera or the phone is. */
   status: LiveView['status'] | 'offline';
   still: Still | undefined;
-  stream: LiveStream | undefined;
+  stream: LiveStream;
 }
 
 interface Wants {
@@ -25,66 +20,50 @@ interface Wants {
   nearEdge?: boolean;
 }
 
-const idle = new Observable(IDLE_VIEW);
-
 /** Streams a camera for as long as the screen shows and the camera is online. */
 export function useLiveFeed(
   camera: Camera,
   {minWidth, stillWidth, nearEdge = false}: Wants,
 ): LiveFeed {
-  const {
-    clock,
-    session,
-    streams,
-    stills,
-    restarts,
-    online: network,
-  } = useServices();
-  const wanted = useIsVisible() && camera.online;
+  const services = useServices();
+  const visibility = useVisibility();
   const online = useOnline();
-  const [stream, setStream] = useState<LiveStream>();
   // A signed address can change at each reload of the list; that is no reason to restart.
   const latest = useLatest({camera, stillWidth});
   const {id} = camera;
 
-  useEffect(() => {
-    if (!wanted) {
-      return undefined;
-    }
-    const opened = new LiveStream({
+  const stream = useMemo(() => {
+    const {clock, restarts, handover, session, streams, stills} = services;
+    return new LiveStream({
       clock,
       restarts,
+      handover,
       nearEdge,
       serverNow: session.serverNow,
       onNewToken: session.credentials.subscribe,
       open: signal => streams.live(latest.current.camera, minWidth, signal),
       renewStill: signal => stills.renew(id, latest.current.stillWidth, signal),
     });
-    const unsubscribe = network.subscribe(
-      () => network.get() && opened.retry(),
-    );
-    setStream(opened);
-    return () => {
-      unsubscribe();
-      opened.close();
-      setStream(undefined);
-    };
-  }, [
-    wanted,
-    id,
-    minWidth,
-    nearEdge,
-    clock,
-    restarts,
-    session,
-    streams,
-    stills,
-    network,
-    latest,
-  ]);
+  }, [id, minWidth, nearEdge, services, latest]);
 
-  const view = useValue(wanted && stream ? stream.view : idle);
-  const kept = useValue(useMemo(() => stills.of(id), [stills, id]));
+  // Outside React, so that a screen that is covered draws nothing until its stream says so.
+  useEffect(() => {
+    if (!camera.online) {
+      return undefined;
+    }
+    const follow = (): void =>
+      visibility.get() ? stream.start() : stream.stop();
+    const cancels = [
+      visibility.subscribe(follow),
+      services.online.subscribe(() => services.online.get() && stream.retry()),
+      () => stream.stop(),
+    ];
+    follow();
+    return () => cancels.forEach(cancel => cancel());
+  }, [stream, camera.online, visibility, services]);
+
+  const view = useValue(stream.view);
+  const kept = useValue(useMemo(() => services.stills.of(id), [services, id]));
   // A frozen camera's snapshot is of its last picture, not of when it was asked for.
   const still = kept && {
     ...kept,

@@ -1,6 +1,7 @@
 import {FakeClock} from '../../testing/fakeClock';
 import {every} from '../clock';
 import {ProblemError} from '../problem';
+import {Handover} from './handover';
 import {LiveStream} from './liveStream';
 import {RestartQueue} from './restartQueue';
 
@@ -16,11 +17,13 @@ function watching({dated = true, frozenFor} = {}) {
     stills: 0,
   };
   const edge = () => camera.frozenAt ?? clock.now();
+  const handover = new Handover(clock);
   const stream = new LiveStream({
     clock,
     serverNow: clock.now,
     nearEdge: false,
     restarts: new RestartQueue(clock),
+    handover,
     onNewToken: () => () => {},
     renewStill: async () => ++camera.stills > 0,
     async open() {
@@ -36,6 +39,7 @@ function watching({dated = true, frozenFor} = {}) {
       return {uri: '', headers: {}, list, countSeconds() {}};
     },
   });
+  stream.start();
   const statuses = new Set();
   stream.view.subscribe(() => statuses.add(stream.view.get().status));
   const pictures = new Map();
@@ -58,6 +62,7 @@ function watching({dated = true, frozenFor} = {}) {
     clock,
     camera,
     stream,
+    handover,
     statuses,
     stopPlayer,
     view: () => stream.view.get(),
@@ -148,10 +153,38 @@ test.each([600, 3000])(
   },
 );
 
-test('closing leaves no timer', async () => {
+test('in a handover, the old player stays and no new one starts until it ends', async () => {
+  const {clock, stream, handover, view} = watching();
+  await clock.advance(1000);
+  handover.begin();
+  stream.stop();
+  expect(view().mount).not.toBeNull();
+  await clock.advance(100);
+  expect(view().mount).toBeNull();
+
+  handover.begin();
+  stream.start();
+  await clock.advance(99);
+  expect(view().mount).toBeNull();
+  await clock.advance(1);
+  expect(view().mount).not.toBeNull();
+});
+
+test('a stream that starts again within a handover drops its released player', async () => {
+  const {clock, stream, handover, view} = watching();
+  await clock.advance(1000);
+  handover.begin();
+  stream.stop();
+  stream.start();
+  expect(view()).toMatchObject({status: 'connecting', mount: null});
+  await clock.advance(1000);
+  expect(view().status).toBe('live');
+});
+
+test('stopping leaves no timer', async () => {
   const {clock, stream, stopPlayer} = watching({dated: false});
   await clock.advance(500);
-  stream.close();
+  stream.stop();
   stopPlayer();
   expect(clock.pending).toBe(0);
 });

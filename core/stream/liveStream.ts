@@ -3,6 +3,7 @@ import {type Cancel, SECOND, wait} from '../clock';
 import {Observable} from '../observable';
 import {type Mount, shoot, type Shot} from '../player';
 import {type Problem, toProblem} from '../problem';
+import type {Handover} from './handover';
 import {LivePlayer, type PlayerParts} from './livePlayer';
 import {isCurrent} from './liveRules';
 import type {LiveWatch} from './liveWatch';
@@ -25,9 +26,10 @@ export interface LiveParts extends PlayerParts {
   renewStill(signal: AbortSignal): Promise<boolean>;
   onNewToken(listener: () => void): Cancel;
   restarts: RestartQueue;
+  handover: Handover;
 }
 
-export const IDLE_VIEW: LiveView = {
+const IDLE_VIEW: LiveView = {
   status: 'connecting',
   mount: null,
   showsVideo: false,
@@ -57,23 +59,39 @@ export class LiveStream {
   private stoppedEdge?: number;
   private leaveQueue?: Cancel;
   private endTurn?: () => void;
-  private readonly unsubscribe: Cancel;
+  private unsubscribe?: Cancel;
 
-  constructor(private readonly parts: LiveParts) {
-    this.unsubscribe = parts.onNewToken(() => this.queueRestart());
-    // After the tile has been drawn with the still that it has.
-    this.cancelNext = parts.clock.after(0, () => this.connect());
+  constructor(private readonly parts: LiveParts) {}
+
+  start(): void {
+    if (!this.unsubscribe) {
+      this.abandon();
+      this.view.set(IDLE_VIEW);
+      this.unsubscribe = this.parts.onNewToken(() => this.queueRestart());
+      // After the tile has been drawn with the still that it has.
+      this.cancelNext = this.parts.clock.after(0, () => this.connect());
+    }
   }
 
-  close(): void {
-    this.unsubscribe();
-    this.abandon();
-    this.leaveQueue?.();
+  /** Ends all requests now. The next `start` knows nothing of this run. */
+  stop(): void {
+    if (this.unsubscribe) {
+      this.unsubscribe();
+      this.abandon();
+      this.leaveQueue?.();
+      this.unsubscribe = this.stoppedEdge = undefined;
+      this.pictureAt = this.delayMs = undefined;
+      this.failures = this.decoderFaults = 0;
+      this.cancelNext = this.parts.handover.afterwards(() =>
+        this.view.set(IDLE_VIEW),
+      );
+    }
   }
 
   /** Cuts a wait for the next try short. */
   retry(): void {
-    if (['frozen', 'unplayable'].includes(this.view.get().status)) {
+    const failed = ['frozen', 'unplayable'].includes(this.view.get().status);
+    if (failed && this.unsubscribe) {
       this.failures = 0;
       this.connect();
     }
@@ -109,9 +127,9 @@ export class LiveStream {
       if (playing) {
         await Promise.race([still, wait(this.parts.clock, STILL_PATIENCE_MS)]);
       }
-      if (!signal.aborted) {
-        this.consider(stream);
-      }
+      this.parts.handover.afterwards(
+        () => signal.aborted || this.consider(stream),
+      );
     } catch (error) {
       if (!signal.aborted) {
         this.fail(toProblem(error));

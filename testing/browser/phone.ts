@@ -20,9 +20,12 @@ export class Phone {
     this.fingers = new Fingers(page);
   }
 
-  /** Hidden screens stay mounted, so only what is visible counts. */
+  /** Hidden screens and a page just turned away stay mounted, so only what shows counts. */
   control(label: string | RegExp): Locator {
-    return this.page.getByLabel(label, {exact: true}).filter({visible: true});
+    return this.page
+      .getByLabel(label, {exact: true})
+      .and(this.page.locator(':not([aria-hidden=true] *)'))
+      .filter({visible: true});
   }
 
   text(text: string | RegExp): Locator {

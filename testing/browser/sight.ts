@@ -5,6 +5,8 @@ import type {Point} from './fingers';
 export interface Sight {
   controls: (Point & {label: string})[];
   players: number;
+  /** Those of them that the next page or screen covers. */
+  covered: number;
   playersAllowed: number;
   signedOut: boolean;
   siteId?: string;
@@ -14,7 +16,7 @@ export interface Sight {
 const LOOK = `(async () => {
   await new Promise(requestAnimationFrame);
   const shown = selector =>
-    [...document.querySelectorAll(selector)].filter(element => !element.closest('[hidden]'));
+    [...document.querySelectorAll(selector)].filter(element => !element.closest('[hidden], [aria-hidden=true]'));
   const has = label => shown('[aria-label="' + label + '"]').length > 0;
   const controls = shown('[role=button], [role=tab], [role=radio], [role=switch], [role=slider]').flatMap(element => {
     const {left, top, width, height} = element.getBoundingClientRect();
@@ -26,6 +28,7 @@ const LOOK = `(async () => {
   return {
     controls,
     players: document.querySelectorAll('video').length,
+    covered: document.querySelectorAll(':is([hidden], [aria-hidden=true]) video').length,
     playersAllowed: has('Next page') ? parseInt(layout) : has('Timeline') || has('Show recording') ? 4 : has('Back') ? 1 : 0,
     signedOut: has('Password'),
     siteId: JSON.parse(localStorage.getItem('persist:view'))?.site?.id,

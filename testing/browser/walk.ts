@@ -18,6 +18,7 @@ const siteOf = (camera: number): string =>
   camera <= 20 ? 's1' : camera <= 25 ? 's2' : 's3';
 const PTZ_CAMERAS = ['c1', 'c7', 'c21'];
 const STOP_WITHIN_MS = 10_000;
+const HANDOVER_WITHIN_MS = 2000;
 
 /** Seeded random use of the whole app, which lists every broken promise it meets. */
 export async function randomWalk({
@@ -133,6 +134,23 @@ export async function randomWalk({
     PTZ_CAMERAS.filter(runaway).forEach(id => fail(`${id} was left moving`));
   };
 
+  /** Covered players may outstay their page for a moment, but never beside new ones. */
+  const lookAfterHandover = async (): Promise<Sight> => {
+    const deadline = Date.now() + HANDOVER_WITHIN_MS;
+    let sight = await lookAround(page);
+    while (
+      sight.covered &&
+      sight.covered === sight.players &&
+      Date.now() < deadline
+    ) {
+      sight = await lookAround(page);
+    }
+    if (sight.covered) {
+      fail(`${sight.covered} of ${sight.players} players are out of sight`);
+    }
+    return sight;
+  };
+
   try {
     await phone.signIn('manager');
     let sight = await lookAround(page);
@@ -154,7 +172,7 @@ export async function randomWalk({
       }
       const cameras = asked;
       asked = [];
-      sight = await lookAround(page);
+      sight = await lookAfterHandover();
       // A request is reported a little after it left, so the last site still counts.
       recentSites = [...recentSites.slice(-2), sight.siteId];
       if (cameras.some(camera => !recentSites.includes(siteOf(camera)))) {

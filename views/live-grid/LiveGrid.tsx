@@ -13,7 +13,7 @@ import {useText} from '../../helpers/text';
 import {TOUCH} from '../../helpers/theme';
 import {useSiteCameras} from '../../helpers/useSiteCameras';
 import {useSize} from '../../helpers/useSize';
-import {setHidden, showAllCameras} from '../../store/cameraThunks';
+import {setHidden, showAllCameras, turnPage} from '../../store/cameraThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectGrid, selectHiddenCount} from '../../store/selectors';
 import {gridSizeChosen, pageChosen, selectSite} from '../../store/view';
@@ -51,7 +51,7 @@ export const LiveGrid: FC = () => {
   }, [dispatch, loaded, page]);
 
   const turn = (by: number): void => {
-    dispatch(pageChosen(Math.min(Math.max(page + by, 1), pages)));
+    dispatch(turnPage(by));
   };
   const hide = ({id, name}: Camera): void => {
     setHeld(undefined);
@@ -116,6 +116,7 @@ export const LiveGrid: FC = () => {
           )}
           {area && cameras.length > 0 && (
             <TileArea
+              page={page}
               cameras={cameras}
               size={size}
               area={area}

@@ -27,21 +27,15 @@ const styles = StyleSheet.create({
 interface Props {
   camera: Camera;
   frame: Frame;
-  /** Take the smallest rendition, whatever the tile's width. */
-  smallest: boolean;
+  /** The least width of rendition to play. */
+  minWidth: number;
   onOpen(camera: Camera): void;
   onHold(camera: Camera): void;
 }
 
-/** Rounded up, so that a banner that shifts the layout restarts no stream. */
-const WIDTH_STEPS = [320, 426, 640, 854, 960, 1280, 1920];
-
-export const Tile = memo(({camera, frame, smallest, onOpen, onHold}: Props) => {
+export const Tile = memo(({camera, frame, minWidth, onOpen, onHold}: Props) => {
   const say = useText(messages);
   const {width} = frame;
-  const minWidth = smallest
-    ? 0
-    : (WIDTH_STEPS.find(step => step >= width) ?? width);
   const feed = useLiveFeed(camera, {minWidth, stillWidth: width});
   const words = useFeedWords(feed);
   return (

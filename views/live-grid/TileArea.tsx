@@ -1,4 +1,4 @@
-import {type FC, useCallback, useMemo, useRef} from 'react';
+import {type FC, useCallback, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -8,8 +8,9 @@ import Animated, {
 import type {Camera} from '../../core/model';
 import type {GridSize} from '../../core/paging';
 import {arrangeTiles, type Size} from '../../core/tiling';
+import {useServices, useValue} from '../../helpers/services';
 import {useLatest} from '../../helpers/useLatest';
-import {Tile} from './Tile';
+import {TilePage} from './TilePage';
 
 const styles = StyleSheet.create({
   area: {...StyleSheet.absoluteFill, overflow: 'hidden'},
@@ -20,6 +21,7 @@ const SWIPE_DISTANCE = 48;
 const FOLLOW = 0.35;
 
 interface Props {
+  page: number;
   cameras: Camera[];
   size: GridSize;
   area: Size;
@@ -29,9 +31,26 @@ interface Props {
 }
 
 /** One page of tiles, which a swipe turns. */
-export const TileArea: FC<Props> = ({cameras, size, area, ...handlers}) => {
+export const TileArea: FC<Props> = ({
+  page,
+  cameras,
+  size,
+  area,
+  ...handlers
+}) => {
   const latest = useLatest(handlers);
   const frames = useMemo(() => arrangeTiles(size, area), [size, area]);
+  // A page that is turned away stays beneath the new one until the handover ends.
+  const turning = useValue(useServices().handover.active);
+  const current = {page, cameras, size, frames};
+  const settled = useRef(current);
+  useEffect(() => {
+    settled.current = turning ? settled.current : current;
+  });
+  const pages =
+    turning && settled.current.page !== page
+      ? [settled.current, current]
+      : [current];
   const shift = useSharedValue(0);
   // A mouse's swipe ends in a click, which is no tap.
   const swiped = useRef(false);
@@ -71,21 +90,15 @@ export const TileArea: FC<Props> = ({cameras, size, area, ...handlers}) => {
     <GestureDetector gesture={swipe}>
       <View style={styles.area} collapsable={false}>
         <Animated.View style={[StyleSheet.absoluteFill, shifted]}>
-          {frames.map((frame, index) => {
-            const camera = cameras[index];
-            return (
-              camera && (
-                <Tile
-                  key={camera.id}
-                  camera={camera}
-                  frame={frame}
-                  smallest={size > 4}
-                  onOpen={open}
-                  onHold={hold}
-                />
-              )
-            );
-          })}
+          {pages.map(({page: key, ...shown}) => (
+            <TilePage
+              key={key}
+              {...shown}
+              covered={key !== page}
+              onOpen={open}
+              onHold={hold}
+            />
+          ))}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -3,6 +3,7 @@ import type {Listing, Span} from '../../core/model';
 import {Conductor} from '../../core/playback/conductor';
 import {Lane} from '../../core/playback/lane';
 import type {Speed} from '../../core/playback/speeds';
+import {BRIDGE_STILL_WIDTH} from '../../core/stream/widths';
 import {useServices} from '../../helpers/services';
 import {useLatest} from '../../helpers/useLatest';
 import {useIsVisible} from '../../helpers/visibility';
@@ -20,9 +21,6 @@ interface Plan {
   /** The least width of rendition for a lane, asked each time it opens one. */
   minWidthOf(lane: number): number;
 }
-
-/** A still only bridges a seek, and a small one arrives soonest. */
-const STILL_WIDTH = 426;
 
 /** Plays the recordings for as long as the screen shows. A new `range` object starts anew. */
 export function useConductor(plan: Plan): Conductor {
@@ -46,7 +44,7 @@ export function useConductor(plan: Plan): Conductor {
               signal,
             ),
           stillAt: (time, signal) =>
-            stills.at(idOf(lane), time, STILL_WIDTH, signal),
+            stills.at(idOf(lane), time, BRIDGE_STILL_WIDTH, signal),
         }),
     );
     return new Conductor(

@@ -12,6 +12,7 @@ import {PinchZoom} from '../../components/video/PinchZoom';
 import {useLiveFeed} from '../../components/video/useLiveFeed';
 import type {Camera} from '../../core/model';
 import {FULL_WIDTH} from '../../core/stream/playlist';
+import {BRIDGE_STILL_WIDTH} from '../../core/stream/widths';
 import {CAMERA_ASPECT} from '../../core/tiling';
 import {showTab, useNavigator} from '../../helpers/navigation';
 import {useText} from '../../helpers/text';
@@ -30,9 +31,6 @@ const styles = StyleSheet.create({
   aboveSheet: {width: '100%', maxHeight: '50%', aspectRatio: CAMERA_ASPECT},
 });
 
-/** The still is there for a moment only, so it need not be as sharp as the video. */
-const STILL_WIDTH = 426;
-
 export const CameraWatch: FC<{camera: Camera}> = ({camera}) => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
@@ -43,7 +41,7 @@ export const CameraWatch: FC<{camera: Camera}> = ({camera}) => {
   );
   const feed = useLiveFeed(camera, {
     minWidth: FULL_WIDTH,
-    stillWidth: STILL_WIDTH,
+    stillWidth: BRIDGE_STILL_WIDTH,
     nearEdge: steerable,
   });
   const words = useFeedWords(feed);
@@ -54,19 +52,16 @@ export const CameraWatch: FC<{camera: Camera}> = ({camera}) => {
 
   const togglePanel = (): void => {
     if (!panelOpen) {
-      feed.stream?.catchUp();
+      feed.stream.catchUp();
     }
     setPanelWanted(!panelOpen);
   };
+  const pictureAt = (): number | undefined =>
+    feed.showsVideo ? feed.stream.pictureAt : feed.still?.at;
   const screenshot = (): void => {
-    const {stream, still, showsVideo} = feed;
-    const at = showsVideo ? stream?.pictureAt : still?.at;
+    const at = pictureAt();
     if (at !== undefined) {
-      announce(
-        dispatch(
-          saveStill(camera, at, async () => (await stream?.capture()) ?? null),
-        ),
-      );
+      announce(dispatch(saveStill(camera, at, () => feed.stream.capture())));
     }
   };
   const openPlayback = (): void => {
@@ -74,16 +69,13 @@ export const CameraWatch: FC<{camera: Camera}> = ({camera}) => {
     showTab('playback');
   };
 
-  const hasPicture = feed.showsVideo
-    ? feed.stream?.pictureAt !== undefined
-    : feed.still !== undefined;
   const buttons = (
     <>
       <IconButton
         captioned={!wide}
         icon="camera"
         label={say('screenshot')}
-        disabled={!hasPicture}
+        disabled={pictureAt() === undefined}
         onPress={screenshot}
       />
       {steerable && (

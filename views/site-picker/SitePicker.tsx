@@ -28,8 +28,8 @@ export const SitePicker: FC<Routes['SitePicker']> = ({canGoBack}) => {
   const [pulled, setPulled] = useState(false);
   useRetry(error, refetch);
 
-  const choose = (site: Site): void => {
-    dispatch(chooseSite(site));
+  const choose = async (site: Site): Promise<void> => {
+    await dispatch(chooseSite(site));
     if (canGoBack) {
       navigator.back();
     }

@@ -55,7 +55,7 @@ const ROOM_FOR_BOTH = 380;
 
 interface Props {
   camera: Camera;
-  stream: LiveStream | undefined;
+  stream: LiveStream;
   /** At the side of the picture, not beneath it. */
   beside: boolean;
   onClose(): void;

@@ -15,7 +15,7 @@ const useLook = themed(theme => ({
 
 interface Props {
   controller: PtzController;
-  stream: LiveStream | undefined;
+  stream: LiveStream;
   /** Why the controls are disabled, if they are. */
   reason?: string;
 }
@@ -30,7 +30,7 @@ export const PtzStatus: FC<Props> = ({controller, stream, reason}) => {
   useEffect(() => every(clock, SECOND / 2, refresh), [clock]);
 
   const delay =
-    stream?.view.get().status === 'live' ? stream.delayMs : undefined;
+    stream.view.get().status === 'live' ? stream.delayMs : undefined;
   let text = say('hint');
   if (delay !== undefined) {
     const catchingUp = stoppedAt !== null && clock.now() - stoppedAt < delay;
