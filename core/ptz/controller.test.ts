@@ -421,6 +421,18 @@ describe('11. the screen is honest', () => {
     expect(rig.words).toEqual(['stop', 'stop']);
   });
 
+  test('an unanswered Stop at rest warns for a minute, and leaves no debt', async () => {
+    rig.ptz.stop();
+    await rig.clock.advance(3000);
+    expect([rig.view.stopping, rig.owed, rig.fleet.inDoubt.get()]).toEqual([
+      'doubtful',
+      [],
+      [],
+    ]);
+    await rig.clock.advance(57_000);
+    expect(rig.view.stopping).toBe('no');
+  });
+
   test('a camera that refused every move is not said to be moving', () => {
     rig.ptz.press('left', 5);
     rig.request(0).answer(FORBIDDEN);

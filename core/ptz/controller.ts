@@ -126,7 +126,10 @@ export class PtzController {
   stop(): void {
     if (!this.disposed) {
       this.adopt(new Stopping(this.host)).start();
-      this.owesStop.set(true);
+      // A camera that was never moved is owed nothing, and must raise no lasting alarm.
+      if (this.host.traffic.mayBeMoving) {
+        this.owesStop.set(true);
+      }
       this.view.update({direction: null, stoppedAt: null});
     }
   }

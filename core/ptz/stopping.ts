@@ -69,7 +69,8 @@ export class Stopping implements Intent {
     this.retry.start();
     this.window.set(STOP_WINDOW_MS, () => {
       this.cancel();
-      this.host.view.update({stopping: 'doubtful', stoppedAt: null});
+      const stopping = this.host.owesStop.get() ? 'doubtful' : 'no';
+      this.host.view.update({stopping, stoppedAt: null});
     });
   }
 
@@ -148,8 +149,7 @@ export class Stopping implements Intent {
   private abandon(problem: Problem): void {
     const {traffic, view} = this.host;
     this.finish();
-    const mayBeMoving = traffic.moved || traffic.awaitsMove;
-    view.update({stopping: mayBeMoving ? 'doubtful' : 'no'});
+    view.update({stopping: traffic.mayBeMoving ? 'doubtful' : 'no'});
     this.host.report(problem);
   }
 

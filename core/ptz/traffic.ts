@@ -64,6 +64,10 @@ export class Traffic {
     return this.unanswered('move').length > 0;
   }
 
+  get mayBeMoving(): boolean {
+    return this.moved || this.awaitsMove;
+  }
+
   /** Whether a move could still reach the camera after `time` (guarantee 6). */
   inDoubt(time: number): boolean {
     return this.awaitsMove || time - this.moveGivenUpAt < DOUBT_MS;
