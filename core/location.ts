@@ -1,7 +1,8 @@
-import {type Clock, SECOND} from './clock';
+import {type Clock, MINUTE, SECOND} from './clock';
 import type {SignInLocation} from './model';
 
 export const LOCATION_TIMEOUT_MS = 10 * SECOND;
+export const OLDEST_READING_MS = MINUTE;
 
 export type Reading =
   {lat: number; lon: number; accuracyM: number} | 'denied' | 'unknown';

@@ -14,6 +14,7 @@ const factoryState = () => ({
   asked: [] as string[],
   /** `silent`: the library never calls back. */
   position: 'found' as 'found' | 'timeout' | 'silent',
+  locationWatches: 0,
   /** Whom the user signs in as on the provider's page, unless they close it. */
   ssoUser: 'employee' as string | null,
   decoders: 16,

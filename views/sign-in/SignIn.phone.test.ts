@@ -37,6 +37,7 @@ test.each([
     await seeText(SITE);
     await expectAudit(audited);
     expect(device.asked).not.toContain('geolocation');
+    expect(device.locationWatches).toBe(0);
   },
 );
 
@@ -47,6 +48,18 @@ test('gives up on a position that never comes', async () => {
   endWaitsOf(LOCATION_TIMEOUT_MS);
   await seeText(SITE);
   await expectAudit({...NOWHERE, permission: 'granted'});
+  expect(device.locationWatches).toBe(0);
+});
+
+test('does not ask again for a precise place where an approximate one was allowed', async () => {
+  device.allows.location = 'approximate';
+  await signIn(server.url, 'nobody');
+  await seeText('Wrong username or password');
+  const asked = [...device.asked];
+  await enter('Username', 'employee');
+  await tap('Sign in');
+  await expectAudit(HERE);
+  expect(device.asked).toEqual(asked);
 });
 
 test('names an untrusted certificate as the reason', async () => {

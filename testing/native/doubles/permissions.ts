@@ -22,7 +22,6 @@ export const RESULTS = {GRANTED: 'granted'} satisfies Partial<
 
 function answer(permission: Library.Permission): Library.PermissionStatus {
   const {location, storage} = device.allows;
-  device.asked.push(permission);
   switch (permission) {
     case ANDROID.WRITE_EXTERNAL_STORAGE:
       return storage && device.androidApi < 33 ? 'granted' : 'blocked';
@@ -33,13 +32,24 @@ function answer(permission: Library.Permission): Library.PermissionStatus {
   }
 }
 
+function ask(permission: Library.Permission): Library.PermissionStatus {
+  device.asked.push(permission);
+  return answer(permission);
+}
+
+const answersOf = (permissions: Library.Permission[], of: typeof answer) =>
+  Object.fromEntries(permissions.map(name => [name, of(name)])) as Record<
+    Library.Permission,
+    Library.PermissionStatus
+  >;
+
+export const checkMultiple: typeof Library.checkMultiple = async permissions =>
+  answersOf(permissions, name =>
+    device.asked.includes(name) ? answer(name) : 'denied',
+  );
+
 export const request: typeof Library.request = permission =>
-  whileCovered(() => answer(permission));
+  whileCovered(() => ask(permission));
 
 export const requestMultiple: typeof Library.requestMultiple = permissions =>
-  whileCovered(
-    () =>
-      Object.fromEntries(
-        permissions.map(name => [name, answer(name)]),
-      ) as Record<Library.Permission, Library.PermissionStatus>,
-  );
+  whileCovered(() => answersOf(permissions, ask));
