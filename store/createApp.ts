@@ -26,8 +26,6 @@ export interface App {
   services: Services;
   /** Resolves once the stored state has been read. */
   loaded: Promise<void>;
-  /** Writes now: the usual write waits on a timer, which the background stops. */
-  flush(): void;
 }
 
 /** Builds the services and the store, and joins the two. */
@@ -35,9 +33,10 @@ export function createApp(): App {
   const owner = (): string => selectOwner(store.getState());
   const owe = (owed: boolean) => (cameraId: string) => {
     store.dispatch(stopOwed({owner: owner(), cameraId, owed}));
-    persistor.flush();
+    services.writeNow();
   };
   const services = createServices({
+    writeNow: () => persistor.flush(),
     addUsage: (day, bytes) => store.dispatch(bytesUsed({day, bytes})),
     owed: {
       list: () => selectOwedOf(store.getState(), owner()),
@@ -49,13 +48,5 @@ export function createApp(): App {
   let markLoaded = (): void => {};
   const loaded = new Promise<void>(resolve => (markLoaded = resolve));
   const persistor = persistStore(store, null, markLoaded);
-  return {
-    store,
-    services,
-    loaded,
-    flush() {
-      services.usage.flush();
-      persistor.flush();
-    },
-  };
+  return {store, services, loaded};
 }

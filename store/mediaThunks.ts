@@ -4,7 +4,7 @@ import type {Camera, Span} from '../core/model';
 import {type Problem, ProblemError, toProblem} from '../core/problem';
 import {downloads} from '../device/downloads';
 import {drafts} from '../device/drafts';
-import type {Capture} from '../vms/saver';
+import type {Capture} from '../vms/saveJob';
 import {selectOwner} from './account';
 import {
   mediaAdded,
@@ -29,12 +29,16 @@ const FRESH = {
 /** Saves an item that is in the list, for the first time or again. */
 export const runSave =
   (item: SavedMedia, capture?: Capture): Saving =>
-  async (dispatch, _, {saver, saves}) => {
+  async (dispatch, getState, {saver, saves, writeNow}) => {
     if (saves.has(item.id)) {
       return undefined;
     }
     const report = (fields: Partial<SavedMedia>): void => {
       dispatch(mediaChanged({...fields, id: item.id}));
+      if ('partialUri' in fields) {
+        // A save can end in the background, and the app be killed there.
+        writeNow();
+      }
     };
     const save = new AbortController();
     saves.set(item.id, save);
@@ -45,6 +49,8 @@ export const runSave =
         signal: save.signal,
         capture,
         report,
+        isNameHeld: name =>
+          selectAllMedia(getState()).some(({fileName}) => fileName === name),
       });
       report({...saved, status: 'done', progress: 1, partialUri: undefined});
       return undefined;

@@ -19,15 +19,18 @@ import {xhrTransport} from '../vms/transport';
 interface Records {
   addUsage(day: string, bytes: number): void;
   owed: OwedStops;
+  /** The usual write of the store waits on a timer, which the background stops. */
+  writeNow(): void;
 }
 
 /** The long-lived objects that stand outside React and outside the store. */
-export function createServices({addUsage, owed}: Records) {
+export function createServices({addUsage, owed, writeNow}: Records) {
   const usage = new UsageCounter(clock, addUsage);
   const session = new Session(xhrTransport, background.clock);
   const stills = new Stills(session, usage.add);
   return {
     clock,
+    writeNow,
     usage,
     session,
     stills,

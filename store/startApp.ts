@@ -59,7 +59,8 @@ export async function startApp(app: App): Promise<void> {
       ptz.enterBackground();
       foreground.set(false);
       handover.end();
-      app.flush();
+      services.usage.flush();
+      services.writeNow();
     } else if (phase === 'inactive') {
       ptz.releaseAll();
     } else if (!foreground.get()) {

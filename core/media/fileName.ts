@@ -1,5 +1,5 @@
 import {wallClock} from '../zonedTime';
-import type {SavedMedia} from './savedMedia';
+import {EXTENSIONS, type SavedMedia} from './savedMedia';
 
 /** Even at four bytes a letter, the whole name stays under 255 bytes. */
 const LONGEST_NAME = 48;
@@ -18,5 +18,5 @@ export function fileNameOf(item: Named, copy = 1): string {
   const {day, time} = wallClock(item.capturedAt, item.timeZone);
   const stamp = `${day.replaceAll('-', '')}-${time.replaceAll(':', '')}`;
   const suffix = copy > 1 ? `-${copy}` : '';
-  return `cam-${name}-${stamp}${suffix}.${item.type === 'image' ? 'jpg' : 'mp4'}`;
+  return `cam-${name}-${stamp}${suffix}.${EXTENSIONS[item.type]}`;
 }

@@ -1,12 +1,12 @@
 import {encode} from 'jpeg-js';
 import {isBlankJpeg, isWholeJpeg} from './jpeg';
 
-const jpegOf = shade =>
+const jpegOf = (shade, side = 32) =>
   encode(
     {
-      width: 32,
-      height: 32,
-      data: Buffer.alloc(4096).map((_, index) => shade(index)),
+      width: side,
+      height: side,
+      data: Buffer.alloc(4 * side * side).map((_, index) => shade(index)),
     },
     90,
   ).data;
@@ -20,4 +20,12 @@ test('a cut-off JPEG is not whole, and one of a single colour is blank', () => {
     false,
     true,
   ]);
+});
+
+test('at the size of a screen too', () => {
+  const [picture, blank] = [index => index % 251, () => 22].map(shade =>
+    jpegOf(shade, 800),
+  );
+  expect(blank.length).toBeGreaterThan(8192);
+  expect([isBlankJpeg(picture), isBlankJpeg(blank)]).toEqual([false, true]);
 });

@@ -28,3 +28,4 @@ export interface SavedMedia {
 }
 
 export const MIME_TYPES = {image: 'image/jpeg', video: 'video/mp4'} as const;
+export const EXTENSIONS = {image: 'jpg', video: 'mp4'} as const;

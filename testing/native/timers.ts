@@ -78,5 +78,7 @@ export function installTimers(): void {
       ...args: unknown[]
     ) => start(() => run(...args), delayMs, false),
     clearTimeout: cancel,
+    setInterval: (run: () => void, delayMs?: number) =>
+      node.setInterval(() => frozen || run(), delayMs),
   });
 }

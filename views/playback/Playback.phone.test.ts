@@ -1,7 +1,14 @@
 import {MINUTE} from '../../core/clock';
 import {killApp, launchApp} from '../../testing/native/app';
+import {leaveApp, returnToApp} from '../../testing/native/appState';
 import {device, isAndroid} from '../../testing/native/device';
-import {CACHE, DOWNLOADS, namesIn, read} from '../../testing/native/disk';
+import {
+  CACHE,
+  DOWNLOADS,
+  namesIn,
+  read,
+  remove,
+} from '../../testing/native/disk';
 import {type Player, players} from '../../testing/native/doubles/player';
 import {setUpPhone, signIn} from '../../testing/native/phone';
 import {
@@ -178,6 +185,30 @@ describe('a clip', () => {
       expect(front().queryByText(/^Failed/)).not.toBeNull();
     });
     await expectFailure('The download stalled.');
+  });
+
+  test('that ends in the background is stored as done', async () => {
+    device.onDownload = leaveApp;
+    await saveClip();
+    await eventually(() =>
+      expect([...device.storage.values()].join()).toContain('"done"'),
+    );
+    returnToApp();
+  });
+
+  test('never takes the name of a row whose file was removed', async () => {
+    await saveClip();
+    const first = await expectSaved();
+    remove(first);
+    await openTab('playback');
+    await tap('Download clip');
+    await tap('1 min');
+    await tap('Save clip');
+    await eventually(() =>
+      expect(namesIn(DOWNLOADS).map(name => `${DOWNLOADS}/${name}`)).toEqual([
+        first.replace('.mp4', '-2.mp4'),
+      ]),
+    );
   });
 
   test('is marked as interrupted after a restart, and can be retried', async () => {
