@@ -154,6 +154,8 @@ test('one camera in a gap waits while the others play, then joins in step', asyn
   await phone.named('Yard').tap();
   await until(async () => (await phone.videos())[3]?.width).toBe(1280);
   expect((await phone.named('Yard').boundingBox()).width).toBe(390);
+  await phone.named('Yard').tap();
+  await until(async () => (await phone.videos())[3]?.width).toBe(426);
 });
 
 test('a stretch that will not play costs that stretch only', async ({

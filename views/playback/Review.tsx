@@ -3,6 +3,7 @@ import {
   type PropsWithChildren,
   type RefObject,
   useEffect,
+  useRef,
   useState,
 } from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -75,12 +76,17 @@ const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
   const camera = cameras[selected];
   const lane = conductor.lanes[selected];
 
-  // The enlarged camera changes to its best rendition.
+  // The enlarged camera changes to its best rendition, and back when it shrinks.
+  const wasSharp = useRef(sharp);
   useEffect(() => {
-    if (enlarged && lane) {
-      conductor.reload([lane]);
+    const changed = [wasSharp.current, sharp];
+    if (wasSharp.current !== sharp) {
+      wasSharp.current = sharp;
+      conductor.reload(
+        conductor.lanes.filter((_, index) => changed.includes(index)),
+      );
     }
-  }, [conductor, enlarged, lane]);
+  }, [conductor, sharp]);
 
   const tap = (index: number): void => {
     if (cameras.length > 1) {
