@@ -3,28 +3,14 @@ import {type Cancel, type Clock, HOUR, SECOND} from '../core/clock';
 import {Observable} from '../core/observable';
 import {ProblemError} from '../core/problem';
 import {originOf} from '../core/url';
-import {type Credentials, readCredentials, serverTimeOf} from './credentials';
+import {type Credentials, serverTimeOf} from './credentials';
 import {type Paths, pathsOf} from './paths';
+import {Renewal} from './renewal';
 import {expectSuccess} from './replies';
 import type {HttpReply, HttpRequest, Transport} from './transport';
 
-const REFUSALS = [400, 401, 403];
 /** A Date header has whole seconds, so a smaller difference means nothing. */
 const CLOCK_TOLERANCE_MS = 3 * SECOND;
-const MOST_REFRESHES_OPEN = 3;
-
-/** The wait for one new token, shared by all callers and all its requests. */
-class Renewal {
-  open = 0;
-  lastSentAt = 0;
-  refused = false;
-  succeed = (): void => {};
-  fail = (_error: unknown): void => {};
-  readonly done = new Promise<void>((resolve, reject) => {
-    this.succeed = resolve;
-    this.fail = reject;
-  });
-}
 
 export interface SessionHooks {
   /** The server refused the refresh token. The session has ended. */
@@ -164,14 +150,8 @@ export class Session {
     if (stale !== this.current.accessToken) {
       return;
     }
-    const renewal = (this.renewal ??= new Renewal());
-    const overdue =
-      this.clock.now() - renewal.lastSentAt >= patienceMs &&
-      renewal.open < MOST_REFRESHES_OPEN &&
-      !renewal.refused;
-    if (renewal.open === 0 || overdue) {
-      void this.refresh(renewal);
-    }
+    const renewal = (this.renewal ??= this.newRenewal());
+    renewal.urge(patienceMs);
     await renewal.done;
   }
 
@@ -194,45 +174,21 @@ export class Session {
     return credentials;
   }
 
-  private async refresh(renewal: Renewal): Promise<void> {
-    const {current} = this;
-    renewal.open++;
-    renewal.lastSentAt = this.clock.now();
-    let renewed: Credentials;
-    try {
-      const reply = await this.transport({
-        method: 'POST',
-        url: this.paths.refresh,
-        json: {refreshToken: current.refreshToken},
-      });
-      renewal.refused ||= REFUSALS.includes(reply.status);
-      const now = this.clock.now();
-      renewed = readCredentials(expectSuccess(reply), current, now);
-    } catch (error) {
-      // A second request is refused where the first has used the token up, so
-      // the verdict waits for all of them.
-      if (--renewal.open === 0 && renewal === this.renewal) {
-        this.failRenewal(renewal, error);
-      }
-      return;
-    }
-    if (renewal === this.renewal) {
-      this.renewal = undefined;
-      renewal.succeed();
-      this.adopt(renewed);
-    }
-  }
-
-  private failRenewal(renewal: Renewal, error: unknown): void {
-    this.renewal = undefined;
-    if (renewal.refused) {
-      renewal.fail(new ProblemError('sessionExpired'));
-      this.end();
-      this.hooks.expired();
-    } else {
-      renewal.fail(error);
-      this.renewAfter(backoffDelay(this.renewalFailures++));
-    }
+  private newRenewal(): Renewal {
+    return new Renewal(this.transport, this.clock, this.current, {
+      renewed: credentials => {
+        this.renewal = undefined;
+        this.adopt(credentials);
+      },
+      refused: () => {
+        this.end();
+        this.hooks.expired();
+      },
+      failed: () => {
+        this.renewal = undefined;
+        this.renewAfter(backoffDelay(this.renewalFailures++));
+      },
+    });
   }
 
   private adopt(credentials: Credentials): void {
@@ -270,7 +226,7 @@ export class Session {
 
   private reset(): void {
     this.generation++;
-    this.renewal?.fail(new ProblemError('cancelled'));
+    this.renewal?.cancel();
     this.renewal = undefined;
     this.knownPaths = undefined;
     this.clockOffset = 0;

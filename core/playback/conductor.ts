@@ -94,7 +94,7 @@ export class Conductor {
 
   seek(time: number): void {
     this.state.update({ended: false, skipped: null});
-    this.lanes.forEach(lane => lane.forgive());
+    this.lanes.forEach(lane => lane.trouble.forgive());
     this.jump(clamp(Math.round(time), this.range.start, this.range.end - 1));
     this.tick();
   }

@@ -1,12 +1,10 @@
-import {backoffDelay} from '../backoff';
-import {type Clock, MINUTE, SECOND} from '../clock';
+import {type Clock, SECOND} from '../clock';
 import type {Span} from '../model';
 import {Observable} from '../observable';
 import {
   createMount,
   type Mount,
   PROGRESS_INTERVAL_MS,
-  type PlayerFault,
   type PlayerProgress,
   shoot,
   type Shot,
@@ -15,12 +13,7 @@ import {
 import {type Problem, toProblem} from '../problem';
 import {ByteMeter} from '../stream/byteMeter';
 import type {OpenedStream} from '../stream/openedStream';
-import {
-  isBadFootage,
-  patienceAfter,
-  strideAfter,
-  whyStuck,
-} from './laneTrouble';
+import {LaneTrouble} from './laneTrouble';
 import {reelAt, toClockTime, toPlayerTime} from './reel';
 import {holds, spanFrom} from './spans';
 
@@ -58,6 +51,7 @@ export class Lane {
     paused: true,
     rate: 1,
   });
+  readonly trouble = new LaneTrouble();
   /** Told when the player has news that the clock may be waiting for. */
   onChange = (): void => {};
   canPlayFast = false;
@@ -67,11 +61,6 @@ export class Lane {
   private steppedFrom = 0;
   private aimedAt = 0;
   private heardAt = 0;
-  private fault?: PlayerFault;
-  private hasPlayed = false;
-  private broken?: Span;
-  private failures = 0;
-  private retryAt = 0;
   private opening = new AbortController();
   private fetchingStill = new AbortController();
 
@@ -84,7 +73,7 @@ export class Lane {
   /** It is loading after a failure, or slowly, and the others should not wait. */
   get isLate(): boolean {
     const slow = this.parts.clock.now() - this.aimedAt > LATE_AFTER_MS;
-    return this.status === 'loading' && (slow || this.failures > 0);
+    return this.status === 'loading' && (slow || this.trouble.failures > 0);
   }
 
   /** Where the picture is by now, between two reports of the player. */
@@ -106,7 +95,9 @@ export class Lane {
 
   /** The first moment from `time` on that this camera can show. */
   nextFootage(time: number): number {
-    const from = holds(this.broken, time) ? this.broken.end : time;
+    const from = holds(this.trouble.broken, time)
+      ? this.trouble.broken.end
+      : time;
     return Math.max(from, spanFrom(this.parts.spans, from)?.start ?? Infinity);
   }
 
@@ -114,13 +105,13 @@ export class Lane {
   follow(time: number): void {
     const now = this.parts.clock.now();
     if (this.isStuck(now)) {
-      this.giveUp(whyStuck(this.fault, this.hasPlayed, this.failures));
+      this.giveUp(this.trouble.whyStuck);
     }
     if (time - this.time > LANDING_TOLERANCE_MS) {
       // The clock has gone on without this lane, so its still is out of date.
       this.view.update({still: null});
     }
-    const due = this.status !== 'waiting' || now >= this.retryAt;
+    const due = this.status !== 'waiting' || now >= this.trouble.retryAt;
     if (!holds(this.reel, time) && (due || this.nextFootage(time) > time)) {
       this.enter(time);
     }
@@ -129,8 +120,10 @@ export class Lane {
   /** Goes to `time`. A far jump is worth a still, which comes sooner than video. */
   jump(time: number, withStill: boolean): void {
     const {mount} = this.view.get();
-    if (mount && holds(this.reel, time) && !this.fault) {
-      this.failures = this.status === 'ready' ? 0 : this.failures;
+    if (mount && holds(this.reel, time) && !this.trouble.fault) {
+      if (this.status === 'ready') {
+        this.trouble.failures = 0;
+      }
       this.aimAt(time, withStill);
       mount.handle.current?.seek(toPlayerTime(this.reel, time));
     } else {
@@ -141,12 +134,6 @@ export class Lane {
   async capture(): Promise<Shot | null> {
     const {mount, status} = this.view.get();
     return status === 'ready' ? shoot(mount, this.estimate) : null;
-  }
-
-  /** Forgets failures, so that the user's own seek or retry tries everything again. */
-  forgive(): void {
-    this.broken = undefined;
-    this.failures = 0;
   }
 
   drive(paused: boolean, rate: number): void {
@@ -162,7 +149,6 @@ export class Lane {
     this.opening.abort();
     this.fetchingStill.abort();
     this.reel = undefined;
-    this.retryAt = 0;
     this.view.update({
       status,
       problem,
@@ -174,14 +160,14 @@ export class Lane {
 
   private async enter(time: number, withStill = true): Promise<void> {
     const recording = spanFrom(this.parts.spans, time);
-    if (!holds(recording, time) || holds(this.broken, time)) {
+    if (!holds(recording, time) || holds(this.trouble.broken, time)) {
       const status = holds(recording, time) ? 'broken' : 'gap';
       return status === this.status ? undefined : this.release(status);
     }
     this.release();
     const reel = (this.reel = reelAt(recording, time));
     const {signal} = (this.opening = new AbortController());
-    this.fault = undefined;
+    this.trouble.fault = undefined;
     this.aimAt(time, withStill);
     try {
       const stream = await this.parts.open(reel, signal);
@@ -243,7 +229,7 @@ export class Lane {
           }
         },
         onEnd: () => mounted() && this.finish(reel),
-        onFault: fault => mounted() && (this.fault = fault),
+        onFault: fault => mounted() && (this.trouble.fault = fault),
       },
     );
     this.heardAt = this.parts.clock.now();
@@ -266,8 +252,7 @@ export class Lane {
     } else if (time <= this.time) {
       return;
     } else {
-      this.failures = 0;
-      this.hasPlayed = true;
+      this.trouble.played();
     }
     this.time = Math.max(time, this.time);
     this.heardAt = this.parts.clock.now();
@@ -280,7 +265,7 @@ export class Lane {
   /** A reel that ends well short of its recording has a hole at its end. */
   private finish(reel: Span): void {
     if (reel.end - this.estimate > 2 * SECOND) {
-      this.broken = {start: this.time - SECOND, end: reel.end};
+      this.trouble.broken = {start: this.time - SECOND, end: reel.end};
       this.release('broken');
     } else {
       this.time = reel.end;
@@ -292,21 +277,15 @@ export class Lane {
   private isStuck(now: number): boolean {
     const {mount, paused, status} = this.view.get();
     const expectsNews = mount && (status === 'loading' || !paused);
-    const patience = patienceAfter(this.fault, this.failures);
-    return Boolean(expectsNews) && now - this.heardAt > patience;
+    return Boolean(expectsNews) && now - this.heardAt > this.trouble.patienceMs;
   }
 
   private giveUp(problem: Problem): void {
-    const failures = this.failures++;
-    if (isBadFootage(problem)) {
-      const stride = strideAfter(failures);
-      this.broken = stride
-        ? {start: this.time - MINUTE, end: this.time + stride}
-        : undefined;
-      this.release(stride ? 'broken' : 'loading');
-    } else {
-      this.release('waiting', problem);
-      this.retryAt = this.parts.clock.now() + backoffDelay(failures);
-    }
+    const status = this.trouble.judge(
+      problem,
+      this.time,
+      this.parts.clock.now(),
+    );
+    this.release(status, status === 'waiting' ? problem : undefined);
   }
 }

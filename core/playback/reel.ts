@@ -1,5 +1,6 @@
 import {MINUTE, SECOND} from '../clock';
 import type {Span} from '../model';
+import {wholeSecond} from './range';
 
 /**
  * A reel is the piece of one continuous recording that a player is given. Its
@@ -11,8 +12,7 @@ const REEL_MS = 30 * MINUTE;
 const LEAD_MS = MINUTE;
 
 export function reelAt(recording: Span, time: number): Span {
-  const lead = Math.floor((time - LEAD_MS) / SECOND) * SECOND;
-  const start = Math.max(recording.start, lead);
+  const start = Math.max(recording.start, wholeSecond(time - LEAD_MS));
   return {start, end: Math.min(recording.end, start + REEL_MS)};
 }
 
