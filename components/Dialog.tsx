@@ -50,7 +50,7 @@ const useLook = themed(theme => ({
 interface Props {
   title: string;
   onClose(): void;
-  closeLabel?: string;
+
   /** The buttons that follow Cancel. */
   actions?: ReactNode;
 }
@@ -59,7 +59,6 @@ interface Props {
 export const Dialog: FC<PropsWithChildren<Props>> = ({
   title,
   onClose,
-  closeLabel,
   actions,
   children,
 }) => {
@@ -89,7 +88,7 @@ export const Dialog: FC<PropsWithChildren<Props>> = ({
           </Text>
           {children}
           <View style={styles.actions}>
-            <Button label={closeLabel ?? say('cancel')} onPress={onClose} />
+            <Button label={say('cancel')} onPress={onClose} />
             {actions}
           </View>
         </View>

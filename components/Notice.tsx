@@ -1,12 +1,6 @@
 import type {FC, PropsWithChildren} from 'react';
-import {ActivityIndicator, Text, View} from 'react-native';
-import type {Problem} from '../core/problem';
-import {useProblemText} from '../helpers/problemText';
-import {useText} from '../helpers/text';
-import {themed, useTheme} from '../helpers/theme';
-import {Banner} from './Banner';
-import {Button} from './Button';
-import {messages} from './messages';
+import {Text, View} from 'react-native';
+import {themed} from '../helpers/theme';
 
 const useLook = themed(theme => ({
   notice: {
@@ -33,42 +27,5 @@ export const Notice: FC<PropsWithChildren<{text: string}>> = ({
       </Text>
       {children}
     </View>
-  );
-};
-
-interface Trouble {
-  problem: Problem | undefined;
-  onRetry(): void;
-}
-
-/** Stands in for something that has not arrived: a wait, or why it failed. */
-export const Pending: FC<Trouble> = ({problem, onRetry}) => {
-  const say = useText(messages);
-  const explain = useProblemText();
-  const {text} = useTheme();
-  return problem ? (
-    <Notice text={explain(problem)}>
-      <Button label={say('retry')} onPress={onRetry} />
-    </Notice>
-  ) : (
-    <Notice text={say('loading')}>
-      <ActivityIndicator color={text} aria-label={say('loading')} />
-    </Notice>
-  );
-};
-
-/** Stands above a list that shows, but is stale or incomplete. */
-export const ListTrouble: FC<Trouble & {skipped: number}> = ({
-  problem,
-  onRetry,
-  skipped,
-}) => {
-  const say = useText(messages);
-  const explain = useProblemText();
-  return (
-    <>
-      {problem && <Banner text={explain(problem)} onRetry={onRetry} />}
-      {skipped > 0 && <Banner text={say('skipped', {count: skipped})} />}
-    </>
   );
 };

@@ -22,7 +22,8 @@ interface Props<Item> extends Pick<
   renderRow(item: Item): ReactElement;
 }
 
-const STAY_AT_TOP = {disabled: true};
+/** A new first row is shown, not scrolled out of sight. */
+export const STAY_AT_TOP = {disabled: true};
 
 /** A list of named things under a search box. */
 export function SearchList<Item extends {id: string; name: string}>({

@@ -23,11 +23,14 @@ export const MomentPicker: FC<MomentPickerProps> = ({
   value,
   label,
   color,
+  pressedColor,
   onChange,
 }) => {
   // The picker wants a local Date. Noon, and a January day, exist in every zone.
+  // This year's, because Hermes and the pickers disagree on a zone's past offsets.
+  const january = `${new Date().getFullYear()}-01-15`;
   const date = new Date(
-    mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`,
+    mode === 'date' ? `${value}T12:00` : `${january}T${value}`,
   );
   const picker = {
     mode,
@@ -49,7 +52,7 @@ export const MomentPicker: FC<MomentPickerProps> = ({
       role="button"
       aria-label={label}
       aria-valuetext={shown}
-      android_ripple={{color: '#88888844'}}
+      android_ripple={{color: pressedColor}}
       style={styles.field}
       onPress={() => DateTimePickerAndroid.open({...picker, is24Hour: true})}>
       <Text style={[styles.value, {color}]}>{shown}</Text>

@@ -59,6 +59,7 @@ export interface MomentPickerProps {
   value: string;
   label: string;
   color: string;
+  pressedColor: string;
   onChange(value: string): void;
 }
 

@@ -38,6 +38,8 @@ export const chrome = {
   white: '#ffffff',
   quiet: '#b8b8b8',
   pressed: '#ffffff33',
+  /** Shows on a light ground and on a dark one. */
+  pressedAnywhere: '#88888855',
   strip: '#00000099',
   dim: '#000000b3',
   well: '#161616',

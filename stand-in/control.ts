@@ -44,9 +44,7 @@ export function createControl(state: State) {
     setOnline(cameraId: string, online: boolean) {
       camera(cameraId).online = online;
     },
-    renameCamera(cameraId: string, name: string) {
-      camera(cameraId).name = name;
-    },
+
     setFrozen(cameraId: string, frozen: boolean) {
       camera(cameraId).frozenAt = frozen ? Date.now() : undefined;
     },

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
-  pressed: {backgroundColor: '#88888855'},
+  pressed: {backgroundColor: chrome.pressedAnywhere},
   text: {fontSize: 15},
   chosenText: {fontWeight: '700'},
 });

@@ -11,7 +11,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   captioned: {flex: 1, paddingVertical: 8, gap: 4},
-  pressed: {backgroundColor: '#88888855'},
+  pressed: {backgroundColor: chrome.pressedAnywhere},
   disabled: {opacity: 0.4},
   caption: {fontSize: 12, textAlign: 'center'},
   count: {

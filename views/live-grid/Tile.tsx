@@ -1,10 +1,7 @@
 import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {
-  LivePicture,
-  LiveStatus,
-  useFeedWords,
-} from '../../components/video/LivePicture';
+import {LivePicture} from '../../components/video/LivePicture';
+import {LiveStatus, useFeedWords} from '../../components/video/LiveStatus';
 import {NameStrip} from '../../components/video/Overlays';
 import {useLiveFeed} from '../../components/video/useLiveFeed';
 import type {Camera} from '../../core/model';

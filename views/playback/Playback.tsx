@@ -1,5 +1,6 @@
 import type {FC, ReactNode} from 'react';
-import {Notice, Pending} from '../../components/Notice';
+import {Notice} from '../../components/Notice';
+import {Pending} from '../../components/Trouble';
 import {Screen} from '../../components/Screen';
 import {useText} from '../../helpers/text';
 import {useSiteCameras} from '../../helpers/useSiteCameras';

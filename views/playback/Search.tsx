@@ -1,7 +1,8 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {type FC, useEffect, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {ListTrouble, Notice, Pending} from '../../components/Notice';
+import {Notice} from '../../components/Notice';
+import {ListTrouble, Pending} from '../../components/Trouble';
 import {SECOND} from '../../core/clock';
 import type {Span} from '../../core/model';
 import {

@@ -46,7 +46,7 @@ export const SearchForm: FC<Props> = ({
   onShow,
 }) => {
   const say = useText(messages);
-  const {text} = useTheme();
+  const {text, pressed} = useTheme();
   const {serverNow} = useServices().session;
   const zone = useAppSelector(selectZone);
   /** Tied to the draft it was found in, so that any edit clears it. */
@@ -73,6 +73,7 @@ export const SearchForm: FC<Props> = ({
         mode={field === 'day' ? 'date' : 'time'}
         label={say(field)}
         color={text}
+        pressedColor={pressed}
         value={draft[field]}
         onChange={value => onDraft({...draft, [field]: value})}
       />

@@ -5,6 +5,7 @@ import {Dialog} from '../../components/Dialog';
 import {Group, Paragraph} from '../../components/forms/Group';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
+import {STAY_AT_TOP} from '../../components/SearchList';
 import {useToast} from '../../components/Toast';
 import type {SavedMedia as Item} from '../../core/media/savedMedia';
 import {toProblem} from '../../core/problem';
@@ -16,9 +17,6 @@ import {deleteMedia, shareMedia} from '../../store/mediaThunks';
 import {selectOwnMedia} from '../../store/selectors';
 import {MediaRow} from './MediaRow';
 import {messages} from './messages';
-
-/** A new item goes on top, where it should be seen. */
-const STAY_AT_TOP = {disabled: true};
 
 export const SavedMedia: FC = () => {
   const say = useText(messages);

@@ -3,11 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/icons/IconButton';
 import {Screen} from '../../components/Screen';
 import {useSaveFeedback} from '../../components/useSaveFeedback';
-import {
-  LivePicture,
-  LiveStatus,
-  useFeedWords,
-} from '../../components/video/LivePicture';
+import {LivePicture} from '../../components/video/LivePicture';
+import {LiveStatus, useFeedWords} from '../../components/video/LiveStatus';
 import {PinchZoom} from '../../components/video/PinchZoom';
 import {useLiveFeed} from '../../components/video/useLiveFeed';
 import type {Camera} from '../../core/model';

@@ -1,7 +1,8 @@
 import {type FC, useState} from 'react';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
-import {ListTrouble, Notice, Pending} from '../../components/Notice';
+import {Notice} from '../../components/Notice';
+import {ListTrouble, Pending} from '../../components/Trouble';
 import {Screen} from '../../components/Screen';
 import {SearchList} from '../../components/SearchList';
 import type {Site} from '../../core/model';
