@@ -111,7 +111,11 @@ function startEncoder(
       }
       segments.set(next, retime(header, piece, next, SEGMENT_SECONDS));
       segments.delete(++next - WINDOW * 3);
-      if (next - first === BACKLOG) {
+      // A player that joined an encoder still catching up would stay that far behind.
+      if (
+        next + 1 >= Math.floor(Date.now() / 1000 / SEGMENT_SECONDS) &&
+        next - first >= BACKLOG
+      ) {
         events.emit('ready');
       }
     }
