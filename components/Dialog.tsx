@@ -37,6 +37,7 @@ const useLook = themed(theme => ({
     fontSize: 18,
     fontWeight: '600',
   },
+  note: {flexGrow: 1, paddingLeft: 8, color: theme.text, fontSize: 16},
   actions: {
     minHeight: 48,
     flexDirection: 'row',
@@ -51,6 +52,8 @@ interface Props {
   title: string;
   onClose(): void;
 
+  /** A few words before the buttons. */
+  note?: string;
   /** The buttons that follow Cancel. */
   actions?: ReactNode;
 }
@@ -59,6 +62,7 @@ interface Props {
 export const Dialog: FC<PropsWithChildren<Props>> = ({
   title,
   onClose,
+  note,
   actions,
   children,
 }) => {
@@ -88,6 +92,7 @@ export const Dialog: FC<PropsWithChildren<Props>> = ({
           </Text>
           {children}
           <View style={styles.actions}>
+            {note !== undefined && <Text style={styles.note}>{note}</Text>}
             <Button label={say('cancel')} onPress={onClose} />
             {actions}
           </View>

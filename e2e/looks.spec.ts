@@ -28,6 +28,13 @@ function scaleText(scale) {
   }
 }
 
+/** A change of theme is announced in one frame and drawn in the next. */
+async function threeFrames() {
+  for (let frame = 0; frame < 3; frame++) {
+    await new Promise(requestAnimationFrame);
+  }
+}
+
 function misfits() {
   const controls = document.querySelectorAll(
     'button, input, [role=radio], [role=switch], [role=slider]',
@@ -60,7 +67,7 @@ for (const {width, height, textScale} of LOOKS) {
         await until(() => page.evaluate(misfits)).toEqual([]);
         for (const [colorScheme, audit] of Object.entries(AUDITS)) {
           await page.emulateMedia({colorScheme});
-          // The picture comes first, since it waits for the theme to be drawn.
+          await page.evaluate(threeFrames);
           await page.screenshot({
             path: info.outputPath(`${name}-${colorScheme}.png`),
           });

@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    paddingTop: 4,
     paddingLeft: 20,
     paddingRight: 8,
   },

@@ -113,6 +113,11 @@ export const ClipDialog: FC<Props> = ({
     <Dialog
       title={say('clipTitle', {camera: camera.name})}
       onClose={() => onChange()}
+      note={
+        fault
+          ? undefined
+          : say('clipLength', {length: lengthText(recorded.footageMs)})
+      }
       actions={
         <Button
           label={say('saveClip')}
@@ -133,18 +138,18 @@ export const ClipDialog: FC<Props> = ({
               onChange(fitInside(clip.start, count * MINUTE, range))
             }
           />
+        </Group>
+      </ScrollView>
+      {/* Outside the scroll, so that it is read before saving on a low screen too. */}
+      {(fault || recorded.footageMs < lengthOf(clip)) && (
+        <Group>
           {fault ? (
             <FormError text={say(fault)} />
           ) : (
-            <Paragraph>
-              {say('clipLength', {length: lengthText(recorded.footageMs)})}
-            </Paragraph>
-          )}
-          {!fault && recorded.footageMs < lengthOf(clip) && (
             <Paragraph quiet>{say('clipHasGap')}</Paragraph>
           )}
         </Group>
-      </ScrollView>
+      )}
     </Dialog>
   );
 };
