@@ -1,4 +1,6 @@
 import {once} from 'node:events';
+import {createRequire} from 'node:module';
+import {join} from 'node:path';
 import {Worker} from 'node:worker_threads';
 import type {Aim} from './film';
 import type {Size} from './raster';
@@ -9,9 +11,10 @@ export type Order = {seconds: number; aim: Aim};
 
 /** Films a view on a thread of its own, so that drawing never keeps a PTZ stop waiting. */
 export function startPainter(setup: Setup) {
-  const thread = new Worker(require.resolve('./painterThread'), {
+  const thread = new Worker(join(__dirname, 'painterThread.ts'), {
     workerData: setup,
-    execArgv: ['--require', require.resolve('tsx/cjs')],
+    // Under tsx, this module's own `require` adds a query to each path.
+    execArgv: ['--require', createRequire(__filename).resolve('tsx/cjs')],
   });
   return {
     /** One at a time. */
