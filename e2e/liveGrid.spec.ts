@@ -138,6 +138,25 @@ test('a dated still shows until the video moves', async ({phone, control}) => {
   await expect(phone.text(/^Still/)).toHaveCount(0);
 });
 
+test('pages that are turned past leave no request for a still behind', async ({
+  phone,
+  page,
+  control,
+}) => {
+  await phone.openGrid();
+  await phone.untilLive(4);
+  control.setFault('snapshot', {kind: 'hang'}, {times: 4});
+  let dropped = 0;
+  page.on(
+    'requestfailed',
+    request => request.url().includes('snapshot') && dropped++,
+  );
+  await phone.tap('Next page');
+  await until(() => control.requests({call: 'snapshot'}).length).toBe(8);
+  await phone.tap('Next page');
+  await expect.poll(() => dropped, {timeout: 5000}).toBe(4);
+});
+
 test.describe('with a token that is due in seconds', () => {
   test.use({serverOptions: {accessTtlSeconds: 68}});
 

@@ -8,16 +8,14 @@ import {selectGrid, selectSiteCameras} from './selectors';
 import {serverData} from './serverData';
 import {pageChosen, siteChosen} from './view';
 
-/** Asks for the page's missing stills without waiting for its tiles to be drawn. */
 const prefetchStills =
   (): Thunk =>
   (_, getState, {stills, foreground}) => {
     const {cameras, size} = selectGrid(getState());
-    cameras
-      .filter(
-        ({id, online}) => online && foreground.get() && !stills.of(id).get(),
-      )
-      .forEach(({id}) => stills.prefetch(id, firstStillWidth(size)));
+    if (foreground.get()) {
+      const ids = cameras.filter(({online}) => online).map(({id}) => id);
+      stills.prefetch(ids, firstStillWidth(size));
+    }
   };
 
 export const chooseSite =

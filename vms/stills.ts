@@ -17,6 +17,8 @@ export class Stills {
     {fetching: Promise<boolean>; at: number}
   >();
 
+  private prefetching = new AbortController();
+
   constructor(
     private readonly session: Session,
     private readonly countBytes: (bytes: number) => void,
@@ -30,10 +32,14 @@ export class Stills {
     };
   }
 
-  /** Asks for a still before its tile is drawn. The tile's own `renew` then joins in. */
-  prefetch(cameraId: string, width: number): void {
-    const fetching = this.renew(cameraId, width);
-    this.prefetched.set(cameraId, {fetching, at: this.session.serverNow()});
+  /** Asks for a page's missing stills before its tiles are drawn. A tile's `renew` then joins in. */
+  prefetch(cameraIds: string[], width: number): void {
+    this.dropPrefetch();
+    const {signal} = this.prefetching;
+    for (const id of cameraIds.filter(other => !this.kept.get().has(other))) {
+      const fetching = this.renew(id, width, signal);
+      this.prefetched.set(id, {fetching, at: this.session.serverNow()});
+    }
   }
 
   /** Fetches a camera's live still, and tells whether there was one. */
@@ -93,6 +99,13 @@ export class Stills {
 
   clear(): void {
     this.kept.set(new Map());
+    this.dropPrefetch();
+  }
+
+  /** So that pages swiped past leave no queue before the one that shows. */
+  private dropPrefetch(): void {
+    this.prefetching.abort();
+    this.prefetching = new AbortController();
     this.prefetched.clear();
   }
 }
