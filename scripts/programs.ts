@@ -20,7 +20,7 @@ const PROGRAMS = {
   chromium: {
     setting: 'CHROMIUM',
     names: [
-      // It draws no window round each page, which saves a fifth of the tests' time.
+      // The lighter one: it draws no window round each page.
       'chromium-headless-shell',
       'chromium',
       'chromium-browser',
