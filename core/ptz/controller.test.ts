@@ -433,6 +433,13 @@ describe('11. the screen is honest', () => {
     expect(rig.view.stopping).toBe('no');
   });
 
+  test('a Stop that cuts a preset short is owed', () => {
+    rig.ptz.goTo(2);
+    rig.request(0).answer();
+    rig.ptz.stop();
+    expect(rig.owed).toHaveLength(1);
+  });
+
   test('a camera that refused every move is not said to be moving', () => {
     rig.ptz.press('left', 5);
     rig.request(0).answer(FORBIDDEN);

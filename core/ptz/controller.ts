@@ -125,9 +125,11 @@ export class PtzController {
   /** Always sends, whatever is known of the camera (guarantee 11). */
   stop(): void {
     if (!this.disposed) {
-      this.adopt(new Stopping(this.host)).start();
       // A camera that was never moved is owed nothing, and must raise no lasting alarm.
-      if (this.host.traffic.mayBeMoving) {
+      const owed =
+        this.host.traffic.mayBeMoving || this.intent instanceof PresetCall;
+      this.adopt(new Stopping(this.host)).start();
+      if (owed) {
         this.owesStop.set(true);
       }
       this.view.update({direction: null, stoppedAt: null});
