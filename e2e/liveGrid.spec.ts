@@ -138,14 +138,14 @@ test('a dated still shows until the video moves', async ({phone, control}) => {
   await expect(phone.text(/^Still/)).toHaveCount(0);
 });
 
-test('pages that are turned past leave no request for a still behind', async ({
+test('another page and another tab leave no request for a still behind', async ({
   phone,
   page,
   control,
 }) => {
   await phone.openGrid();
   await phone.untilLive(4);
-  control.setFault('snapshot', {kind: 'hang'}, {times: 4});
+  control.setFault('snapshot', {kind: 'hang'});
   let dropped = 0;
   page.on(
     'requestfailed',
@@ -155,6 +155,9 @@ test('pages that are turned past leave no request for a still behind', async ({
   await until(() => control.requests({call: 'snapshot'}).length).toBe(8);
   await phone.tap('Next page');
   await expect.poll(() => dropped, {timeout: 5000}).toBe(4);
+  await until(() => control.requests({call: 'snapshot'}).length).toBe(12);
+  await phone.tab('Settings');
+  await expect.poll(() => dropped, {timeout: 5000}).toBe(8);
 });
 
 test.describe('with a token that is due in seconds', () => {

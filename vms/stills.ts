@@ -14,10 +14,8 @@ export class Stills {
   private readonly kept = new Observable(new Map<string, Still>());
   private readonly prefetched = new Map<
     string,
-    {fetching: Promise<boolean>; at: number}
+    {fetching: Promise<boolean>; at: number; abort(): void}
   >();
-
-  private prefetching = new AbortController();
 
   constructor(
     private readonly session: Session,
@@ -35,10 +33,14 @@ export class Stills {
   /** Asks for a page's missing stills before its tiles are drawn. A tile's `renew` then joins in. */
   prefetch(cameraIds: string[], width: number): void {
     this.dropPrefetch();
-    const {signal} = this.prefetching;
+
     for (const id of cameraIds.filter(other => !this.kept.get().has(other))) {
-      const fetching = this.renew(id, width, signal);
-      this.prefetched.set(id, {fetching, at: this.session.serverNow()});
+      const request = new AbortController();
+      this.prefetched.set(id, {
+        fetching: this.renew(id, width, request.signal),
+        at: this.session.serverNow(),
+        abort: () => request.abort(),
+      });
     }
   }
 
@@ -51,8 +53,10 @@ export class Stills {
     const early = this.prefetched.get(cameraId);
     this.prefetched.delete(cameraId);
     if (early && this.session.serverNow() - early.at < SECOND) {
+      signal?.addEventListener('abort', early.abort);
       return early.fetching;
     }
+    early?.abort();
 
     const still = await this.at(cameraId, undefined, width, signal);
     // The very same picture again is no newer, whenever it was asked for.
@@ -102,10 +106,9 @@ export class Stills {
     this.dropPrefetch();
   }
 
-  /** So that pages swiped past leave no queue before the one that shows. */
+  /** What a tile has joined ends with that tile. */
   private dropPrefetch(): void {
-    this.prefetching.abort();
-    this.prefetching = new AbortController();
+    this.prefetched.forEach(({abort}) => abort());
     this.prefetched.clear();
   }
 }
