@@ -151,8 +151,14 @@ export async function randomWalk({
     return sight;
   };
 
-  try {
+  const signIn = async (): Promise<void> => {
+    await context.setOffline((offline = false));
     await phone.signIn('manager');
+    await page.getByRole('tablist').waitFor();
+  };
+
+  try {
+    await signIn();
     let sight = await lookAround(page);
     let recentSites = [sight.siteId];
     for (let step = 0; step < steps && violations.length < 10; step++) {
@@ -161,12 +167,7 @@ export async function randomWalk({
       ] as (typeof moves)[number];
       trail.push(name);
       if (sight.signedOut) {
-        await context.setOffline((offline = false));
-        await phone.signIn('manager').catch(() => {});
-        await page
-          .getByRole('tablist')
-          .waitFor({timeout: 3000})
-          .catch(() => {});
+        await signIn();
       } else {
         await act(sight, dice[2 * step + 1] ?? 0);
       }
