@@ -19,6 +19,7 @@ const siteOf = (camera: number): string =>
 const PTZ_CAMERAS = ['c1', 'c7', 'c21'];
 const STOP_WITHIN_MS = 10_000;
 const HANDOVER_WITHIN_MS = 2000;
+const SIGN_IN_MS = 3000;
 
 /** Seeded random use of the whole app, which lists every broken promise it meets. */
 export async function randomWalk({
@@ -154,7 +155,15 @@ export async function randomWalk({
   const signIn = async (): Promise<void> => {
     await context.setOffline((offline = false));
     await phone.signIn('manager');
-    await page.getByRole('tablist').waitFor();
+    const tabs = page.getByRole('tablist');
+    await tabs.waitFor({timeout: SIGN_IN_MS}).catch(async () => {
+      // A browser swallows the tap that ends the fling of a swipe.
+      await phone
+        .control('Sign in')
+        .tap({timeout: SIGN_IN_MS})
+        .catch(() => {});
+      await tabs.waitFor();
+    });
   };
 
   try {
