@@ -46,6 +46,8 @@ export async function randomWalk({
   let asked: number[] = [];
   let offline = false;
 
+  // A tap can land on the SSO button just as the session ends.
+  page.on('popup', popup => popup.close().catch(() => {}));
   page.on('pageerror', error => fail(`Threw ${error.stack}`));
   page.on('request', request => {
     // An owed stop, and the retry of a failed save, are sent whatever site is showing.
