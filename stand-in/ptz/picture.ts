@@ -54,6 +54,7 @@ function startEncoder(
   const events = new EventEmitter().setMaxListeners(0);
   const ready = once(events, 'ready');
   let header: Buffer | undefined;
+  let isReady = false;
   let next = first;
   let askedAt = Date.now();
 
@@ -63,7 +64,7 @@ function startEncoder(
     try {
       for (
         let frame = first * FRAMES;
-        Date.now() - askedAt < IDLE_MS;
+        !isReady || Date.now() - askedAt < IDLE_MS;
         frame++
       ) {
         const due = (frame * 1000) / FPS;
@@ -112,10 +113,11 @@ function startEncoder(
       segments.set(next, retime(header, piece, next, SEGMENT_SECONDS));
       segments.delete(++next - WINDOW * 3);
       // A player that joined an encoder still catching up would stay that far behind.
-      if (
-        next + 1 >= Math.floor(Date.now() / 1000 / SEGMENT_SECONDS) &&
-        next - first >= BACKLOG
-      ) {
+      const caughtUp =
+        next + 1 >= Math.floor(Date.now() / 1000 / SEGMENT_SECONDS);
+      if (!isReady && next - first >= (caughtUp ? BACKLOG : WINDOW)) {
+        isReady = true;
+        askedAt = Date.now();
         events.emit('ready');
       }
     }
