@@ -16,6 +16,11 @@ interface WalkPlan {
 /** The stand-in's cameras are numbered site by site. */
 const siteOf = (camera: number): string =>
   camera <= 20 ? 's1' : camera <= 25 ? 's2' : 's3';
+const SITE_ROWS = {
+  s1: /^High Street Store, \d/,
+  s2: /^North Warehouse, \d/,
+  s3: /^Auckland Branch, \d/,
+};
 const PTZ_CAMERAS = ['c1', 'c7', 'c21'];
 const STOP_WITHIN_MS = 10_000;
 const HANDOVER_WITHIN_MS = 2000;
@@ -45,6 +50,8 @@ export async function randomWalk({
     violations.push(`${what}, after: ${trail.slice(-6).join(' > ')}`);
   let asked: number[] = [];
   let offline = false;
+  /** The site whose row was last tapped. The stored one follows a moment later. */
+  let tappedSite: string | undefined;
 
   // A tap can land on the SSO button just as the session ends.
   page.on('popup', popup => popup.close().catch(() => {}));
@@ -62,6 +69,9 @@ export async function randomWalk({
     const control = controls[roll % controls.length];
     if (control) {
       trail.push(control.label);
+      tappedSite = Object.entries(SITE_ROWS).find(([, row]) =>
+        row.test(control.label),
+      )?.[0];
       await fingers.tap(control);
     }
   };
@@ -171,7 +181,7 @@ export async function randomWalk({
   try {
     await signIn();
     let sight = await lookAround(page);
-    let recentSites = [sight.siteId];
+    let recentSites = [[sight.siteId]];
     for (let step = 0; step < steps && violations.length < 10; step++) {
       const [name, , act] = deck[
         (dice[2 * step] ?? 0) % deck.length
@@ -186,8 +196,11 @@ export async function randomWalk({
       asked = [];
       sight = await lookAfterHandover();
       // A request is reported a little after it left, so the last site still counts.
-      recentSites = [...recentSites.slice(-2), sight.siteId];
-      if (cameras.some(camera => !recentSites.includes(siteOf(camera)))) {
+      recentSites = [...recentSites.slice(-2), [sight.siteId, tappedSite]];
+      tappedSite = undefined;
+      if (
+        cameras.some(camera => !recentSites.flat().includes(siteOf(camera)))
+      ) {
         fail(`Asked for cameras ${cameras} at ${sight.siteId}`);
       }
       if (sight.players > sight.playersAllowed) {
