@@ -3,7 +3,10 @@ import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import type {StepSliderProps} from './contracts';
 
-const styles = StyleSheet.create({slider: {flex: 1, height: 44}});
+const styles = StyleSheet.create({
+  // This styles the library's wrapper. As a row, it stretches Android's thin bar to its height.
+  slider: {flex: 1, flexDirection: 'row', height: 44},
+});
 
 export const StepSlider: FC<StepSliderProps> = props => (
   <Slider
