@@ -60,23 +60,32 @@ interface Media {
 }
 
 export function mediaPlaylist({first, lengths, startsAt, live}: Media) {
-  const date = (i: number) =>
-    new Date(startsAt + i * lengths[0]! * 1000).toISOString();
-  return [
-    '#EXTM3U',
-    '#EXT-X-VERSION:6',
-    `#EXT-X-TARGETDURATION:${Math.ceil(lengths[0]!)}`,
-    `#EXT-X-MEDIA-SEQUENCE:${first}`,
-    ...(live ? [] : ['#EXT-X-PLAYLIST-TYPE:VOD']),
-    // Players count in whole target durations, which would waste short segments.
-    ...(live && lengths[0]! < 1
-      ? [`#EXT-X-START:TIME-OFFSET=${-3 * lengths[0]!}`]
-      : []),
-    '#EXT-X-MAP:URI="init.mp4"',
-    ...lengths.map(
-      (length, i) =>
-        `${live || i === 0 ? `#EXT-X-PROGRAM-DATE-TIME:${date(i)}\n` : ''}#EXTINF:${length},\n${first + i}.m4s`,
-    ),
-    ...(live ? [] : ['#EXT-X-ENDLIST']),
-  ].join('\n');
+  const seconds = lengths[0]!;
+  const map = new types.MediaInitializationSection({uri: 'init.mp4'});
+  return stringify(
+    new types.MediaPlaylist({
+      version: 6,
+      targetDuration: Math.ceil(seconds),
+      mediaSequenceBase: first,
+      playlistType: live ? undefined : 'VOD',
+      endlist: !live,
+      // Players count in whole target durations, which would waste short segments.
+      start:
+        live && seconds < 1
+          ? {offset: -3 * seconds, precise: false}
+          : undefined,
+      segments: lengths.map(
+        (duration, i) =>
+          new types.Segment({
+            uri: `${first + i}.m4s`,
+            duration,
+            map,
+            programDateTime:
+              live || i === 0
+                ? new Date(startsAt + i * seconds * 1000)
+                : undefined,
+          }),
+      ),
+    }),
+  );
 }
