@@ -43,7 +43,7 @@ export function playbackRoutes(
   {state, footage}: Context,
 ) {
   // Writing a whole night's playlist anew would handicap the benchmark's stock player.
-  let written = new Map<string, string>();
+  const written = new Map<string, string>();
   const loopFor = ({camera, params}: FastifyRequest<Media>) =>
     footage(camera.view)[renditionNamed(params.rendition)];
 
@@ -75,7 +75,11 @@ export function playbackRoutes(
       const text =
         written.get(key) ??
         playlistOf(Number(from), found(Number(length), 'playlist'));
-      written = new Map([...written].slice(-MOST_WRITTEN)).set(key, text);
+      written.set(key, text);
+      if (written.size > MOST_WRITTEN) {
+        const [oldest] = written.keys();
+        written.delete(oldest!);
+      }
       return sendPlaylist(reply, text);
     },
   );
