@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {object, string} from 'yup';
-import {fit} from '../core/fit';
+import {tryParse} from '../core/tryParse';
 import type {User} from '../core/model';
 import {userSchema} from '../vms/schemas';
 import {persisted} from './persisted';
@@ -57,7 +57,7 @@ const accountSchema = object({
 });
 
 export const accountReducer = persisted(slice, {
-  current: stored => fit(accountSchema, stored),
+  current: stored => tryParse(accountSchema, stored),
 });
 export const {signedIn, signedOut} = slice.actions;
 export const {selectAccount, selectUser, selectExpired, selectOwner} =

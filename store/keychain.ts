@@ -1,4 +1,4 @@
-import {fit} from '../core/fit';
+import {tryParse} from '../core/tryParse';
 import {vault} from '../device/vault';
 import type {Credentials} from '../vms/credentials';
 import {credentialsSchema} from '../vms/schemas';
@@ -8,7 +8,7 @@ import type {Session} from '../vms/session';
 export const readKeychain = (): Promise<Credentials | undefined> =>
   vault
     .read()
-    .then(secret => fit(credentialsSchema, JSON.parse(secret ?? 'null')))
+    .then(secret => tryParse(credentialsSchema, JSON.parse(secret ?? 'null')))
     .catch(() => undefined);
 
 /** Keeps the keychain equal to the session, from now on. */

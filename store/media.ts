@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {mixed, number, object, string} from 'yup';
-import {fitEach} from '../core/fit';
+import {tryParseEach} from '../core/tryParse';
 import type {SavedMedia} from '../core/media/savedMedia';
 import type {Problem} from '../core/problem';
 import {isKnownZone} from '../core/zonedTime';
@@ -63,7 +63,7 @@ const settle = (item: SavedMedia): SavedMedia =>
     : {...item, status: 'failed', bytes: 0, problem: {kind: 'interrupted'}};
 
 export const mediaReducer = persisted(slice, {
-  items: stored => fitEach<SavedMedia>(itemSchema, stored).map(settle),
+  items: stored => tryParseEach<SavedMedia>(itemSchema, stored).map(settle),
 });
 export const {mediaAdded, mediaChanged, mediaForgotten} = slice.actions;
 export const {selectAllMedia} = slice.selectors;

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {string} from 'yup';
-import {fit, fitEach} from '../core/fit';
+import {tryParse, tryParseEach} from '../core/tryParse';
 import {asGridSize, type GridSize} from '../core/paging';
 import {persisted, readRecord} from './persisted';
 
@@ -51,9 +51,9 @@ const slice = createSlice({
 });
 
 export const preferencesReducer = persisted(slice, {
-  lastServerUrl: stored => fit(string().strict(), stored),
+  lastServerUrl: stored => tryParse(string().strict(), stored),
   defaultGridSize: asGridSize,
-  hidden: readRecord(stored => fitEach(string().required(), stored)),
+  hidden: readRecord(stored => tryParseEach(string().required(), stored)),
 });
 export const {serverUsed, defaultGridSizeChosen, hiddenChanged} = slice.actions;
 export const {selectLastServerUrl, selectDefaultGridSize, selectHiddenOf} =

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {number, string} from 'yup';
-import {fit, fitEach} from '../core/fit';
+import {tryParse, tryParseEach} from '../core/tryParse';
 import {DEFAULT_SPEED, MAX_SPEED, MIN_SPEED} from '../core/ptz/commands';
 import {persisted, readRecord} from './persisted';
 
@@ -43,8 +43,8 @@ const slice = createSlice({
 const speedSchema = number().integer().min(MIN_SPEED).max(MAX_SPEED);
 
 export const ptzReducer = persisted(slice, {
-  speeds: readRecord(readRecord(stored => fit(speedSchema, stored))),
-  owed: readRecord(stored => fitEach(string().required(), stored)),
+  speeds: readRecord(readRecord(stored => tryParse(speedSchema, stored))),
+  owed: readRecord(stored => tryParseEach(string().required(), stored)),
 });
 export const {speedChosen, stopOwed} = slice.actions;
 export const {selectSpeedOf, selectOwedOf} = slice.selectors;

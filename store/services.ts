@@ -1,14 +1,14 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {systemClock as clock} from '../core/clock';
 import {Observable} from '../core/observable';
-import {type OwedStops, PtzFleet} from '../core/ptz/fleet';
+import {type OwedStops, PtzControllers} from '../core/ptz/controllers';
 import {Handover} from '../core/stream/handover';
 import {RestartQueue} from '../core/stream/restartQueue';
 import {UsageCounter} from '../core/usage';
 import {background} from '../device/background';
 import {downloads} from '../device/downloads';
 import {drafts} from '../device/drafts';
-import {Gate} from '../vms/gate';
+import {Auth} from '../vms/auth';
 import {createPtzLink} from '../vms/ptzLink';
 import {Saver} from '../vms/saver';
 import {Session} from '../vms/session';
@@ -34,7 +34,7 @@ export function createServices({addUsage, owed, writeNow}: Records) {
     usage,
     session,
     stills,
-    gate: new Gate(xhrTransport, clock, session),
+    auth: new Auth(xhrTransport, clock, session),
     streams: new Streams(session, usage.add),
     restarts: new RestartQueue(clock),
     handover: new Handover(clock),
@@ -46,7 +46,7 @@ export function createServices({addUsage, owed, writeNow}: Records) {
       stills,
       countBytes: usage.add,
     }),
-    ptz: new PtzFleet({
+    ptz: new PtzControllers({
       ...background,
       link: createPtzLink(session, nanoid()),
       owed,

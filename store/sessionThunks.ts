@@ -4,7 +4,7 @@ import {isProblem, ProblemError, toProblem} from '../core/problem';
 import {authorize} from '../device/authorize';
 import {locator} from '../device/locator';
 import {fetchUser} from '../vms/catalog';
-import type {Proof} from '../vms/gate';
+import type {Proof} from '../vms/auth';
 import {selectAccount, signedIn, signedOut} from './account';
 import {serverUsed} from './preferences';
 import type {Thunk} from './rootReducer';
@@ -39,9 +39,9 @@ export const signIn =
     serverUrl: string,
     account?: {username: string; password: string},
   ): Thunk<Promise<boolean>> =>
-  async (dispatch, _, {gate, session, clock, ptz}) => {
+  async (dispatch, _, {auth, session, clock, ptz}) => {
     try {
-      const config = account ? undefined : await gate.ssoConfig(serverUrl);
+      const config = account ? undefined : await auth.ssoConfig(serverUrl);
       const location = await locate(locator, clock);
       const grant = config && (await askProvider(config));
       const proof: Proof | null | undefined = account
@@ -50,7 +50,7 @@ export const signIn =
       if (!proof) {
         return false;
       }
-      await gate.enter(serverUrl, proof, location);
+      await auth.signIn(serverUrl, proof, location);
       const user = await fetchUser(session);
       // Known first, so that a user with one site never sees the picker.
       await dispatch(endpoints.sites.initiate(undefined, AGAIN));
@@ -65,7 +65,7 @@ export const signIn =
       if (isProblem(error, 'wrongCredentials', 'accountDisabled')) {
         dispatch(serverUsed(serverUrl));
       }
-      gate.leave();
+      auth.signOut();
       throw error;
     }
   };
@@ -84,8 +84,8 @@ export const forgetSession =
 
 export const signOut =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _, {ptz, gate}) => {
+  async (dispatch, _, {ptz, auth}) => {
     await ptz.settle();
-    gate.leave();
+    auth.signOut();
     dispatch(forgetSession(false));
   };

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {number} from 'yup';
-import {fit} from '../core/fit';
+import {tryParse} from '../core/tryParse';
 import type {UsageDays} from '../core/usage';
 import {persisted, readRecord} from './persisted';
 
@@ -24,7 +24,7 @@ const slice = createSlice({
 });
 
 export const usageReducer = persisted(slice, {
-  days: readRecord(stored => fit(number().min(0), stored)),
+  days: readRecord(stored => tryParse(number().min(0), stored)),
 });
 export const {bytesUsed, usageReset} = slice.actions;
 export const {selectUsageDays} = slice.selectors;

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {number} from 'yup';
-import {fit} from '../core/fit';
+import {tryParse} from '../core/tryParse';
 import type {Site} from '../core/model';
 import {asGridSize, type GridSize} from '../core/paging';
 import {isKnownZone} from '../core/zonedTime';
@@ -77,11 +77,11 @@ const slice = createSlice({
 
 export const viewReducer = persisted(slice, {
   site(stored) {
-    const site = fit(siteSchema, stored);
+    const site = tryParse(siteSchema, stored);
     return site?.timeZone && !isKnownZone(site.timeZone) ? undefined : site;
   },
   gridSize: asGridSize,
-  page: stored => fit(number().integer().min(1), stored),
+  page: stored => tryParse(number().integer().min(1), stored),
 });
 export const {siteChosen, gridSizeChosen, pageChosen, playbackRequested} =
   slice.actions;

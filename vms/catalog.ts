@@ -1,5 +1,5 @@
 import {parseISO} from 'date-fns/parseISO';
-import {fitEach, type Shape} from '../core/fit';
+import {tryParseEach, type Shape} from '../core/tryParse';
 import {limits} from '../core/limits';
 import type {Camera, Listing, Preset, Site, Span, User} from '../core/model';
 import {mergeSpans} from '../core/playback/spans';
@@ -38,7 +38,7 @@ const distinct = <T extends {id: string}>(
   shape: Shape<T>,
   list: unknown[],
 ): T[] => [
-  ...new Map(fitEach(shape, list).map(item => [item.id, item])).values(),
+  ...new Map(tryParseEach(shape, list).map(item => [item.id, item])).values(),
 ];
 
 export const fetchUser = async (session: Session): Promise<User> =>

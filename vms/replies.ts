@@ -1,4 +1,4 @@
-import {fit, type Shape} from '../core/fit';
+import {tryParse, type Shape} from '../core/tryParse';
 import {ProblemError} from '../core/problem';
 import {errorSchema} from './schemas';
 import type {HttpReply} from './transport';
@@ -14,7 +14,7 @@ export function jsonOf(reply: HttpReply): unknown {
 }
 
 export function readReply<T>(schema: Shape<T>, reply: HttpReply): T {
-  const value = fit(schema, jsonOf(reply));
+  const value = tryParse(schema, jsonOf(reply));
   if (value === undefined) {
     throw new ProblemError('badReply');
   }
@@ -22,7 +22,7 @@ export function readReply<T>(schema: Shape<T>, reply: HttpReply): T {
 }
 
 export const errorBodyOf = (reply: HttpReply) =>
-  fit(errorSchema, jsonOf(reply));
+  tryParse(errorSchema, jsonOf(reply));
 
 export function statusProblem(status: number, message?: string): ProblemError {
   const kinds = {

@@ -5,7 +5,7 @@ import {useText} from '../../helpers/text';
 import {useAppSelector} from '../../store/hooks';
 import {selectZone} from '../../store/view';
 import {messages} from './messages';
-import {Chip, Chips, Veil} from './Overlays';
+import {Chip, Chips, StatusOverlay} from './Overlays';
 import type {LiveFeed} from './useLiveFeed';
 
 export interface FeedWords {
@@ -57,7 +57,10 @@ export const LiveStatus: FC<StatusProps> = ({status, words, width, ptz}) => {
   return (
     <>
       {(failed || status === 'offline') && (
-        <Veil text={failed ? words.summary : undefined} width={width} />
+        <StatusOverlay
+          text={failed ? words.summary : undefined}
+          width={width}
+        />
       )}
       <Chips>
         {status === 'live' && <Chip tone="green" text={say('live')} />}

@@ -63,7 +63,10 @@ export const NameStrip = memo(
 );
 
 /** Dims a picture that is not what it seems, and says why. */
-export const Veil: FC<{text?: string; width: number}> = ({text, width}) => (
+export const StatusOverlay: FC<{text?: string; width: number}> = ({
+  text,
+  width,
+}) => (
   <View style={styles.veil}>
     <Text
       numberOfLines={3}

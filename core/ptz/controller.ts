@@ -1,7 +1,7 @@
 import type {Cancel, Clock} from '../clock';
 import {Observable} from '../observable';
 import type {Problem} from '../problem';
-import {Alarm} from './alarm';
+import {Timer} from '../timer';
 import {type Direction, toSpeed} from './commands';
 import {Hold} from './hold';
 import type {Intent, IntentHost, PtzView} from './intent';
@@ -40,9 +40,9 @@ export class PtzController {
   readonly owesStop: Observable<boolean>;
   private readonly host: IntentHost;
   private readonly link: PtzLink;
-  private readonly nudgeEnd: Alarm;
-  private readonly problemEnd: Alarm;
-  private readonly holdBackEnd: Alarm;
+  private readonly nudgeEnd: Timer;
+  private readonly problemEnd: Timer;
+  private readonly holdBackEnd: Timer;
   private intent?: Intent;
   private resentAfterRenewal = false;
   private lastDirection: Direction | null = null;
@@ -63,9 +63,9 @@ export class PtzController {
     traffic.moved = owesStop;
     this.link = link;
     this.owesStop = new Observable(owesStop);
-    this.nudgeEnd = new Alarm(clock);
-    this.problemEnd = new Alarm(clock);
-    this.holdBackEnd = new Alarm(clock);
+    this.nudgeEnd = new Timer(clock);
+    this.problemEnd = new Timer(clock);
+    this.holdBackEnd = new Timer(clock);
     this.host = {
       clock,
       traffic,

@@ -1,5 +1,5 @@
 import type {Problem} from '../problem';
-import {Alarm} from './alarm';
+import {Timer} from '../timer';
 import {type Direction, shareMotor, STOP} from './commands';
 import type {Intent, IntentHost} from './intent';
 import {mayOverrule, type Outcome} from './link';
@@ -9,8 +9,8 @@ import type {Flight} from './traffic';
 /** A finger is down: repeats the move for as long as the server answers. */
 export class Hold implements Intent {
   private readonly firstId: number;
-  private readonly repeat: Alarm;
-  private readonly silence: Alarm;
+  private readonly repeat: Timer;
+  private readonly silence: Timer;
   /** Unset when the next move differs from the last, and needs a new number. */
   private sequence?: number;
   /** While set, the other motor may be running: a stop from this id on ends it. */
@@ -24,8 +24,8 @@ export class Hold implements Intent {
     private speed: number,
   ) {
     this.firstId = host.traffic.nextId;
-    this.repeat = new Alarm(host.clock);
-    this.silence = new Alarm(host.clock);
+    this.repeat = new Timer(host.clock);
+    this.silence = new Timer(host.clock);
   }
 
   /** `previous` is the way the camera may still be going. */

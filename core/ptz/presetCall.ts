@@ -1,5 +1,5 @@
 import type {Problem} from '../problem';
-import {Alarm} from './alarm';
+import {Timer} from '../timer';
 import type {Intent, IntentHost} from './intent';
 import {mayOverrule, type Outcome} from './link';
 import {Retry} from './retry';
@@ -11,7 +11,7 @@ export class PresetCall implements Intent {
   /** Within the window, the preset stands in for any stop that is owed. */
   open = true;
   private readonly retry: Retry;
-  private readonly window: Alarm;
+  private readonly window: Timer;
   /** Why it was not acknowledged, should the window close first. */
   private cause: Problem = {kind: 'unreachable'};
 
@@ -20,7 +20,7 @@ export class PresetCall implements Intent {
     index: number,
   ) {
     this.retry = new Retry(host, {kind: 'preset', index});
-    this.window = new Alarm(host.clock);
+    this.window = new Timer(host.clock);
   }
 
   start(): void {

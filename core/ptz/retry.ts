@@ -1,4 +1,4 @@
-import {Alarm} from './alarm';
+import {Timer} from '../timer';
 import type {Command} from './commands';
 import type {IntentHost} from './intent';
 import type {Outcome} from './link';
@@ -9,7 +9,7 @@ import type {Flight} from './traffic';
 export class Retry {
   running = false;
   private readonly sequence: number;
-  private readonly next: Alarm;
+  private readonly next: Timer;
   private firstId = 0;
 
   constructor(
@@ -17,7 +17,7 @@ export class Retry {
     private readonly command: Command,
   ) {
     this.sequence = host.nextSequence();
-    this.next = new Alarm(host.clock);
+    this.next = new Timer(host.clock);
   }
 
   /** Sends now and begins the schedule anew. Earlier tries no longer count. */

@@ -1,6 +1,6 @@
 import {FakeClock} from '../../testing/fakeClock';
 import type {Command} from './commands';
-import {PtzFleet} from './fleet';
+import {PtzControllers} from './controllers';
 import type {Envelope, LinkListener, Outcome, PtzLink} from './link';
 
 export const CAMERA = 'dock';
@@ -42,14 +42,14 @@ export class Rig implements PtzLink {
   readonly clock = new FakeClock(0);
   readonly sent: Sent[] = [];
   readonly owed: string[];
-  readonly fleet: PtzFleet;
+  readonly fleet: PtzControllers;
   heldBack = 0;
   awake = 0;
   onSend?: (sent: Sent) => void;
 
   constructor(owed: string[] = []) {
     this.owed = owed;
-    this.fleet = new PtzFleet({
+    this.fleet = new PtzControllers({
       clock: this.clock,
       link: this,
       owed: {

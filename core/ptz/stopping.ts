@@ -1,5 +1,5 @@
 import type {Problem} from '../problem';
-import {Alarm} from './alarm';
+import {Timer} from '../timer';
 import {STOP} from './commands';
 import type {Intent, IntentHost} from './intent';
 import {mayOverrule, type Outcome} from './link';
@@ -19,9 +19,9 @@ const isFinal = ({kind}: Problem): boolean =>
 /** The camera should be at rest: stops it, and again if a move may come later. */
 export class Stopping implements Intent {
   private readonly retry: Retry;
-  private readonly window: Alarm;
-  private readonly warning: Alarm;
-  private readonly trailing: Alarm;
+  private readonly window: Timer;
+  private readonly warning: Timer;
+  private readonly trailing: Timer;
   /** The latest stop has been acknowledged. */
   private confirmed = false;
   private firstConfirmedAt?: number;
@@ -29,9 +29,9 @@ export class Stopping implements Intent {
 
   constructor(private readonly host: IntentHost) {
     this.retry = new Retry(host, STOP);
-    this.window = new Alarm(host.clock);
-    this.warning = new Alarm(host.clock);
-    this.trailing = new Alarm(host.clock);
+    this.window = new Timer(host.clock);
+    this.warning = new Timer(host.clock);
+    this.trailing = new Timer(host.clock);
   }
 
   start(): void {

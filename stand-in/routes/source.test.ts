@@ -24,7 +24,7 @@ let user: Client;
 beforeAll(async () => {
   const origin = await camera.listen({host: '127.0.0.1', port: 0});
   server = await spawnStandIn({
-    cameras: [{name: 'Gate', url: `${origin}/start`}],
+    cameras: [{name: 'Auth', url: `${origin}/start`}],
   });
   user = await signIn(server.url);
 }, 30_000);
@@ -33,7 +33,7 @@ afterAll(() => Promise.all([server.close(), camera.close()]));
 test("relays a source without our token, and hides the source's 401", async () => {
   const [first, second] = (await user.get('/sites/s1/cameras')).json;
   expect([first, second]).toMatchObject([
-    {name: 'Gate', order: 1},
+    {name: 'Auth', order: 1},
     {id: 'c1', order: 2},
   ]);
   const follow = (

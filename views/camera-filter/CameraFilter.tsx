@@ -8,7 +8,7 @@ import {IconButton} from '../../components/icons/IconButton';
 import {Screen} from '../../components/Screen';
 import {useNavigator} from '../../helpers/navigation';
 import {useText} from '../../helpers/text';
-import {useUnhurried} from '../../helpers/useUnhurried';
+import {useDeferredWhileHidden} from '../../helpers/useDeferredWhileHidden';
 import {setHidden, showAllCameras} from '../../store/cameraThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
@@ -34,7 +34,7 @@ export const CameraFilter: FC = () => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
-  const cameras = useUnhurried(useAppSelector(selectSiteCameras));
+  const cameras = useDeferredWhileHidden(useAppSelector(selectSiteCameras));
   const hidden = useAppSelector(selectHiddenIds);
   const hiddenCount = useAppSelector(selectHiddenCount);
 

@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {IconButton} from '../../components/icons/IconButton';
 import {Notice} from '../../components/Notice';
-import {ListTrouble, Pending} from '../../components/Trouble';
+import {ListProblems, Pending} from '../../components/LoadStatus';
 import {Screen} from '../../components/Screen';
 import {useToast} from '../../components/Toast';
 import type {Camera} from '../../core/model';
@@ -97,7 +97,7 @@ export const LiveGrid: FC = () => {
           </>
         }>
         {loaded && (
-          <ListTrouble
+          <ListProblems
             problem={online ? problem : undefined}
             skipped={skipped}
             onRetry={retry}

@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {Choice} from '../../components/forms/Choice';
 import {IconButton} from '../../components/icons/IconButton';
 import {SECOND} from '../../core/clock';
-import type {Conductor} from '../../core/playback/conductor';
+import type {PlaybackSync} from '../../core/playback/playbackSync';
 import {fasterThan, SPEEDS} from '../../core/playback/speeds';
 import {useValue} from '../../helpers/services';
 import {useText} from '../../helpers/text';
@@ -23,15 +23,15 @@ const styles = StyleSheet.create({
 
 const STEP_MS = 10 * SECOND;
 
-export const Controls: FC<{conductor: Conductor}> = ({conductor}) => {
+export const Controls: FC<{playback: PlaybackSync}> = ({playback}) => {
   const say = useText(messages);
   const {text} = useTheme();
-  const {playing, speed} = useValue(conductor.state);
+  const {playing, speed} = useValue(playback.state);
 
-  const step = (ms: number): void => conductor.seek(conductor.time.get() + ms);
+  const step = (ms: number): void => playback.seek(playback.time.get() + ms);
   const fastForward = (): void => {
-    conductor.setSpeed(fasterThan(speed));
-    conductor.play();
+    playback.setSpeed(fasterThan(speed));
+    playback.play();
   };
 
   return (
@@ -48,7 +48,7 @@ export const Controls: FC<{conductor: Conductor}> = ({conductor}) => {
           size={30}
           color={text}
           label={say(playing ? 'pause' : 'play')}
-          onPress={() => conductor.toggle()}
+          onPress={() => playback.toggle()}
         />
         <Button
           kind="plain"
@@ -69,7 +69,7 @@ export const Controls: FC<{conductor: Conductor}> = ({conductor}) => {
         options={SPEEDS}
         value={speed}
         textOf={option => say('times', {speed: option})}
-        onChange={chosen => conductor.setSpeed(chosen)}
+        onChange={chosen => playback.setSpeed(chosen)}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import {Group, Paragraph} from '../../components/forms/Group';
 import {IconButton} from '../../components/icons/IconButton';
 import {useSaveFeedback} from '../../components/useSaveFeedback';
 import type {Camera} from '../../core/model';
-import type {Lane} from '../../core/playback/lane';
+import type {CameraPlayback} from '../../core/playback/cameraPlayback';
 import {useValue} from '../../helpers/services';
 import {useText} from '../../helpers/text';
 import {themed, useTheme} from '../../helpers/theme';
@@ -23,7 +23,7 @@ const useLook = themed(theme => ({
 
 interface Props {
   camera: Camera;
-  lane: Lane;
+  lane: CameraPlayback;
   onClip(): void;
 }
 

@@ -1,10 +1,10 @@
 import type {FC, ReactNode} from 'react';
 import {Notice} from '../../components/Notice';
-import {Pending} from '../../components/Trouble';
+import {Pending} from '../../components/LoadStatus';
 import {Screen} from '../../components/Screen';
 import {useText} from '../../helpers/text';
 import {useSiteCameras} from '../../helpers/useSiteCameras';
-import {useUnhurried} from '../../helpers/useUnhurried';
+import {useDeferredWhileHidden} from '../../helpers/useDeferredWhileHidden';
 import {selectUser} from '../../store/account';
 import {useAppSelector} from '../../store/hooks';
 import {selectSiteCameras} from '../../store/selectors';
@@ -20,7 +20,7 @@ export const Playback: FC = () => {
     state => selectSiteCameras(state).length > 0,
   );
   const {loaded, problem, retry} = useSiteCameras();
-  const drawn = useUnhurried(loaded);
+  const drawn = useDeferredWhileHidden(loaded);
 
   let obstacle: ReactNode;
   if (!allowed || !siteId) {

@@ -22,7 +22,7 @@ import {Controls} from './Controls';
 import {Evidence} from './Evidence';
 import {Stage} from './Stage';
 import {Timeline} from './timeline/Timeline';
-import {type Bookmark, useConductor} from './useConductor';
+import {type Bookmark, usePlaybackSync} from './usePlaybackSync';
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
@@ -65,7 +65,7 @@ const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
     ? arrangeAround(selected, cameras.length, stage)
     : arrangeTiles(cameras.length, stage);
   const sharp = enlarged || cameras.length === 1 ? selected : undefined;
-  const conductor = useConductor({
+  const playback = usePlaybackSync({
     cameraIds: cameras.map(({id}) => id),
     recordings,
     range,
@@ -74,7 +74,7 @@ const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
       lane === sharp ? FULL_WIDTH : (frames[lane]?.width ?? 0),
   });
   const camera = cameras[selected];
-  const lane = conductor.lanes[selected];
+  const lane = playback.cameras[selected];
 
   // The enlarged camera changes to its best rendition, and back when it shrinks.
   const wasSharp = useRef(sharp);
@@ -82,25 +82,25 @@ const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
     const changed = [wasSharp.current, sharp];
     if (wasSharp.current !== sharp) {
       wasSharp.current = sharp;
-      conductor.reload(
-        conductor.lanes.filter((_, index) => changed.includes(index)),
+      playback.reload(
+        playback.cameras.filter((_, index) => changed.includes(index)),
       );
     }
-  }, [conductor, sharp]);
+  }, [playback, sharp]);
 
   const tap = (index: number): void => {
     if (cameras.length > 1) {
       setEnlarged(!(enlarged && index === selected));
       setSelected(index);
     } else {
-      conductor.toggle();
+      playback.toggle();
     }
   };
 
   return (
     <View style={[styles.fill, size.width > size.height && styles.row]}>
       <Stage
-        conductor={conductor}
+        playback={playback}
         cameras={cameras}
         size={stage}
         frames={frames}
@@ -109,16 +109,16 @@ const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
       />
       <ScrollView style={styles.fill}>
         <Timeline
-          conductor={conductor}
+          playback={playback}
           cameras={cameras}
           recordings={recordings}
         />
-        <Controls conductor={conductor} />
+        <Controls playback={playback} />
         {camera && lane && (
           <Evidence
             camera={camera}
             lane={lane}
-            onClip={() => setClip(suggestedClip(range, conductor.time.get()))}
+            onClip={() => setClip(suggestedClip(range, playback.time.get()))}
           />
         )}
         {children}

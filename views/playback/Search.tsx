@@ -2,7 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {type FC, useEffect, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Notice} from '../../components/Notice';
-import {ListTrouble, Pending} from '../../components/Trouble';
+import {ListProblems, Pending} from '../../components/LoadStatus';
 import {SECOND} from '../../core/clock';
 import type {Span} from '../../core/model';
 import {
@@ -22,7 +22,7 @@ import {CameraChooser} from './CameraChooser';
 import {messages} from './messages';
 import {Review} from './Review';
 import {SearchForm} from './SearchForm';
-import type {Bookmark} from './useConductor';
+import type {Bookmark} from './usePlaybackSync';
 
 const styles = StyleSheet.create({
   page: {width: '100%', maxWidth: 560, alignSelf: 'center'},
@@ -99,7 +99,7 @@ export const Search: FC = () => {
 
   return (
     <>
-      <ListTrouble problem={undefined} skipped={skipped} onRetry={refetch} />
+      <ListProblems problem={undefined} skipped={skipped} onRetry={refetch} />
       {found && lanes ? (
         <Review
           key={`${cameraIds} ${range.start} ${range.end}`}

@@ -2,7 +2,7 @@ import {type FC, useState} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {FlashIcon} from '../../components/video/FlashIcon';
 import type {Camera} from '../../core/model';
-import type {Conductor} from '../../core/playback/conductor';
+import type {PlaybackSync} from '../../core/playback/playbackSync';
 import type {Frame, Size} from '../../core/tiling';
 import {timeText} from '../../helpers/format';
 import {useValue} from '../../helpers/services';
@@ -10,7 +10,7 @@ import {useText} from '../../helpers/text';
 import {chrome} from '../../helpers/theme';
 import {useAppSelector} from '../../store/hooks';
 import {selectZone} from '../../store/view';
-import {LaneTile} from './LaneTile';
+import {PlaybackTile} from './PlaybackTile';
 import {messages} from './messages';
 
 const styles = StyleSheet.create({
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
 });
 
 interface Props {
-  conductor: Conductor;
+  playback: PlaybackSync;
   cameras: Camera[];
   size: Size;
   frames: Frame[];
@@ -39,7 +39,7 @@ interface Props {
 }
 
 export const Stage: FC<Props> = ({
-  conductor,
+  playback,
   cameras,
   size,
   frames,
@@ -48,7 +48,7 @@ export const Stage: FC<Props> = ({
 }) => {
   const say = useText(messages);
   const zone = useAppSelector(selectZone);
-  const {playing, skipped, ended} = useValue(conductor.state);
+  const {playing, skipped, ended} = useValue(playback.state);
   const [hasPaused, setHasPaused] = useState(false);
   if (!playing && !hasPaused) {
     setHasPaused(true);
@@ -64,12 +64,12 @@ export const Stage: FC<Props> = ({
 
   return (
     <View style={[styles.stage, size]}>
-      {conductor.lanes.map((lane, index) => {
+      {playback.cameras.map((lane, index) => {
         const [camera, frame] = [cameras[index], frames[index]];
         return (
           camera &&
           frame && (
-            <LaneTile
+            <PlaybackTile
               key={camera.id}
               lane={lane}
               name={camera.name}

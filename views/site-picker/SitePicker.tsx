@@ -2,7 +2,7 @@ import {type FC, useState} from 'react';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {ListTrouble, Pending} from '../../components/Trouble';
+import {ListProblems, Pending} from '../../components/LoadStatus';
 import {Screen} from '../../components/Screen';
 import {SearchList} from '../../components/SearchList';
 import type {Site} from '../../core/model';
@@ -64,7 +64,7 @@ export const SitePicker: FC<Routes['SitePicker']> = ({canGoBack}) => {
       onBack={canGoBack ? navigator.back : undefined}>
       {!data && <Pending problem={problemOf(error)} onRetry={refetch} />}
       {data && (
-        <ListTrouble
+        <ListProblems
           problem={problemOf(error)}
           skipped={data.skipped}
           onRetry={refetch}

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {Text, View} from 'react-native';
-import type {Conductor} from '../../../core/playback/conductor';
+import type {PlaybackSync} from '../../../core/playback/playbackSync';
 import type {Zone} from '../../../core/zonedTime';
 import {dayText, timeText, zoneName} from '../../../helpers/format';
 import {useText} from '../../../helpers/text';
@@ -25,13 +25,13 @@ const useLook = themed(theme => ({
   day: {color: theme.quietText, fontSize: 13},
 }));
 
-export const PlayClock: FC<{conductor: Conductor; zone: Zone}> = ({
-  conductor,
+export const PlayClock: FC<{playback: PlaybackSync; zone: Zone}> = ({
+  playback,
   zone,
 }) => {
   const styles = useLook();
   const say = useText(messages);
-  const at = useSecond(conductor);
+  const at = useSecond(playback);
   const day = dayText(at, zone, 'EEE d MMM');
   const place = zoneName(at, zone);
   return (

@@ -2,7 +2,7 @@ import {type FC, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/icons/IconButton';
 import type {Camera, Listing, Span} from '../../../core/model';
-import type {Conductor} from '../../../core/playback/conductor';
+import type {PlaybackSync} from '../../../core/playback/playbackSync';
 import {lengthOf} from '../../../core/playback/spans';
 import {
   canZoomIn,
@@ -33,16 +33,16 @@ const styles = StyleSheet.create({
 const ZOOM_STEP = 4;
 
 interface Props {
-  conductor: Conductor;
+  playback: PlaybackSync;
   cameras: Camera[];
   recordings: Listing<Span>[];
 }
 
-export const Timeline: FC<Props> = ({conductor, cameras, recordings}) => {
+export const Timeline: FC<Props> = ({playback, cameras, recordings}) => {
   const say = useText(messages);
   const {text} = useTheme();
   const zone = useAppSelector(selectZone);
-  const {range, time} = conductor;
+  const {range, time} = playback;
   const [view, setView] = useState(range);
   const [dragging, setDragging] = useState(false);
   const [size, onLayout] = useSize();
@@ -68,7 +68,7 @@ export const Timeline: FC<Props> = ({conductor, cameras, recordings}) => {
   return (
     <>
       <View style={styles.head}>
-        <PlayClock conductor={conductor} zone={zone} />
+        <PlayClock playback={playback} zone={zone} />
         <IconButton
           icon="zoom-out"
           color={text}
@@ -87,7 +87,7 @@ export const Timeline: FC<Props> = ({conductor, cameras, recordings}) => {
       <View style={styles.body} onLayout={onLayout}>
         {size && (
           <Track
-            conductor={conductor}
+            playback={playback}
             view={view}
             width={size.width}
             zone={zone}

@@ -9,7 +9,7 @@ import {type AccessibilityActionEvent, Text, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {type Cancel, systemClock} from '../../../core/clock';
 import type {Span} from '../../../core/model';
-import type {Conductor} from '../../../core/playback/conductor';
+import type {PlaybackSync} from '../../../core/playback/playbackSync';
 import {wholeSecond} from '../../../core/playback/range';
 import {clamp, lengthOf} from '../../../core/playback/spans';
 import {timeAt, xOf} from '../../../core/playback/timeline';
@@ -62,7 +62,7 @@ const useLook = themed(theme => ({
 }));
 
 interface Props {
-  conductor: Conductor;
+  playback: PlaybackSync;
   view: Span;
   width: number;
   zone: Zone;
@@ -73,10 +73,10 @@ interface Props {
 
 /** The playhead over the lanes, and the touches that move it: tap, drag and pinch. */
 export const Track: FC<PropsWithChildren<Props>> = ({children, ...props}) => {
-  const {conductor, view, width, zone} = props;
+  const {playback, view, width, zone} = props;
   const styles = useLook();
   const say = useText(messages);
-  const now = useSecond(conductor);
+  const now = useSecond(playback);
   const [scrubbed, setScrubbed] = useState<number>();
   const latest = useLatest(props);
   const cancelRest = useRef<Cancel>(undefined);
@@ -84,7 +84,7 @@ export const Track: FC<PropsWithChildren<Props>> = ({children, ...props}) => {
   const gesture = useMemo(() => {
     const under = (x: number): number =>
       wholeSecond(timeAt(x, latest.current.view, latest.current.width));
-    const seek = (x: number): void => latest.current.conductor.seek(under(x));
+    const seek = (x: number): void => latest.current.playback.seek(under(x));
     const tap = Gesture.Tap()
       .runOnJS(true)
       .maxDistance(8)
@@ -120,13 +120,13 @@ export const Track: FC<PropsWithChildren<Props>> = ({children, ...props}) => {
   const adjust = ({
     nativeEvent: {actionName},
   }: AccessibilityActionEvent): void =>
-    conductor.seek(
+    playback.seek(
       now +
         ((actionName === 'increment' ? 1 : -1) * lengthOf(view)) / READER_STEPS,
     );
 
   const x = xOf(scrubbed ?? now, view, width);
-  const {range} = conductor;
+  const {range} = playback;
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View

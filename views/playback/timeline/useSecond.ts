@@ -1,7 +1,7 @@
 import {useSyncExternalStore} from 'react';
-import type {Conductor} from '../../../core/playback/conductor';
+import type {PlaybackSync} from '../../../core/playback/playbackSync';
 import {wholeSecond} from '../../../core/playback/range';
 
 /** The clock's time, which renders once a second of footage and not at each report. */
-export const useSecond = ({time}: Conductor): number =>
+export const useSecond = ({time}: PlaybackSync): number =>
   useSyncExternalStore(time.subscribe, () => wholeSecond(time.get()));

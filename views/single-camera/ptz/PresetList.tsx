@@ -3,7 +3,7 @@ import type {FC} from 'react';
 import {Paragraph} from '../../../components/forms/Group';
 import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
-import {ListTrouble, Pending} from '../../../components/Trouble';
+import {ListProblems, Pending} from '../../../components/LoadStatus';
 import type {PtzController} from '../../../core/ptz/controller';
 import {feel} from '../../../device/feel';
 import {useValue} from '../../../helpers/services';
@@ -40,7 +40,7 @@ export const PresetList: FC<Props> = ({cameraId, controller, disabled}) => {
       keyExtractor={({id}) => id}
       ListHeaderComponent={
         data && (
-          <ListTrouble
+          <ListProblems
             problem={problemOf(error)}
             skipped={data.skipped}
             onRetry={refetch}

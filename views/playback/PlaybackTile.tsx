@@ -1,10 +1,10 @@
 import type {FC} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {NameStrip, Veil} from '../../components/video/Overlays';
+import {NameStrip, StatusOverlay} from '../../components/video/Overlays';
 import {Picture} from '../../components/video/Picture';
 import {PinchZoom} from '../../components/video/PinchZoom';
 import {PlayerMount} from '../../components/video/PlayerMount';
-import type {Lane} from '../../core/playback/lane';
+import type {CameraPlayback} from '../../core/playback/cameraPlayback';
 import type {Frame} from '../../core/tiling';
 import {useProblemText} from '../../helpers/problemText';
 import {useValue} from '../../helpers/services';
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
 });
 
 interface Props {
-  lane: Lane;
+  lane: CameraPlayback;
   name: string;
   frame: Frame;
   /** The one of several that a screenshot or a clip is of. */
@@ -36,7 +36,13 @@ interface Props {
   onPress(): void;
 }
 
-export const LaneTile: FC<Props> = ({lane, name, frame, marked, onPress}) => {
+export const PlaybackTile: FC<Props> = ({
+  lane,
+  name,
+  frame,
+  marked,
+  onPress,
+}) => {
   const say = useText(messages);
   const explain = useProblemText();
   const {status, problem, mount, still, paused, rate, stepping} = useValue(
@@ -63,7 +69,9 @@ export const LaneTile: FC<Props> = ({lane, name, frame, marked, onPress}) => {
         {mount && <PlayerMount mount={mount} paused={paused} rate={rate} />}
         {still && <Picture uri={still.uri} />}
       </PinchZoom>
-      {trouble !== undefined && <Veil text={trouble} width={frame.width} />}
+      {trouble !== undefined && (
+        <StatusOverlay text={trouble} width={frame.width} />
+      )}
       <NameStrip name={name} width={frame.width} />
       <View style={[styles.edge, marked && styles.marked]} />
     </Pressable>

@@ -1,6 +1,6 @@
 import type {Cancel, Clock} from '../clock';
 import {Observable} from '../observable';
-import {Alarm} from './alarm';
+import {Timer} from '../timer';
 import {PtzController} from './controller';
 import type {PtzLink} from './link';
 import {BACKGROUND_MS, SIGN_OUT_WAIT_MS} from './timing';
@@ -12,7 +12,7 @@ export interface OwedStops {
   remove(cameraId: string): void;
 }
 
-export interface FleetOptions {
+export interface ControllersOptions {
   clock: Clock;
   link: PtzLink;
   owed: OwedStops;
@@ -21,18 +21,18 @@ export interface FleetOptions {
 }
 
 /** One controller a camera, for longer than any screen lives. */
-export class PtzFleet {
+export class PtzControllers {
   /** The cameras that may still be moving, for a warning on any screen. */
   readonly inDoubt = new Observable<string[]>([]);
   private readonly controllers = new Map<string, PtzController>();
   private readonly waiting = new Set<() => void>();
   /** Never restarts: the server remembers it for as long as the app runs. */
   private sequence = 0;
-  private readonly awakeEnd: Alarm;
+  private readonly awakeEnd: Timer;
   private endAwake?: Cancel;
 
-  constructor(private readonly options: FleetOptions) {
-    this.awakeEnd = new Alarm(options.clock);
+  constructor(private readonly options: ControllersOptions) {
+    this.awakeEnd = new Timer(options.clock);
   }
 
   controller(cameraId: string): PtzController {

@@ -1,7 +1,7 @@
 import {type Cancel, type Clock, every, SECOND} from '../clock';
 import type {Span} from '../model';
 import {Observable} from '../observable';
-import type {Lane} from './lane';
+import type {CameraPlayback} from './cameraPlayback';
 import {clamp} from './spans';
 import {type Speed, SUREST_RATE} from './speeds';
 
@@ -30,7 +30,7 @@ const LONGEST_STEP_MS = 3 * SECOND;
  * One clock for up to four cameras. The clock is the slowest picture's own
  * time, and faster ones wait, so it can never run ahead of what is on screen.
  */
-export class Conductor {
+export class PlaybackSync {
   readonly time: Observable<number>;
   readonly state: Observable<PlayState>;
   /** Where the lanes are sent. While stepping, `time` follows once they arrive. */
@@ -41,7 +41,7 @@ export class Conductor {
 
   constructor(
     private readonly clock: Clock,
-    readonly lanes: Lane[],
+    readonly cameras: CameraPlayback[],
     readonly range: Span,
     startAt: number,
     speed: Speed = 1,
@@ -54,7 +54,7 @@ export class Conductor {
       ended: false,
       skipped: null,
     });
-    lanes.forEach(lane => (lane.onChange = () => this.tick()));
+    cameras.forEach(lane => (lane.onChange = () => this.tick()));
   }
 
   /** Mounts the players. */
@@ -70,7 +70,7 @@ export class Conductor {
     this.stopTicking = undefined;
     this.state.update({playing: false});
     this.target = this.time.get();
-    this.lanes.forEach(lane => lane.release());
+    this.cameras.forEach(lane => lane.release());
   }
 
   play(): void {
@@ -94,13 +94,13 @@ export class Conductor {
 
   seek(time: number): void {
     this.state.update({ended: false, skipped: null});
-    this.lanes.forEach(lane => lane.trouble.forgive());
+    this.cameras.forEach(lane => lane.trouble.forgive());
     this.jump(clamp(Math.round(time), this.range.start, this.range.end - 1));
     this.tick();
   }
 
   /** Gives lanes a new player at the same moment, for a new token or size. */
-  reload(lanes = this.lanes): void {
+  reload(lanes = this.cameras): void {
     lanes.filter(lane => lane.view.get().mount).forEach(lane => lane.release());
     this.tick();
   }
@@ -116,13 +116,13 @@ export class Conductor {
     this.steppedAt = this.clock.now();
     this.time.set(time);
     if (this.stopTicking) {
-      this.lanes.forEach(lane => lane.jump(time, true));
+      this.cameras.forEach(lane => lane.jump(time, true));
     }
   }
 
   /** The lanes that the clock goes by. A late one counts only if all are late. */
-  private get active(): Lane[] {
-    const lanes = this.lanes.filter(
+  private get active(): CameraPlayback[] {
+    const lanes = this.cameras.filter(
       ({status}) => status === 'ready' || status === 'loading',
     );
     const onTime = lanes.filter(lane => !lane.isLate);
@@ -152,7 +152,7 @@ export class Conductor {
     if (this.state.get().playing) {
       this.crossGap();
     }
-    this.lanes.forEach(lane => lane.follow(this.target));
+    this.cameras.forEach(lane => lane.follow(this.target));
 
     const {playing, speed} = this.state.get();
     const stepping =
@@ -166,11 +166,11 @@ export class Conductor {
   /** Skips what no camera can show. */
   private crossGap(): void {
     const start = this.target;
-    const end = Math.min(...this.lanes.map(lane => lane.nextFootage(start)));
+    const end = Math.min(...this.cameras.map(lane => lane.nextFootage(start)));
     if (end === start) {
       return;
     }
-    const broken = this.lanes.some(lane => lane.status === 'broken');
+    const broken = this.cameras.some(lane => lane.status === 'broken');
     if (end >= this.range.end) {
       this.state.update({playing: false, ended: true});
     } else {
@@ -194,14 +194,14 @@ export class Conductor {
       this.steppedAt += elapsed;
       const stride = Math.min(elapsed, LONGEST_STEP_MS) * speed;
       this.target = Math.min(this.target + stride, this.range.end);
-      this.lanes.forEach(lane => lane.jump(this.target, false));
+      this.cameras.forEach(lane => lane.jump(this.target, false));
     }
   }
 
   private keepInStep(running: boolean, speed: Speed): void {
     const {active} = this;
     const slowest = Math.min(...active.map(lane => lane.estimate));
-    for (const lane of this.lanes) {
+    for (const lane of this.cameras) {
       const othersLoading = active.some(
         other => other !== lane && other.status === 'loading',
       );

@@ -1,8 +1,8 @@
 import {FakeClock} from '../../testing/fakeClock';
 import {every} from '../clock';
 import {ProblemError} from '../problem';
-import {Conductor} from './conductor';
-import {Lane} from './lane';
+import {PlaybackSync} from './playbackSync';
+import {CameraPlayback} from './cameraPlayback';
 
 const range = {start: 0, end: 3_600_000};
 
@@ -12,7 +12,7 @@ function playerLane(
   {spans = [range], pace = 1, fastest = 8, fault, open = async () => {}},
 ) {
   const player = {position: 0, reel: undefined, rates: new Set()};
-  const lane = new Lane({
+  const lane = new CameraPlayback({
     clock,
     spans,
     stillAt: async () => null,
@@ -54,15 +54,15 @@ function playerLane(
 function playing(plans, speed = 1, startAt = 0) {
   const clock = new FakeClock();
   const lanes = plans.map(plan => playerLane(clock, plan));
-  const conductor = new Conductor(
+  const playback = new PlaybackSync(
     clock,
     lanes.map(({lane}) => lane),
     range,
     startAt,
     speed,
   );
-  conductor.attach();
-  return {clock, lanes, conductor};
+  playback.attach();
+  return {clock, lanes, playback};
 }
 
 test.each([
@@ -71,7 +71,7 @@ test.each([
 ])(
   'at %d×, players of unequal pace stay within %d ms, and the clock tells the slowest',
   async (speed, most) => {
-    const {clock, lanes, conductor} = playing(
+    const {clock, lanes, playback} = playing(
       [{}, {pace: 0.8}, {pace: 1.1}, {}],
       speed,
     );
@@ -81,23 +81,23 @@ test.each([
       const pictures = lanes.map(({picture}) => picture());
       expect(Math.max(...pictures) - Math.min(...pictures)).toBeLessThan(most);
       expect(
-        Math.abs(conductor.time.get() - Math.min(...pictures)),
+        Math.abs(playback.time.get() - Math.min(...pictures)),
       ).toBeLessThan(150 * speed);
     }
-    expect(conductor.time.get()).toBeGreaterThan(11_000 * speed);
+    expect(playback.time.get()).toBeGreaterThan(11_000 * speed);
   },
 );
 
 test.each([4, 8])(
   'a player that cannot run at %d× is stepped at that speed',
   async speed => {
-    const {clock, lanes, conductor} = playing([{fastest: 2}], speed);
+    const {clock, lanes, playback} = playing([{fastest: 2}], speed);
     await clock.advance(20_000);
-    expect(conductor.time.get() / 20_000).toBeGreaterThan(speed * 0.93);
-    expect(conductor.time.get()).toBeLessThanOrEqual(lanes[0].picture());
+    expect(playback.time.get() / 20_000).toBeGreaterThan(speed * 0.93);
+    expect(playback.time.get()).toBeLessThanOrEqual(lanes[0].picture());
     expect(lanes[0].player.rates.size).toBe(0);
 
-    conductor.setSpeed(2);
+    playback.setSpeed(2);
     await clock.advance(1000);
     expect([...lanes[0].player.rates]).toEqual([2]);
   },
@@ -108,25 +108,23 @@ test('a shared gap is skipped at the same speed, and the end stops play', async 
     {start: 0, end: 4000},
     {start: 600_000, end: 620_000},
   ];
-  const {clock, conductor} = playing([{spans}, {spans: [spans[1]]}], 2);
+  const {clock, playback} = playing([{spans}, {spans: [spans[1]]}], 2);
   await clock.advance(4000);
-  expect(conductor.state.get()).toMatchObject({
+  expect(playback.state.get()).toMatchObject({
     speed: 2,
     skipped: {start: 4000, end: 600_000, broken: false},
   });
-  expect(conductor.time.get()).toBeGreaterThan(601_000);
+  expect(playback.time.get()).toBeGreaterThan(601_000);
   await clock.advance(20_000);
-  expect(conductor.state.get()).toMatchObject({playing: false, ended: true});
+  expect(playback.state.get()).toMatchObject({playing: false, ended: true});
 });
 
 test('play goes on from one reel into the next', async () => {
-  const {clock, lanes, conductor} = playing([{}], 8);
+  const {clock, lanes, playback} = playing([{}], 8);
   await clock.advance(240_000);
   expect(lanes[0].player.reel.start).toBeGreaterThan(0);
-  expect(conductor.time.get()).toBeGreaterThan(1_900_000);
-  expect(Math.abs(conductor.time.get() - lanes[0].picture())).toBeLessThan(
-    1000,
-  );
+  expect(playback.time.get()).toBeGreaterThan(1_900_000);
+  expect(Math.abs(playback.time.get() - lanes[0].picture())).toBeLessThan(1000);
 });
 
 test('a camera whose server hangs holds the others up only once, and joins them later', async () => {
@@ -138,9 +136,9 @@ test('a camera whose server hangs holds the others up only once, and joins them 
     );
   const run = playing([{}, {open: async () => hang(await null)}]);
   const times = [];
-  run.conductor.time.subscribe(() => times.push(run.conductor.time.get()));
+  run.playback.time.subscribe(() => times.push(run.playback.time.get()));
   await run.clock.advance(60_000);
-  expect(run.conductor.time.get()).toBeGreaterThan(53_000);
+  expect(run.playback.time.get()).toBeGreaterThan(53_000);
 
   away = false;
   await run.clock.advance(50_000);
@@ -156,50 +154,50 @@ test('a lone camera waits in place for a server that is away', async () => {
   let away = true;
   const open = async () =>
     away && Promise.reject(new ProblemError('unreachable'));
-  const {clock, lanes, conductor} = playing([{open}], 1, 90_000);
+  const {clock, lanes, playback} = playing([{open}], 1, 90_000);
   await clock.advance(5000);
-  expect([conductor.time.get(), lanes[0].lane.status]).toEqual([
+  expect([playback.time.get(), lanes[0].lane.status]).toEqual([
     90_000,
     'waiting',
   ]);
   away = false;
   await clock.advance(5000);
-  expect(conductor.time.get()).toBeGreaterThan(92_000);
+  expect(playback.time.get()).toBeGreaterThan(92_000);
 });
 
 test('a new player, for a token or after the background, begins at the same moment', async () => {
-  const {clock, lanes, conductor} = playing([{}], 1, 90_000);
+  const {clock, lanes, playback} = playing([{}], 1, 90_000);
   await clock.advance(3000);
   const before = lanes[0].lane.view.get().mount;
-  conductor.reload();
+  playback.reload();
   await clock.advance(1000);
   expect(lanes[0].lane.view.get().mount).not.toBe(before);
-  expect(Math.abs(conductor.time.get() - 93_700)).toBeLessThan(400);
+  expect(Math.abs(playback.time.get() - 93_700)).toBeLessThan(400);
 
-  const left = conductor.time.get();
-  conductor.detach();
+  const left = playback.time.get();
+  playback.detach();
   expect(lanes[0].lane.view.get().mount).toBeNull();
   await clock.advance(30_000);
-  conductor.attach();
+  playback.attach();
   await clock.advance(2000);
   expect([
-    conductor.time.get(),
+    playback.time.get(),
     lanes[0].picture(),
-    conductor.state.get().playing,
+    playback.state.get().playing,
   ]).toEqual([left, left, false]);
 });
 
 test('a seek that a loading player lost is made again', async () => {
-  const {clock, lanes, conductor} = playing([{}], 1, 90_000);
+  const {clock, lanes, playback} = playing([{}], 1, 90_000);
   await clock.advance(0);
-  conductor.seek(80_000);
+  playback.seek(80_000);
   await clock.advance(1000);
   expect(Math.abs(lanes[0].picture() - 80_800)).toBeLessThan(300);
 });
 
 test('video that the device cannot decode says so, and nothing is skipped', async () => {
-  const {clock, lanes, conductor} = playing([{fault: 'format'}], 1, 90_000);
+  const {clock, lanes, playback} = playing([{fault: 'format'}], 1, 90_000);
   await clock.advance(60_000);
   expect(lanes[0].lane.view.get().problem).toEqual({kind: 'unsupportedVideo'});
-  expect(conductor.time.get()).toBe(90_000);
+  expect(playback.time.get()).toBe(90_000);
 });

@@ -1,7 +1,7 @@
-import type {Cancel, Clock} from '../clock';
+import type {Cancel, Clock} from './clock';
 
 /** One timer. Setting it again replaces what it was set for. */
-export class Alarm {
+export class Timer {
   private cancel?: Cancel;
 
   constructor(private readonly clock: Clock) {}

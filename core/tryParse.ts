@@ -6,7 +6,7 @@ export interface Shape<T> {
 }
 
 /** `value` as the schema describes it, or nothing if it does not fit. */
-export function fit<T>(shape: Shape<T>, value: unknown): T | undefined {
+export function tryParse<T>(shape: Shape<T>, value: unknown): T | undefined {
   try {
     return shape.validateSync(value, {
       stripUnknown: true,
@@ -18,5 +18,7 @@ export function fit<T>(shape: Shape<T>, value: unknown): T | undefined {
 }
 
 /** The entries of a list that fit. Anything but a list has none. */
-export const fitEach = <T>(shape: Shape<T>, list: unknown): T[] =>
-  Array.isArray(list) ? list.flatMap(entry => fit(shape, entry) ?? []) : [];
+export const tryParseEach = <T>(shape: Shape<T>, list: unknown): T[] =>
+  Array.isArray(list)
+    ? list.flatMap(entry => tryParse(shape, entry) ?? [])
+    : [];

@@ -50,7 +50,7 @@ function fromCameraServer<T>(read: () => T): T {
 }
 
 /** The calls that open and close a session. */
-export class Gate {
+export class Auth {
   constructor(
     private readonly transport: Transport,
     private readonly clock: Clock,
@@ -68,7 +68,7 @@ export class Gate {
   }
 
   /** Begins the session and posts its one audit. The caller ends it on failure. */
-  async enter(
+  async signIn(
     serverUrl: string,
     proof: Proof,
     location: SignInLocation,
@@ -87,7 +87,7 @@ export class Gate {
   }
 
   /** Ends the session at once. The server is told, but not waited for. */
-  leave(): void {
+  signOut(): void {
     const credentials = this.session.credentials.get();
     if (credentials) {
       const url = this.session.paths.logout;

@@ -1,7 +1,7 @@
 import {type RefObject, useEffect, useMemo} from 'react';
 import type {Listing, Span} from '../../core/model';
-import {Conductor} from '../../core/playback/conductor';
-import {Lane} from '../../core/playback/lane';
+import {PlaybackSync} from '../../core/playback/playbackSync';
+import {CameraPlayback} from '../../core/playback/cameraPlayback';
 import type {Speed} from '../../core/playback/speeds';
 import {BRIDGE_STILL_WIDTH} from '../../core/stream/widths';
 import {useServices} from '../../helpers/services';
@@ -23,17 +23,17 @@ interface Plan {
 }
 
 /** Plays the recordings for as long as the screen shows. A new `range` object starts anew. */
-export function useConductor(plan: Plan): Conductor {
+export function usePlaybackSync(plan: Plan): PlaybackSync {
   const {clock, session, streams, stills} = useServices();
   const visible = useIsVisible();
   const latest = useLatest(plan);
   const {recordings, range, bookmark} = plan;
 
-  const conductor = useMemo(() => {
+  const playback = useMemo(() => {
     const idOf = (lane: number): string => latest.current.cameraIds[lane] ?? '';
     const lanes = recordings.map(
       ({items: spans}, lane) =>
-        new Lane({
+        new CameraPlayback({
           clock,
           spans,
           open: (reel, signal) =>
@@ -47,7 +47,7 @@ export function useConductor(plan: Plan): Conductor {
             stills.at(idOf(lane), time, BRIDGE_STILL_WIDTH, signal),
         }),
     );
-    return new Conductor(
+    return new PlaybackSync(
       clock,
       lanes,
       range,
@@ -60,19 +60,17 @@ export function useConductor(plan: Plan): Conductor {
     if (!visible) {
       return undefined;
     }
-    // A new search brings a new bookmark, which this conductor must leave alone.
+    // A new search brings a new bookmark, which this playback must leave alone.
     const mark = bookmark.current;
     const cancels = [
-      conductor.time.subscribe(() => (mark.time = conductor.time.get())),
-      conductor.state.subscribe(
-        () => (mark.speed = conductor.state.get().speed),
-      ),
-      session.credentials.subscribe(() => conductor.reload()),
-      () => conductor.detach(),
+      playback.time.subscribe(() => (mark.time = playback.time.get())),
+      playback.state.subscribe(() => (mark.speed = playback.state.get().speed)),
+      session.credentials.subscribe(() => playback.reload()),
+      () => playback.detach(),
     ];
-    conductor.attach();
+    playback.attach();
     return () => cancels.forEach(cancel => cancel());
-  }, [conductor, visible, session, bookmark]);
+  }, [playback, visible, session, bookmark]);
 
-  return conductor;
+  return playback;
 }

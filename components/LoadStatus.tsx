@@ -9,13 +9,13 @@ import {Button} from './Button';
 import {messages} from './messages';
 import {Notice} from './Notice';
 
-interface Trouble {
+interface Props {
   problem: Problem | undefined;
   onRetry(): void;
 }
 
 /** Stands in for something that has not arrived: a wait, or why it failed. */
-export const Pending: FC<Trouble> = ({problem, onRetry}) => {
+export const Pending: FC<Props> = ({problem, onRetry}) => {
   const say = useText(messages);
   const explain = useProblemText();
   const {text} = useTheme();
@@ -31,7 +31,7 @@ export const Pending: FC<Trouble> = ({problem, onRetry}) => {
 };
 
 /** Stands above a list that shows, but is stale or incomplete. */
-export const ListTrouble: FC<Trouble & {skipped: number}> = ({
+export const ListProblems: FC<Props & {skipped: number}> = ({
   problem,
   onRetry,
   skipped,

@@ -8,7 +8,7 @@ const LAG_MS = 2 * SECOND;
  * The value, but late while the screen is hidden, so that drawing a hidden
  * screen never competes with the pictures that the user is waiting for.
  */
-export function useUnhurried<T>(value: T): T {
+export function useDeferredWhileHidden<T>(value: T): T {
   const visible = useIsVisible();
   const [late, setLate] = useState(value);
   useEffect(

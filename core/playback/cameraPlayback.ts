@@ -17,7 +17,7 @@ import {LaneTrouble} from './laneTrouble';
 import {reelAt, toClockTime, toPlayerTime} from './reel';
 import {holds, spanFrom} from './spans';
 
-export interface LaneView {
+export interface CameraPlaybackView {
   /** `broken` footage will not play; `waiting` is for a server that is away. */
   status: 'gap' | 'loading' | 'ready' | 'broken' | 'waiting';
   problem?: Problem;
@@ -30,7 +30,7 @@ export interface LaneView {
   rate: number;
 }
 
-export interface LaneParts {
+export interface CameraPlaybackParts {
   clock: Clock;
   spans: Span[];
   open(reel: Span, signal: AbortSignal): Promise<OpenedStream>;
@@ -41,9 +41,9 @@ const BUFFER_MS = 12 * SECOND;
 const LANDING_TOLERANCE_MS = 0.75 * SECOND;
 const LATE_AFTER_MS = 5 * SECOND;
 
-/** One camera's player in a playback. It goes where the conductor's clock is. */
-export class Lane {
-  readonly view = new Observable<LaneView>({
+/** One camera's player in a playback. It goes where the playback's clock is. */
+export class CameraPlayback {
+  readonly view = new Observable<CameraPlaybackView>({
     status: 'gap',
     mount: null,
     still: null,
@@ -64,9 +64,9 @@ export class Lane {
   private opening = new AbortController();
   private fetchingStill = new AbortController();
 
-  constructor(private readonly parts: LaneParts) {}
+  constructor(private readonly parts: CameraPlaybackParts) {}
 
-  get status(): LaneView['status'] {
+  get status(): CameraPlaybackView['status'] {
     return this.view.get().status;
   }
 
@@ -145,7 +145,10 @@ export class Lane {
   }
 
   /** Lets the player go. The next `follow` mounts a new one. */
-  release(status: LaneView['status'] = 'loading', problem?: Problem): void {
+  release(
+    status: CameraPlaybackView['status'] = 'loading',
+    problem?: Problem,
+  ): void {
     this.opening.abort();
     this.fetchingStill.abort();
     this.reel = undefined;
