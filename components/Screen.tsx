@@ -1,11 +1,12 @@
 import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {KeyboardAvoidingView, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useOnline, useServices, useValue} from '../helpers/services';
+import {useOnline} from '../helpers/services';
 import {useText} from '../helpers/text';
 import {chrome, themed} from '../helpers/theme';
 import {Banner} from './Banner';
 import {messages} from './messages';
+import {PtzWarning} from './PtzWarning';
 import {TopBar, type TopBarProps} from './TopBar';
 
 const useLook = themed(theme => ({
@@ -34,8 +35,6 @@ export const Screen: FC<PropsWithChildren<Props>> = ({
   const styles = useLook();
   const say = useText(messages);
   const online = useOnline();
-  const {ptz} = useServices();
-  const runaways = useValue(ptz.inDoubt).filter(id => id !== steers);
   const {top, left, right, bottom} = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -49,12 +48,7 @@ export const Screen: FC<PropsWithChildren<Props>> = ({
         ]}>
         <TopBar {...bar}>{actions}</TopBar>
         {!online && <Banner text={say('offline')} />}
-        {runaways.length > 0 && (
-          <Banner
-            text={say('runaway')}
-            onRetry={() => runaways.forEach(id => ptz.controller(id).stop())}
-          />
-        )}
+        <PtzWarning steers={steers} />
         <View
           style={[styles.page, dark && styles.dark, {paddingBottom: bottom}]}>
           {children}

@@ -1,3 +1,10 @@
+import {
+  createContext,
+  createElement,
+  type FC,
+  type PropsWithChildren,
+  useContext,
+} from 'react';
 import {StyleSheet, useColorScheme} from 'react-native';
 
 const light = {
@@ -56,8 +63,16 @@ export const chrome = {
 /** The smallest touch area, in dp. */
 export const TOUCH = 44;
 
-export const useTheme = (): Theme =>
-  useColorScheme() === 'dark' ? dark : light;
+const AlwaysDarkContext = createContext(false);
+
+/** Controls beside video are dark in both themes, so that the picture stands out. */
+export const AlwaysDark: FC<PropsWithChildren> = ({children}) =>
+  createElement(AlwaysDarkContext, {value: true}, children);
+
+export function useTheme(): Theme {
+  const alwaysDark = useContext(AlwaysDarkContext);
+  return useColorScheme() === 'dark' || alwaysDark ? dark : light;
+}
 
 /** Declares styles as a function of the theme, and gives the hook that reads them. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,11 +1,8 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
-import {selectOwner} from './account';
-import {selectOwedOf, stopOwed} from './ptz';
 import {rootReducer} from './rootReducer';
 import {serverData} from './serverData';
 import {createServices, type Services} from './services';
-import {bytesUsed} from './usage';
 
 const createStore = (services: Services) =>
   configureStore({
@@ -30,19 +27,10 @@ export interface App {
 
 /** Builds the services and the store, and joins the two. */
 export function createApp(): App {
-  const owner = (): string => selectOwner(store.getState());
-  const owe = (owed: boolean) => (cameraId: string) => {
-    store.dispatch(stopOwed({owner: owner(), cameraId, owed}));
-    services.writeNow();
-  };
   const services = createServices({
+    dispatch: action => store.dispatch(action),
+    getState: () => store.getState(),
     writeNow: () => persistor.flush(),
-    addUsage: (day, bytes) => store.dispatch(bytesUsed({day, bytes})),
-    owed: {
-      list: () => selectOwedOf(store.getState(), owner()),
-      add: owe(true),
-      remove: owe(false),
-    },
   });
   const store: AppStore = createStore(services);
   let markLoaded = (): void => {};

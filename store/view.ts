@@ -9,6 +9,12 @@ import {signedOut} from './account';
 import {persisted} from './persisted';
 import {serverData} from './serverData';
 
+interface PlaybackRequest {
+  cameraId: string;
+  /** Where to begin. Without it, playback begins just before now. */
+  at?: number;
+}
+
 interface ViewState {
   /** The whole site, so that its name and zone are known offline. */
   site: Site | null;
@@ -16,7 +22,7 @@ interface ViewState {
   gridSize: GridSize | null;
   page: number;
   /** A camera that Single camera has handed to the Playback tab. */
-  playbackRequest: {cameraId: string} | null;
+  playbackRequest: PlaybackRequest | null;
 }
 
 const initialState: ViewState = {
@@ -46,8 +52,8 @@ const slice = createSlice({
     pageChosen(state, {payload}: PayloadAction<number>) {
       state.page = payload;
     },
-    playbackRequested(state, {payload}: PayloadAction<string>) {
-      state.playbackRequest = {cameraId: payload};
+    playbackRequested(state, {payload}: PayloadAction<PlaybackRequest>) {
+      state.playbackRequest = payload;
     },
   },
   extraReducers: builder =>

@@ -3,7 +3,7 @@ import type {Downloads, Drafts} from '../core/media/files';
 import type {SavedMedia} from '../core/media/savedMedia';
 import type {Shot} from '../core/player';
 import type {Session} from './session';
-import type {Stills} from './stills';
+import type {Snapshots} from './snapshots';
 
 /** The player's own picture and its time, for a server with no snapshots. */
 export type Capture = () => Promise<Shot | null>;
@@ -24,6 +24,6 @@ export interface SaverParts {
   drafts: Drafts;
   downloads: Downloads;
   session: Session;
-  stills: Stills;
+  snapshots: Snapshots;
   countBytes(bytes: number): void;
 }

@@ -6,12 +6,15 @@ import type {SaveJob, SaverParts} from './saveJob';
 
 /** The server's full-size snapshot, or the player's picture where there is none. */
 async function pictureFor(
-  {stills}: SaverParts,
+  {snapshots}: SaverParts,
   {item, signal, capture}: SaveJob,
 ): Promise<Shot> {
   const at = item.capturedAt;
   try {
-    return {jpeg: await stills.jpeg(item.cameraId, at, undefined, signal), at};
+    return {
+      jpeg: await snapshots.jpeg({cameraId: item.cameraId, at, signal}),
+      at,
+    };
   } catch (error) {
     if (!isProblem(error, 'notFound', 'forbidden')) {
       throw error;

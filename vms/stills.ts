@@ -1,15 +1,13 @@
-import {fromByteArray} from 'base64-js';
 import {SECOND} from '../core/clock';
-import {isWholeJpeg} from '../core/media/jpeg';
 import {Observable, type Readable} from '../core/observable';
 import type {Still} from '../core/player';
-import {ProblemError} from '../core/problem';
 import {steppedWidth} from '../core/stream/widths';
 import type {Session} from './session';
+import type {Snapshots} from './snapshots';
 
 const MOST_KEPT = 64;
 
-/** The server's snapshots. They stay in memory, out of every disk cache. */
+/** The newest live still of each camera. */
 export class Stills {
   private readonly kept = new Observable(new Map<string, Still>());
   private readonly prefetched = new Map<
@@ -19,7 +17,7 @@ export class Stills {
 
   constructor(
     private readonly session: Session,
-    private readonly countBytes: (bytes: number) => void,
+    private readonly snapshots: Snapshots,
   ) {}
 
   /** The newest live still of one camera. */
@@ -70,35 +68,15 @@ export class Stills {
   }
 
   /** A still only bridges a wait, so any failure just means going without. */
-  async at(
+  private at(
     cameraId: string,
     time: number | undefined,
     width: number,
     signal?: AbortSignal,
   ): Promise<Still | null> {
-    try {
-      const at = time ?? this.session.serverNow();
-      const jpeg = await this.jpeg(cameraId, time, steppedWidth(width), signal);
-      return {uri: `data:image/jpeg;base64,${fromByteArray(jpeg)}`, at};
-    } catch {
-      return null;
-    }
-  }
-
-  /** With no `width`, at full size. */
-  async jpeg(
-    cameraId: string,
-    time: number | undefined,
-    width: number | undefined,
-    signal?: AbortSignal,
-  ): Promise<Uint8Array> {
-    const url = this.session.paths.snapshot(cameraId, time, width);
-    const {bytes} = await this.session.request({url, binary: true, signal});
-    this.countBytes(bytes?.length ?? 0);
-    if (!bytes || !isWholeJpeg(bytes)) {
-      throw new ProblemError('brokenFile');
-    }
-    return bytes;
+    return this.snapshots
+      .still({cameraId, at: time, width: steppedWidth(width), signal})
+      .catch(() => null);
   }
 
   clear(): void {

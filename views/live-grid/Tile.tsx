@@ -1,8 +1,9 @@
 import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {LivePicture} from '../../components/video/LivePicture';
-import {LiveStatus, useFeedWords} from '../../components/video/LiveStatus';
+import {LiveStatus} from '../../components/video/LiveStatus';
 import {NameStrip} from '../../components/video/Overlays';
+import {useFeedWords} from '../../components/video/useFeedWords';
 import {useLiveFeed} from '../../components/video/useLiveFeed';
 import type {Camera} from '../../core/model';
 import type {Frame} from '../../core/tiling';

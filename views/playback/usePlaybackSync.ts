@@ -24,7 +24,7 @@ interface Plan {
 
 /** Plays the recordings for as long as the screen shows. A new `range` object starts anew. */
 export function usePlaybackSync(plan: Plan): PlaybackSync {
-  const {clock, session, streams, stills} = useServices();
+  const {clock, session, streams, snapshots} = useServices();
   const visible = useIsVisible();
   const latest = useLatest(plan);
   const {recordings, range, bookmark} = plan;
@@ -44,7 +44,14 @@ export function usePlaybackSync(plan: Plan): PlaybackSync {
               signal,
             ),
           stillAt: (time, signal) =>
-            stills.at(idOf(lane), time, BRIDGE_STILL_WIDTH, signal),
+            snapshots
+              .still({
+                cameraId: idOf(lane),
+                at: time,
+                width: BRIDGE_STILL_WIDTH,
+                signal,
+              })
+              .catch(() => null),
         }),
     );
     return new PlaybackSync(
@@ -54,7 +61,7 @@ export function usePlaybackSync(plan: Plan): PlaybackSync {
       bookmark.current.time,
       bookmark.current.speed,
     );
-  }, [recordings, range, bookmark, clock, streams, stills, latest]);
+  }, [recordings, range, bookmark, clock, streams, snapshots, latest]);
 
   useEffect(() => {
     if (!visible) {

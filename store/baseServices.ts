@@ -1,0 +1,34 @@
+import {systemClock as clock} from '../core/clock';
+import {Log} from '../core/log';
+import {Observable} from '../core/observable';
+import {UsageCounter} from '../core/usage';
+import {background} from '../device/background';
+import {Auth} from '../vms/auth';
+import {Session} from '../vms/session';
+import {Snapshots} from '../vms/snapshots';
+import {xhrTransport} from '../vms/transport';
+import type {StoreAccess} from './storeAccess';
+import {bytesUsed} from './usage';
+
+/** The services that all the others build on. */
+export function createBaseServices({dispatch, writeNow}: StoreAccess<unknown>) {
+  const usage = new UsageCounter(clock, (day, bytes) =>
+    dispatch(bytesUsed({day, bytes})),
+  );
+  const session = new Session(xhrTransport, background.clock);
+  return {
+    clock,
+    log: new Log(clock),
+    writeNow,
+    usage,
+    session,
+    auth: new Auth(xhrTransport, clock, session),
+    snapshots: new Snapshots({session, countBytes: usage.add}),
+    foreground: new Observable(true),
+    online: new Observable(true),
+    /** Whether the device is on a mobile link. */
+    cellular: new Observable(false),
+  };
+}
+
+export type BaseServices = ReturnType<typeof createBaseServices>;
