@@ -197,6 +197,45 @@ export const androidChecks: Checks = {
     });
   },
 
+  'Android sends the token to its own origin only'() {
+    assertCode(`${kotlin}/HttpClientFactory.kt`, {
+      has: [/\.addNetworkInterceptor\(TokenOriginInterceptor\)/],
+    });
+    assertCode(`${kotlin}/TokenOriginInterceptor.kt`, {
+      has: [
+        /HEADER = "X-Token-Origin"/,
+        /removeHeader\(HEADER\)/,
+        /if \(!isSameOrigin\(.+, request\.url\)\) \{\s+outgoing\.removeHeader\("Authorization"\)/,
+        ...['scheme', 'host', 'port'].map(
+          part => new RegExp(`&& origin\\.${part} == url\\.${part}`),
+        ),
+        /proceed\(outgoing\.build\(\)\)/,
+      ],
+    });
+    // The interceptor guards the players only while they use this client.
+    assertCode(
+      'node_modules/react-native-video/android/src/main/java/com/brentvatne/exoplayer/DataSourceUtil.kt',
+      {
+        has: [
+          /val client = OkHttpClientProvider\.getOkHttpClient\(\)/,
+          /OkHttpDataSource\.Factory\(client/,
+        ],
+      },
+    );
+  },
+
+  'Android keeps few pictures that are off screen'() {
+    assertCode(`${kotlin}/ImageLoaderConfig.kt`, {
+      has: [/maxEvictionQueueSize = 16 \* MEGABYTE/],
+    });
+    assertCode(`${kotlin}/MainApplication.kt`, {
+      has: [
+        /config = MainPackageConfig\(imageLoaderConfig\(/,
+        /PackageList\(this@MainApplication, config\)/,
+      ],
+    });
+  },
+
   'Android HTTP clients have their own dispatchers, no cache and no cookies'() {
     assertCode(`${kotlin}/HttpClientFactory.kt`, {
       has: [

@@ -13,14 +13,18 @@ export function assertSameItems(actual: unknown[], expected: unknown[]) {
   assert.deepEqual([...actual].sort(), [...expected].sort());
 }
 
-const comments = /\/\*[\s\S]*?\*\/|^\s*(\/\/|#(?!import|if|else|endif)).*$/gm;
+const comments =
+  /(?<!\S)\/\*[\s\S]*?\*\/|^\s*(\/\/|#(?!import|if|else|endif)).*$/gm;
+
+export const readCode = (file: string): string =>
+  readText(file).replace(comments, '');
 
 /** Looks for patterns in a source file that has no parser here, comments aside. */
 export function assertCode(
   file: string,
   {has = [], lacks = []}: {has?: RegExp[]; lacks?: RegExp[]},
 ) {
-  const code = readText(file).replace(comments, '');
+  const code = readCode(file);
   for (const pattern of has) {
     assert.ok(pattern.test(code), `${file} lacks ${pattern}`);
   }

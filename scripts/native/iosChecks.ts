@@ -162,13 +162,33 @@ export const iosChecks: Checks = {
       has: [
         /class AppDelegate: RNNAppDelegate, RNAppAuthAuthorizationFlowManager/,
         /weak var authorizationFlowManagerDelegate/,
-        /reactNativeDelegate = ReactNativeDelegate\(\)\s+return super\.application/,
+        /reactNativeDelegate = ReactNativeDelegate\(\)\s+let launched = super\.application/,
         /resumeExternalUserAgentFlow[\s\S]+super\.application\(application, open:/,
       ],
       lacks: [/var window/, /startReactNative/],
     });
     assertCode(`${iosApp}/Bridging-Header.h`, {
       has: [/RNAppAuthAuthorizationFlowManager\.h/, /RCTHTTPRequestHandler\.h/],
+    });
+  },
+
+  'the tabs stay at the bottom on an iPad'() {
+    assertCode(`${iosApp}/AppDelegate.swift`, {
+      has: [
+        /launchOptions\)\s+keepTabsAtTheBottom\(\)/,
+        /traitOverrides\.horizontalSizeClass = \.compact/,
+      ],
+    });
+  },
+
+  'iOS builds React Native from its source'() {
+    assertCode('ios/Podfile', {
+      has: [
+        /ENV\['RCT_USE_PREBUILT_RNCORE'\] \|\|= '0'[\s\S]+use_react_native!/,
+      ],
+    });
+    assertCode('node_modules/react-native/scripts/react_native_pods.rb', {
+      has: [/ENV\['RCT_USE_PREBUILT_RNCORE'\] == '0'/],
     });
   },
 
