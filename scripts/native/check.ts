@@ -4,11 +4,18 @@
  */
 import {androidChecks} from './androidChecks';
 import {bundleChecks} from './bundleChecks';
+import {importChecks} from './importChecks';
 import {iosChecks} from './iosChecks';
 import {linkingChecks} from './linkingChecks';
 
 async function runChecks(filter = '') {
-  const checks = [androidChecks, iosChecks, linkingChecks, bundleChecks]
+  const checks = [
+    androidChecks,
+    iosChecks,
+    importChecks,
+    linkingChecks,
+    bundleChecks,
+  ]
     .flatMap(group => Object.entries(group))
     .filter(([claim]) => claim.includes(filter));
   if (checks.length === 0) {
