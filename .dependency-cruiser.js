@@ -43,6 +43,20 @@ module.exports = {
       {path: `${within(LAYERS.join('|'))}|^index\\.js`, pathNot: TESTS},
       {path: within('stand-in|preview|e2e|bench|testing|scripts')},
     ),
+    // An installed copy has only `dependencies`. Metro and Vite bundle the app's libraries.
+    rule(
+      'commands-need-no-dev-dependency',
+      {
+        path: within('core|vms|scripts|stand-in'),
+        pathNot: `${TESTS}|${within('scripts/native|stand-in/testing')}`,
+      },
+      {
+        dependencyTypes: ['npm-dev'],
+        dependencyTypesNot: ['type-only'],
+        // Only a checkout builds the preview.
+        pathNot: '^node_modules/vite/',
+      },
+    ),
     rule('twins-only-in-device', {path: '\\.web\\.', pathNot: '^device/'}, {}),
     rule(
       'stand-in-shares-only-types',

@@ -6,7 +6,7 @@ const notForPhones = [
   /^(preview|stand-in|e2e|bench|testing)\//,
   // Ours only: Reanimated imports some of its own .web files on every platform.
   /^(?!node_modules\/).*\.web\.[^/]+$/,
-  /node_modules\/(hls\.js|react-native-web)\//,
+  /node_modules\/(hls\.js|react-native-web|@?fastify|oidc-provider)\//,
 ];
 
 export const bundleChecks: Checks = {

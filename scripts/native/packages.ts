@@ -2,7 +2,7 @@ import {existsSync, readdirSync} from 'node:fs';
 import {inProject, readText} from './project';
 
 type Manifest = {
-  dependencies?: Record<string, string>;
+  devDependencies?: Record<string, string>;
   codegenConfig?: {name?: string};
 };
 
@@ -15,9 +15,9 @@ const hasNativeCode = (folder: string) =>
     existsSync(inProject(folder, file)),
   );
 
-/** The dependencies that ship native code, judged by their files. */
+/** The app's libraries that ship native code, judged by their files. */
 export const nativePackages = () =>
-  Object.keys(readManifest('.').dependencies ?? {})
+  Object.keys(readManifest('.').devDependencies ?? {})
     .filter(name => name !== 'react-native')
     .map(name => ({name, folder: `node_modules/${name}`}))
     .filter(({folder}) => hasNativeCode(folder))
