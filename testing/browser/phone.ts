@@ -89,6 +89,18 @@ export class Phone {
     );
   }
 
+  /** Gives the page a phone's notch and home bar, which lie at the sides when it is sideways. */
+  async setInsets(): Promise<void> {
+    const {width = 0, height = 0} = this.page.viewportSize() ?? {};
+    const sideways = width > height && height < 500;
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: sideways
+        ? {top: 0, bottom: 21, left: 47, right: 47}
+        : {top: 47, bottom: 34, left: 0, right: 0},
+    });
+  }
+
   /** Headless Chromium never hides a page, so this tells the page that it has. */
   setBackground(hidden: boolean): Promise<void> {
     return this.page.evaluate(
