@@ -24,6 +24,7 @@ const UNCOMPILED = [
   '@shopify',
   'immer',
   'intl-messageformat',
+  'react-error-boundary',
   'react-intl',
   'react-redux',
 ];
@@ -62,7 +63,7 @@ module.exports = {
       displayName: 'rules',
       testEnvironment: 'node',
       testMatch: [
-        '<rootDir>/{core,vms,views,helpers,stand-in,scripts,bench}/**/*.test.ts',
+        '<rootDir>/{core,vms,store,views,components,helpers,stand-in,scripts,bench}/**/*.test.ts',
       ],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],
     },
