@@ -26,6 +26,8 @@ export type ProblemKind =
   | 'stalled'
   | 'interrupted'
   | 'noPicture'
+  | 'noRecording'
+  | 'liveSnapshotsOnly'
   | 'fileMissing'
   | 'notDeleted'
   | 'unexpected';

@@ -33,6 +33,9 @@ const english: Record<ProblemKind, string> = {
   interrupted: 'Saving was interrupted.',
   noPicture:
     'The server has no snapshot of this moment, and the picture could not be captured.',
+  noRecording: 'No recording in this period.',
+  liveSnapshotsOnly:
+    'This server has snapshots of the present only, not of recordings.',
   fileMissing: 'The file is missing from Downloads.',
   notDeleted: 'The file could not be deleted.',
   unexpected: 'Something went wrong. {detail}',
