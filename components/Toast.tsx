@@ -1,11 +1,4 @@
-import {
-  createContext,
-  type FC,
-  type PropsWithChildren,
-  useContext,
-  useEffect,
-  useState,
-} from 'react';
+import {type FC, type PropsWithChildren, useCallback, useEffect} from 'react';
 import {
   AccessibilityInfo,
   Pressable,
@@ -13,97 +6,84 @@ import {
   Text,
   View,
 } from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SECOND, systemClock} from '../core/clock';
+import {SECOND} from '../core/clock';
+import type {Toast} from '../core/toast';
+import {useServices, useValue} from '../helpers/services';
 import {chrome, TOUCH} from '../helpers/theme';
+import {useIsVisible} from '../helpers/visibility';
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    left: 12,
-    right: 12,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  toast: {
+  bar: {
     minHeight: TOUCH,
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: chrome.toast,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: chrome.quiet,
-    pointerEvents: 'box-none',
   },
   text: {
-    flexShrink: 1,
-    paddingVertical: 10,
+    flex: 1,
+    paddingVertical: 4,
     paddingHorizontal: 16,
     color: chrome.white,
-    fontSize: 15,
-    pointerEvents: 'none',
+    fontSize: 14,
   },
   action: {minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: 16},
   actionText: {color: chrome.link, fontSize: 15, fontWeight: '600'},
   pressed: {backgroundColor: chrome.pressed},
 });
 
-interface Toast {
-  text: string;
-  action?: {label: string; onPress(): void};
+const SHOWN_MS = 5 * SECOND;
+const SHOWN_WITH_ACTIONS_MS = 10 * SECOND;
+
+type Action = NonNullable<Toast['actions']>[number];
+
+/** Gives the function that shows a toast, in place of any other. */
+export function useToast(): (toast: Toast & {action?: Action}) => void {
+  const {toast} = useServices();
+  return useCallback(
+    ({action, ...next}) => toast.set({actions: action && [action], ...next}),
+    [toast],
+  );
 }
 
-const SHOWN_MS = 5 * SECOND;
-/** Clear of a screen's bottom bar. */
-const LIFT = 72;
+export const ToastHost: FC<PropsWithChildren> = ({children}) => children;
 
-const ToastContext = createContext<(toast: Toast) => void>(() => {});
-
-export const useToast = (): ((toast: Toast) => void) =>
-  useContext(ToastContext);
-
-/** Shows a screen's brief messages, one at a time. */
-export const ToastHost: FC<PropsWithChildren> = ({children}) => {
-  const [toast, setToast] = useState<Toast>();
-  const {bottom} = useSafeAreaInsets();
+/** Shows the toast while its screen is in front. It takes room of its own, so that it covers no control. */
+export const ToastBar: FC = () => {
+  const {toast, clock} = useServices();
+  const latest = useValue(toast);
+  const shown = useIsVisible() ? latest : null;
 
   useEffect(() => {
-    if (!toast) {
+    if (!shown) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    return systemClock.after(SHOWN_MS, () => setToast(undefined));
-  }, [toast]);
-
-  const act = (): void => {
-    toast?.action?.onPress();
-    setToast(undefined);
-  };
+    AccessibilityInfo.announceForAccessibility(shown.text);
+    return clock.after(
+      shown.actions?.length ? SHOWN_WITH_ACTIONS_MS : SHOWN_MS,
+      () => toast.set(null),
+    );
+  }, [shown, toast, clock]);
 
   return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <View style={[styles.place, {bottom: bottom + LIFT}]}>
-          <View style={styles.toast}>
-            <Text role="alert" style={styles.text}>
-              {toast.text}
-            </Text>
-            {toast.action && (
-              <Pressable
-                role="button"
-                aria-label={toast.action.label}
-                onPress={act}
-                style={({pressed}) => [
-                  styles.action,
-                  pressed && styles.pressed,
-                ]}>
-                <Text style={styles.actionText}>{toast.action.label}</Text>
-              </Pressable>
-            )}
-          </View>
-        </View>
-      )}
-    </ToastContext>
+    shown && (
+      <View style={styles.bar}>
+        <Text role="alert" style={styles.text}>
+          {shown.text}
+        </Text>
+        {shown.actions?.map(({label, onPress}) => (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={label}
+            onPress={() => {
+              toast.set(null);
+              onPress();
+            }}
+            style={({pressed}) => [styles.action, pressed && styles.pressed]}>
+            <Text style={styles.actionText}>{label}</Text>
+          </Pressable>
+        ))}
+      </View>
+    )
   );
 };
