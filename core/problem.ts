@@ -18,6 +18,8 @@ export type ProblemKind =
   | 'ssoFailed'
   // Video
   | 'badStream'
+  | 'noStream'
+  | 'slowLink'
   | 'unsupportedVideo'
   // Saving
   | 'noFolderAccess'

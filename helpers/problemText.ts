@@ -25,6 +25,8 @@ const english: Record<ProblemKind, string> = {
   noSso: 'This server has no single sign-on. Use your username and password.',
   ssoFailed: 'Single sign-on failed. {detail}',
   badStream: 'The server sent no playable video.',
+  noStream: "This camera's video does not arrive.",
+  slowLink: 'The connection is too slow for this video.',
   unsupportedVideo: 'This device cannot decode the video.',
   noFolderAccess: 'Saving needs access to Downloads',
   noSpace: 'Not enough free space on this device.',
