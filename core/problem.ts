@@ -4,6 +4,7 @@ export type ProblemKind =
   | 'certificate'
   | 'notCameraServer'
   | 'badReply'
+  | 'noTimeZone'
   | 'tooLarge'
   | 'serverError'
   | 'forbidden'
@@ -34,12 +35,21 @@ export type ProblemKind =
   | 'notDeleted'
   | 'unexpected';
 
+/** What a reply held where the app needs something else. It never holds a secret. */
+export interface Mismatch {
+  call: string;
+  field: string;
+  got: string;
+  needed: string;
+}
+
 /** Something that went wrong, as plain data that can be stored and worded. */
 export interface Problem {
   kind: ProblemKind;
   /** The server's own message, or what was too large. */
   detail?: string;
   status?: number;
+  mismatch?: Mismatch;
 }
 
 export class ProblemError extends Error {

@@ -9,6 +9,8 @@ const english: Record<ProblemKind, string> = {
     "This device does not trust the server's certificate. Ask your administrator to install its certificate authority.",
   notCameraServer: 'That address answers, but it is not a camera server.',
   badReply: 'The server sent an answer that the app cannot read.',
+  noTimeZone:
+    "The server's recording times name no time zone, so the app cannot place them. Tell your administrator.",
   tooLarge: `{detail, select,
     sites {The server lists more than {sites, number} sites, which is more than the app can show.}
     camerasPerSite {This site has more than {camerasPerSite, number} cameras, which is more than the app can show.}
@@ -22,7 +24,8 @@ const english: Record<ProblemKind, string> = {
   accountDisabled: 'Account disabled',
   unauthorized: 'The server did not accept your session.',
   sessionExpired: 'Session expired',
-  noSso: 'This server has no single sign-on. Use your username and password.',
+  noSso:
+    'This server has no single sign-on, or the address is wrong. Check the address, or use your username and password.',
   ssoFailed: 'Single sign-on failed. {detail}',
   badStream: 'The server sent no playable video.',
   noStream: "This camera's video does not arrive.",
@@ -43,21 +46,35 @@ const english: Record<ProblemKind, string> = {
   unexpected: 'Something went wrong. {detail}',
 };
 
-const messages = {scope: 'problem', english};
+const messages = {
+  scope: 'problem',
+  english: {
+    ...english,
+    mismatch: 'In “{call}”, {field} is {got}, but must be {needed}.',
+  },
+};
 const numbers = {...limits, replyMegabytes: limits.replyBytes / 1e6};
+
+const isRefusal = ({kind, status = 0}: Problem): boolean =>
+  kind === 'forbidden' ||
+  (kind === 'serverError' && status >= 400 && status < 500);
 
 /** Words a problem. A refusal is given in the server's own words, if it has any. */
 export function useProblemText(): (problem: Problem) => string {
   const say = useText(messages);
   return useCallback(
-    ({kind, detail = '', status = 0}) =>
-      kind === 'forbidden' && detail
-        ? detail
-        : say(kind in english ? kind : 'unexpected', {
-            ...numbers,
-            detail,
-            status,
-          }).trim(),
+    problem => {
+      const {kind, detail = '', status = 0, mismatch} = problem;
+      if (detail && isRefusal(problem)) {
+        return detail;
+      }
+      const text = say(kind in english ? kind : 'unexpected', {
+        ...numbers,
+        detail,
+        status,
+      }).trim();
+      return mismatch ? `${text} ${say('mismatch', {...mismatch})}` : text;
+    },
     [say],
   );
 }
