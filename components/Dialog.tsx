@@ -7,10 +7,12 @@ import {
   Text,
   View,
 } from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useText} from '../helpers/text';
 import {chrome, themed} from '../helpers/theme';
 import {useBackButton} from '../helpers/useBackButton';
 import {Button} from './Button';
+import {useDoubleTapGuard} from './DoubleTapGuard';
 import {messages} from './messages';
 
 const useLook = themed(theme => ({
@@ -51,7 +53,6 @@ const useLook = themed(theme => ({
 interface Props {
   title: string;
   onClose(): void;
-
   /** A few words before the buttons. */
   note?: string;
   /** The buttons that follow Cancel. */
@@ -68,9 +69,11 @@ export const Dialog: FC<PropsWithChildren<Props>> = ({
 }) => {
   const styles = useLook();
   const say = useText(messages);
-  // The lift of the long press that opened it is no tap outside.
+  // Lifting the finger after the long press that opened the dialog must not close it.
   const touchedOutside = useRef(false);
+  const {top, bottom} = useSafeAreaInsets();
   useBackButton(onClose);
+  useDoubleTapGuard();
   return (
     <KeyboardAvoidingView
       role="dialog"
@@ -85,7 +88,7 @@ export const Dialog: FC<PropsWithChildren<Props>> = ({
         accessible={false}
         tabIndex={-1}
       />
-      <View style={styles.place}>
+      <View style={[styles.place, {marginTop: top, marginBottom: bottom}]}>
         <View style={styles.dialog}>
           <Text role="heading" style={styles.title} numberOfLines={3}>
             {title}
