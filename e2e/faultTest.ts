@@ -1,18 +1,52 @@
-import {CALLS} from '../stand-in/calls';
-import {FAULTS, SCENES} from './faultScenes';
 import {expect, stored, test, until, windUntil} from './fixtures';
 import sample from './stored-v1.json';
+
+const UNREACHABLE = /Server unreachable/;
+const UNREADABLE = /cannot read/;
+/** The fault does the user no harm, so the screen has nothing to say. */
+export const HARMLESS = null;
+
+export const FAULTS = {
+  slow: [{kind: 'slow', ms: 200}, HARMLESS],
+  hang: [{kind: 'hang'}, UNREACHABLE],
+  401: [{kind: 'status', status: 401}, /did not accept your session/],
+  403: [
+    {
+      kind: 'status',
+      status: 403,
+      body: {code: 'no', message: 'Not <b>today</b>'},
+    },
+    /Not <b>today<\/b>/,
+  ],
+  404: [{kind: 'status', status: 404}, /could not find/],
+  500: [{kind: 'status', status: 500}, /reported an error \(500\)/],
+  junk: [{kind: 'junk'}, UNREADABLE],
+  dropped: [{kind: 'drop'}, UNREACHABLE],
+};
+
+export const always = words =>
+  Object.fromEntries(
+    Object.keys(FAULTS).map(name => [name, name === 'slow' ? HARMLESS : words]),
+  );
 
 /** Calls whose failure is shown only once the app has stopped trying again. */
 const RETRIED = ['ptzMove', 'ptzStop', 'ptzPreset'];
 
-for (const call of Object.keys(CALLS)) {
+/**
+ * Tests each call under every fault. A scene tells how to reach the call, how
+ * to make it, what the screen says where that differs from the fault's usual
+ * words, and how to see that all is well.
+ */
+export const testFaults = scenes =>
+  Object.entries(scenes).forEach(([call, scene]) => testCall(call, scene));
+
+function testCall(call, scene) {
   test(`each fault of ${call} is told and recovered from`, async ({
     phone,
     page,
     control,
   }) => {
-    const {says, wind, prepare, provoke, recover, works} = SCENES[call];
+    const {says, wind, prepare, provoke, recover, works} = scene;
     const {media, preferences} = sample;
     await page.addInitScript(
       slices =>
