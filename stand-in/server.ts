@@ -4,6 +4,7 @@ import {guardCalls} from './access';
 import {createControl, type Control} from './control';
 import {injectFaults} from './faults';
 import {createFfmpeg} from './ffmpeg';
+import {withChange} from './footage/change';
 import {BUNDLED_FOOTAGE, openFootage} from './footage/library';
 import {createPtzPictures} from './ptz/picture';
 import {found} from './refusal';
@@ -91,6 +92,7 @@ export async function startStandIn(
   const context = {
     state,
     footage,
+    footageAt: withChange(footage, state),
     ffmpeg,
     sso: mountSso(app, state),
     ptzPictures: ptzVideo ? createPtzPictures(state, ffmpeg) : undefined,

@@ -14,8 +14,20 @@ export const SIZES = {
   small: {width: 426, height: 240},
 };
 
-export const TO_JPEG =
-  '-frames:v 1 -pix_fmt yuvj420p -q:v 4 -f mjpeg pipe:1'.split(' ');
+export const FPS = 15;
+export const FRAMES = LOOP_SECONDS * FPS;
+
+export const SMALL_JPEG = '-pix_fmt yuvj420p -q:v 17';
+const LARGE_JPEG = '-pix_fmt yuvj420p -q:v 4';
+const JPEG_END = Buffer.from([0xff, 0xd9]);
+
+export const TO_JPEG = `-frames:v 1 ${LARGE_JPEG} -f mjpeg pipe:1`.split(' ');
+
+function* splitJpegs(bytes: Buffer) {
+  for (let start = 0, end; (end = bytes.indexOf(JPEG_END, start)) >= 0;) {
+    yield bytes.subarray(start, (start = end + JPEG_END.length));
+  }
+}
 
 async function readLoop(folder: string, rendition: Rendition) {
   const file = path.join(folder, `${rendition}.mp4`);
@@ -44,27 +56,37 @@ async function readScene(folder: string, ffmpeg: Ffmpeg) {
     readLoop(folder, 'main'),
     readLoop(folder, 'small'),
   ]);
-  const stillWidths = readdirSync(folder)
+  const files = new Set(readdirSync(folder));
+  const stillWidths = [...files]
     .filter(name => name.endsWith('-0.jpg'))
     .map(name => parseInt(name, 10))
     .sort((a, b) => a - b);
-  const decoded = new Map<number, Promise<Buffer>>();
+  const decoded = new Map<string, Promise<Buffer[]>>();
 
-  /** The smallest stored still that is wide enough, or else a full-size one. */
-  function still(second: number, width = SIZES.main.width) {
-    const place = second % LOOP_SECONDS;
-    const stored = stillWidths.find(candidate => candidate >= width);
-    if (stored) {
-      return readFile(path.join(folder, `${stored}-${place}.jpg`));
+  async function decodeSecond(second: number, width: number) {
+    const [loop, quality] =
+      width > SIZES.small.width ? [main, LARGE_JPEG] : [small, SMALL_JPEG];
+    const jpegs = await ffmpeg.run(
+      `-i pipe:0 -vf scale=${width}:-2 ${quality} -f mjpeg pipe:1`.split(' '),
+      [loop.header, loop.fragment(second, 0)],
+    );
+    return [...splitJpegs(jpegs)];
+  }
+
+  /** A frame, counted from the epoch, in the smallest stored width that is enough. */
+  async function still(frame: number, leastWidth = SIZES.main.width) {
+    const place = frame % FRAMES;
+    const width =
+      stillWidths.find(stored => stored >= leastWidth) ?? SIZES.main.width;
+    const file = `${width}-${place}.jpg`;
+    if (files.has(file)) {
+      return readFile(path.join(folder, file));
     }
-    const jpeg =
-      decoded.get(place) ??
-      ffmpeg.run(
-        ['-i', 'pipe:0', ...TO_JPEG],
-        [main.header, main.fragment(place, 0)],
-      );
-    decoded.set(place, jpeg);
-    return jpeg;
+    const second = Math.floor(place / FPS);
+    const key = `${width}-${second}`;
+    const jpegs = decoded.get(key) ?? decodeSecond(second, width);
+    decoded.set(key, jpegs);
+    return (await jpegs)[place % FPS]!;
   }
   return {main, small, still};
 }

@@ -1,13 +1,11 @@
 import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import {createFfmpeg, fragmentedH264, type Ffmpeg} from '../ffmpeg';
-import {LOOP_SECONDS, stampCounter} from '../scenes/counter';
+import {stampCounter} from '../scenes/counter';
 import {film, rawInput} from '../scenes/film';
 import {isView, views, type View} from '../scenes/views';
-import {RENDITIONS, SIZES} from './library';
+import {FPS, FRAMES, RENDITIONS, SIZES, SMALL_JPEG} from './library';
 
-const FPS = 15;
-const FRAMES = LOOP_SECONDS * FPS;
 /** Larger than the main rendition, so that scaling down smooths the edges. */
 const DRAWN = {width: 1920, height: 1080};
 
@@ -19,11 +17,14 @@ const QUALITIES = {
     main: '-preset slow -tune animation -crf 34',
     small: '-preset slow -tune animation -crf 34',
     stillWidths: [426],
+    framesPerStill: FPS,
   },
   benchmark: {
     main: constantRate(1450),
     small: constantRate(148),
     stillWidths: [160, 240, 320, 426, 640, 1280],
+    // The benchmark times the app, so no snapshot should wait for a decoder.
+    framesPerStill: 1,
   },
 };
 
@@ -73,7 +74,7 @@ async function* videoFrames(ffmpeg: Ffmpeg, file: string) {
   }
 }
 
-/** Writes a folder for each source: both renditions, and stills of each second. */
+/** Writes a folder for each source: both renditions, and stills named by width and frame. */
 export async function makeFootage({
   outDir,
   sources = Object.keys(views),
@@ -93,7 +94,7 @@ export async function makeFootage({
         path.join(folder, `${rendition}.mp4`),
       ]);
       const stills = settings.stillWidths.flatMap(width => [
-        ...`-vf framestep=${FPS},scale=${width}:-2 -pix_fmt yuvj420p -q:v 17 -start_number 0`.split(
+        ...`-vf select='not(mod(n,${settings.framesPerStill}))',scale=${width}:-2 ${SMALL_JPEG} -vsync passthrough -frame_pts 1`.split(
           ' ',
         ),
         path.join(folder, `${width}-%d.jpg`),

@@ -1,4 +1,5 @@
 import type {Ffmpeg} from '../ffmpeg';
+import type {FootageAt} from '../footage/change';
 import type {Footage} from '../footage/library';
 import type {PtzPictures} from '../ptz/picture';
 import type {Sso} from '../sso/mount';
@@ -7,6 +8,7 @@ import type {State} from '../state';
 export interface Context {
   state: State;
   footage: Footage;
+  footageAt: FootageAt;
   ffmpeg: Ffmpeg;
   sso: Sso;
   /** Absent where PTZ cameras show a loop like the rest. */

@@ -143,3 +143,18 @@ export const shop: World = {
     ),
   ],
 };
+
+const display = [
+  ...shadow(0, 0, 1.5, 1.5),
+  ...box([0, 0, 0], [1.1, 0.5, 1.1], 0x1f2226),
+  ...times(4, tier => {
+    const side = 1 - tier * 0.2;
+    const colour = tier % 2 ? 0xf3c93c : 0xd81b7a;
+    return box([0, 0.5 + tier * 0.32, 0], [side, 0.32, side], colour);
+  }),
+];
+
+export const shopWithDisplay: World = {
+  ...shop,
+  fixed: () => [...shop.fixed(), ...place(display, 0.9, 2.3)],
+};

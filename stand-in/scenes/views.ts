@@ -1,5 +1,5 @@
 import type {Point, World} from './shapes';
-import {shop} from './shop';
+import {shop, shopWithDisplay} from './shop';
 import {warehouse} from './warehouse';
 import {yard} from './yard';
 
@@ -11,8 +11,10 @@ export interface View {
   tilt: number;
 }
 
+const aisle: View = {world: shop, eye: [0.2, 3.1, -1.6], pan: -3, tilt: -19};
+
 export const views = {
-  aisle: {world: shop, eye: [0.2, 3.1, -1.6], pan: -3, tilt: -19},
+  aisle,
   till: {world: shop, eye: [-0.4, 3.2, -11.2], pan: -36, tilt: -24},
   entrance: {world: shop, eye: [7.6, 3.2, -5], pan: -152, tilt: -22},
   floor: {world: shop, eye: [8.4, 3.8, -5], pan: -38, tilt: -19},
@@ -20,6 +22,7 @@ export const views = {
   racking: {world: warehouse, eye: [-8.4, 4, -8.5], pan: -3, tilt: -17},
   yard: {world: yard, eye: [11, 7, -3], pan: -38, tilt: -17},
   parking: {world: yard, eye: [9, 7, -2], pan: -148, tilt: -25},
+  display: {...aisle, world: shopWithDisplay},
 } satisfies Record<string, View>;
 
 export type ViewName = keyof typeof views;
