@@ -12,7 +12,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 4,
-    backgroundColor: chrome.black,
   },
   titleArea: {
     flex: 1,
@@ -23,11 +22,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
   },
   pressed: {backgroundColor: chrome.pressed},
-  title: {flexShrink: 1, color: chrome.white, fontSize: 18, fontWeight: '500'},
+  words: {flexShrink: 1},
+  title: {color: chrome.white, fontSize: 18, fontWeight: '500'},
+  subtitle: {color: chrome.quiet, fontSize: 12},
 });
 
 export interface TopBarProps {
   title: string;
+  subtitle?: string;
   onBack?(): void;
   /** Makes the title a button. */
   titleAction?: {label: string; onPress(): void};
@@ -35,19 +37,30 @@ export interface TopBarProps {
 
 export const TopBar: FC<PropsWithChildren<TopBarProps>> = ({
   title,
+  subtitle,
   onBack,
   titleAction,
   children,
 }) => {
   const say = useText(messages);
   const heading = (
-    <Text
-      role={titleAction ? undefined : 'heading'}
-      style={styles.title}
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.5}>
-      {title}
-    </Text>
+    <View style={styles.words}>
+      <Text
+        role={titleAction ? undefined : 'heading'}
+        style={styles.title}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text
+          style={styles.subtitle}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
   );
   return (
     <View style={styles.bar}>

@@ -31,19 +31,22 @@ export function trackScreens(): void {
 export function useVisibility(): Readable<boolean> {
   const screenId = useContext(ScreenIdContext);
   const {foreground} = useServices();
-  return useMemo(
-    () => ({
-      get: () => foreground.get() && shown.get().includes(screenId),
+  return useMemo(() => {
+    const get = (): boolean =>
+      foreground.get() && shown.get().includes(screenId);
+    return {
+      get,
       subscribe(listener) {
-        const cancels = [
-          foreground.subscribe(listener),
-          shown.subscribe(listener),
-        ];
+        // Other screens come and go too, which is no change for this one.
+        const visible = new Observable(get());
+        visible.subscribe(listener);
+        const cancels = [foreground, shown].map(source =>
+          source.subscribe(() => visible.set(get())),
+        );
         return () => cancels.forEach(cancel => cancel());
       },
-    }),
-    [foreground, screenId],
-  );
+    };
+  }, [foreground, screenId]);
 }
 
 export const useIsVisible = (): boolean => useValue(useVisibility());

@@ -2,7 +2,9 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="demo-server" content="__DEMO_SERVER__" />
     <title>Business Camera Monitoring</title>
     <link rel="icon" href="../assets/tabs/live@3x.png" />

@@ -5,7 +5,7 @@
 
 :root {
   color-scheme: light dark;
-  --tabs: 56px;
+  --tabs: calc(56px + env(safe-area-inset-bottom));
 }
 
 body {
@@ -43,6 +43,8 @@ body {
   height: var(--tabs);
   display: flex;
   box-sizing: border-box;
+  padding: 0 env(safe-area-inset-right) env(safe-area-inset-bottom)
+    env(safe-area-inset-left);
   border-top: 1px solid #222;
 }
 [role='tab'] {

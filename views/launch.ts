@@ -1,5 +1,5 @@
 import {Navigation} from 'react-native-navigation';
-import {showTab} from '../helpers/navigation';
+import {showFilter, showTab, stackId} from '../helpers/navigation';
 import {trackScreens} from '../helpers/visibility';
 import {selectAccount} from '../store/account';
 import type {App} from '../store/createApp';
@@ -7,7 +7,7 @@ import type {State} from '../store/rootReducer';
 import {startApp} from '../store/startApp';
 import {selectSite} from '../store/view';
 import {registerScreens} from './registry';
-import {defaultOptions, liveRoot, signInRoot, stackId, tabsRoot} from './roots';
+import {defaultOptions, liveRoot, signInRoot, tabsRoot} from './roots';
 
 type Stage = 'signIn' | 'pickSite' | 'watch';
 
@@ -33,6 +33,9 @@ export function launch(app: App, suggestedServer?: string): void {
     } else if (before === undefined || before === 'signIn') {
       Navigation.setRoot({root: tabsRoot(stage === 'watch')});
     } else {
+      if (stage === 'pickSite') {
+        showFilter(false);
+      }
       showTab('live');
       Navigation.setStackRoot(stackId('live'), liveRoot(stage === 'watch'));
     }

@@ -1,11 +1,16 @@
 import type {ImageRequireSource} from 'react-native';
 import type {Layout, Options} from 'react-native-navigation';
-import {type Routes, TABS, TABS_ID} from '../helpers/navigation';
+import {
+  DRAWER_ID,
+  type Routes,
+  stackId,
+  type Tab,
+  TABS,
+  TABS_ID,
+} from '../helpers/navigation';
 import {sayFrom} from '../helpers/text';
 import {chrome} from '../helpers/theme';
 import {messages} from './messages';
-
-type Tab = (typeof TABS)[number];
 
 const ICONS: Record<Tab, ImageRequireSource> = {
   live: require('../assets/tabs/live.png'),
@@ -18,7 +23,7 @@ const ICONS: Record<Tab, ImageRequireSource> = {
 export const defaultOptions: Options = {
   topBar: {visible: false},
   statusBar: {style: 'light', drawBehind: true, backgroundColor: 'transparent'},
-  navigationBar: {backgroundColor: chrome.black},
+  navigationBar: {backgroundColor: chrome.black, drawBehind: false},
   layout: {
     backgroundColor: chrome.black,
     componentBackgroundColor: chrome.black,
@@ -36,8 +41,6 @@ export const defaultOptions: Options = {
     selectedTextColor: chrome.white,
   },
 };
-
-export const stackId = (tab: Tab): string => `${tab}Stack`;
 
 const screen = (name: keyof Routes, passProps?: object): Layout => ({
   component: {name, passProps},
@@ -72,6 +75,7 @@ export function tabsRoot(hasSite: boolean): Layout {
   }));
   return {
     sideMenu: {
+      id: DRAWER_ID,
       center: {bottomTabs: {id: TABS_ID, children}},
       right: screen('CameraFilter'),
       // Opened by its button only, since swipes page the grid.

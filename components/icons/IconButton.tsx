@@ -1,5 +1,11 @@
 import type {FC} from 'react';
-import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  StyleSheet,
+  Text,
+  View,
+} from 'react-native';
 import {chrome, TOUCH} from '../../helpers/theme';
 import {Icon, type IconName} from './Icon';
 
@@ -33,7 +39,10 @@ const styles = StyleSheet.create({
   },
 });
 
-interface Props {
+interface Props extends Pick<
+  PressableProps,
+  'onPressIn' | 'onPressOut' | 'onLongPress'
+> {
   icon: IconName;
   label: string;
   onPress(): void;
@@ -45,33 +54,42 @@ interface Props {
   count?: number;
   disabled?: boolean;
   expanded?: boolean;
+  /** Makes it a switch. */
+  checked?: boolean;
 }
 
 export const IconButton: FC<Props> = ({
   icon,
   label,
-  onPress,
   color = chrome.white,
   size,
   captioned,
   count,
   disabled,
   expanded,
+  checked,
+  ...handlers
 }) => (
   <Pressable
-    role="button"
+    role={checked === undefined ? 'button' : 'switch'}
+    aria-checked={checked}
     aria-label={label}
     aria-expanded={expanded}
     disabled={disabled}
-    onPress={onPress}
+    {...handlers}
     style={({pressed}) => [
       styles.button,
       captioned && styles.captioned,
+      checked && {backgroundColor: color},
       (pressed || expanded) && styles.pressed,
       disabled && styles.disabled,
     ]}>
-    <Icon name={icon} color={color} size={size} />
-    {captioned && <Text style={[styles.caption, {color}]}>{label}</Text>}
+    <Icon name={icon} color={checked ? chrome.black : color} size={size} />
+    {captioned && (
+      <Text style={[styles.caption, {color}]} maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    )}
     {Boolean(count) && (
       <View style={styles.count}>
         <Text style={styles.countText} allowFontScaling={false}>

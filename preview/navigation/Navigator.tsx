@@ -2,7 +2,7 @@ import {type FC, memo, useSyncExternalStore} from 'react';
 import {defaults, screens, tree} from './substitute';
 import {type ScreenNode, type StackNode, topScreen} from './tree';
 
-const Content = memo(({screen: {id, name, props}}: {screen: ScreenNode}) => {
+const Content = memo(({id, name, props}: Omit<ScreenNode, 'hidesTabs'>) => {
   const Screen = screens.get(name);
   return Screen && <Screen {...props} componentId={id} />;
 });
@@ -14,7 +14,7 @@ const Layer: FC<{screen: ScreenNode; shown: boolean; full?: boolean}> = ({
   full,
 }) => (
   <div className={full ? 'layer full' : 'layer'} hidden={!shown} inert={!shown}>
-    <Content screen={screen} />
+    <Content id={screen.id} name={screen.name} props={screen.props} />
   </div>
 );
 

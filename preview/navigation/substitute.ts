@@ -62,7 +62,19 @@ export const Navigation = {
     changeStack(id, stack => [...stack, screenOf(layout)]),
   pop: (id: string) =>
     changeStack(id, stack => stack.slice(0, Math.max(1, stack.length - 1))),
-  mergeOptions(_id: string, {bottomTabs, sideMenu}: Options): void {
+  popToRoot: (id: string) => changeStack(id, stack => stack.slice(0, 1)),
+  mergeOptions(id: string, {bottomTabs, sideMenu}: Options): void {
+    if (bottomTabs?.visible !== undefined) {
+      const hidesTabs = !bottomTabs.visible;
+      changeStack(
+        id,
+        stack =>
+          stack.map(screen =>
+            screen.id === id ? {...screen, hidesTabs} : screen,
+          ),
+        // The navigator ignores options for a screen that has gone.
+      ).catch(() => {});
+    }
     const {current, drawerOpen} = tree.get();
     tree.update({
       current: bottomTabs?.currentTabIndex ?? current,

@@ -26,7 +26,7 @@ let lastId = 0;
 
 export function screenOf({component}: Layout): ScreenNode {
   return {
-    id: `screen${++lastId}`,
+    id: component?.id ?? `screen${++lastId}`,
     name: String(component?.name),
     props: component?.passProps ?? {},
     hidesTabs: component?.options?.bottomTabs?.visible === false,

@@ -6,7 +6,7 @@ import {Paragraph} from '../../components/forms/Group';
 import {SwitchRow} from '../../components/forms/SwitchRow';
 import {IconButton} from '../../components/icons/IconButton';
 import {Screen} from '../../components/Screen';
-import {useNavigator} from '../../helpers/navigation';
+import {showFilter} from '../../helpers/navigation';
 import {useText} from '../../helpers/text';
 import {useDeferredWhileHidden} from '../../helpers/useDeferredWhileHidden';
 import {setHidden, showAllCameras} from '../../store/cameraThunks';
@@ -33,19 +33,19 @@ const styles = StyleSheet.create({
 export const CameraFilter: FC = () => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
-  const navigator = useNavigator();
   const cameras = useDeferredWhileHidden(useAppSelector(selectSiteCameras));
   const hidden = useAppSelector(selectHiddenIds);
   const hiddenCount = useAppSelector(selectHiddenCount);
 
   return (
     <Screen
+      drawer
       title={say('title')}
       actions={
         <IconButton
           icon="close"
           label={say('close')}
-          onPress={() => navigator.showFilter(false)}
+          onPress={() => showFilter(false)}
         />
       }>
       <View style={styles.heading}>

@@ -8,7 +8,7 @@ import {ListProblems, Pending} from '../../components/LoadStatus';
 import {Screen} from '../../components/Screen';
 import {useToast} from '../../components/Toast';
 import type {Camera} from '../../core/model';
-import {useNavigator} from '../../helpers/navigation';
+import {showFilter, useNavigator} from '../../helpers/navigation';
 import {useOnline} from '../../helpers/services';
 import {useText} from '../../helpers/text';
 import {TOUCH} from '../../helpers/theme';
@@ -59,10 +59,9 @@ export const LiveGrid: FC = () => {
     dispatch(setHidden([id], true));
     toast({
       text: say('hidden', {name}),
-      action: {
-        label: say('undo'),
-        onPress: () => dispatch(setHidden([id], false)),
-      },
+      actions: [
+        {label: say('undo'), onPress: () => dispatch(setHidden([id], false))},
+      ],
     });
   };
 
@@ -92,7 +91,7 @@ export const LiveGrid: FC = () => {
               icon="filter"
               label={say('filter')}
               count={hiddenCount}
-              onPress={() => navigator.showFilter(true)}
+              onPress={() => showFilter(true)}
             />
           </>
         }>

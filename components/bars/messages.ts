@@ -1,0 +1,4 @@
+export const messages = {
+  scope: 'bars',
+  english: {show: 'Show controls'},
+};
