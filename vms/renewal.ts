@@ -9,7 +9,7 @@ const REFUSALS = [400, 401, 403];
 const MOST_REFRESHES_OPEN = 3;
 
 /** One of these is called, once, before those who wait for `done` hear. */
-export interface Verdicts {
+export interface RenewalListener {
   renewed(credentials: Credentials): void;
   refused(): void;
   failed(): void;
@@ -32,7 +32,7 @@ export class Renewal {
     private readonly transport: Transport,
     private readonly clock: Clock,
     private readonly stale: Credentials,
-    private readonly verdicts: Verdicts,
+    private readonly listener: RenewalListener,
   ) {}
 
   /** Sends the refresh, and another beside it once it is `patienceMs` old. */
@@ -66,18 +66,18 @@ export class Renewal {
       renewed = readCredentials(expectSuccess(reply), stale, clock.now());
     } catch (error) {
       // A second request is refused where the first has used the token up, so
-      // the verdict waits for all of them.
+      // the outcome waits for all of them.
       if (--this.open === 0 && !this.over) {
         this.over = true;
         this.fail(this.refused ? new ProblemError('sessionExpired') : error);
-        this.verdicts[this.refused ? 'refused' : 'failed']();
+        this.listener[this.refused ? 'refused' : 'failed']();
       }
       return;
     }
     if (!this.over) {
       this.over = true;
       this.succeed();
-      this.verdicts.renewed(renewed);
+      this.listener.renewed(renewed);
     }
   }
 }

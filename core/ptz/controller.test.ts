@@ -77,9 +77,9 @@ describe('1. every ending stops, in the same tick', () => {
   test.each<[string, () => void]>([
     ['release', () => rig.ptz.release()],
     ['the Stop button', () => rig.ptz.stop()],
-    ['releasing all', () => rig.fleet.releaseAll()],
-    ['the background', () => rig.fleet.enterBackground()],
-    ['sign-out', () => rig.fleet.settle()],
+    ['releasing all', () => rig.controllers.releaseAll()],
+    ['the background', () => rig.controllers.enterBackground()],
+    ['sign-out', () => rig.controllers.settle()],
   ])('%s', (_name, end) => {
     rig.ptz.press('left', 5);
     end();
@@ -424,11 +424,11 @@ describe('11. the screen is honest', () => {
   test('an unanswered Stop at rest warns for a minute, and leaves no debt', async () => {
     rig.ptz.stop();
     await rig.clock.advance(3000);
-    expect([rig.view.stopping, rig.owed, rig.fleet.inDoubt.get()]).toEqual([
-      'doubtful',
-      [],
-      [],
-    ]);
+    expect([
+      rig.view.stopping,
+      rig.owed,
+      rig.controllers.inDoubt.get(),
+    ]).toEqual(['doubtful', [], []]);
     await rig.clock.advance(57_000);
     expect(rig.view.stopping).toBe('no');
   });

@@ -9,7 +9,7 @@ import type {PtzLink} from './link';
 import {PresetCall} from './presetCall';
 import {Stopping} from './stopping';
 import {HOLD_BACK_MS, NUDGE_MS, PROBLEM_SHOWN_MS} from './timing';
-import {Traffic} from './traffic';
+import {PendingRequests} from './pendingRequests';
 
 export type {PtzView};
 
@@ -32,7 +32,7 @@ const AT_REST: PtzView = {
 
 /**
  * Makes one camera agree with what the user wants. The newest intent replaces
- * the one before (guarantee 8), and always sends before anyone is told.
+ * the one before. Each sends before listeners hear, so that no render delays it.
  */
 export class PtzController {
   readonly view = new Observable(AT_REST);
@@ -51,16 +51,16 @@ export class PtzController {
 
   constructor(options: ControllerOptions) {
     const {cameraId, clock, link, nextSequence, owesStop = false} = options;
-    const traffic = new Traffic(cameraId, link, clock, {
-      answered: (flight, outcome) => {
-        this.intent?.answered(flight, outcome);
+    const requests = new PendingRequests(cameraId, link, clock, {
+      answered: (request, outcome) => {
+        this.intent?.answered(request, outcome);
         if (this.view.get().stoppedAt !== null) {
-          this.letOthersThrough();
+          this.resumeOtherRequests();
         }
       },
       renewed: () => this.resendAfterRenewal(),
     });
-    traffic.moved = owesStop;
+    requests.moved = owesStop;
     this.link = link;
     this.owesStop = new Observable(owesStop);
     this.nudgeEnd = new Timer(clock);
@@ -68,7 +68,7 @@ export class PtzController {
     this.holdBackEnd = new Timer(clock);
     this.host = {
       clock,
-      traffic,
+      requests,
       nextSequence,
       view: this.view,
       owesStop: this.owesStop,
@@ -89,7 +89,7 @@ export class PtzController {
     } else {
       const unstopped =
         this.owesStop.get() && this.view.get().stoppedAt === null;
-      this.adopt(new Hold(this.host, direction, toSpeed(speed))).start(
+      this.setIntent(new Hold(this.host, direction, toSpeed(speed))).start(
         unstopped ? this.lastDirection : null,
       );
       this.holdBackEnd.clear();
@@ -107,7 +107,7 @@ export class PtzController {
     }
   }
 
-  /** Ends the hold, if there is one. Call it on every ending (guarantee 1). */
+  /** Ends the hold, if there is one. Screens call it however the hold ended. */
   release(): void {
     if (this.intent instanceof Hold) {
       this.stop();
@@ -122,13 +122,13 @@ export class PtzController {
     }
   }
 
-  /** Always sends, whatever is known of the camera (guarantee 11). */
+  /** Always sends, whatever is known of the camera. */
   stop(): void {
     if (!this.disposed) {
       // A camera that was never moved is owed nothing, and must raise no lasting alarm.
       const owed =
-        this.host.traffic.mayBeMoving || this.intent instanceof PresetCall;
-      this.adopt(new Stopping(this.host)).start();
+        this.host.requests.mayBeMoving || this.intent instanceof PresetCall;
+      this.setIntent(new Stopping(this.host)).start();
       if (owed) {
         this.owesStop.set(true);
       }
@@ -138,12 +138,12 @@ export class PtzController {
 
   goTo(index: number): void {
     if (!this.disposed) {
-      this.adopt(new PresetCall(this.host, index)).start();
+      this.setIntent(new PresetCall(this.host, index)).start();
       this.view.update({...AT_REST, preset: index});
     }
   }
 
-  /** Sends an owed stop, unless a hold or a preset is under way (guarantee 10). */
+  /** Sends an owed stop, unless a hold or a preset is under way. */
   sendOwed(): void {
     const {intent} = this;
     const busy =
@@ -152,28 +152,28 @@ export class PtzController {
       return;
     }
     if (intent instanceof Stopping) {
-      intent.insist();
+      intent.sendUntilConfirmed();
     } else {
       this.stop();
     }
   }
 
-  /** Falls silent for good. What is owed stays owed. */
+  /** Ends all sending. An owed stop stays stored for the next session. */
   dispose(): void {
     this.disposed = true;
     this.intent?.cancel();
     this.intent = undefined;
-    this.host.traffic.dispose();
+    this.host.requests.dispose();
     this.nudgeEnd.clear();
     this.problemEnd.clear();
-    this.letOthersThrough();
+    this.resumeOtherRequests();
     this.view.update(AT_REST);
   }
 
-  private adopt<Next extends Intent>(next: Next): Next {
+  private setIntent<Next extends Intent>(next: Next): Next {
     if (this.intent instanceof Hold) {
       this.nudgeEnd.clear();
-      this.holdBackEnd.set(HOLD_BACK_MS, () => this.letOthersThrough());
+      this.holdBackEnd.set(HOLD_BACK_MS, () => this.resumeOtherRequests());
     }
     this.intent?.cancel();
     this.intent = next;
@@ -182,8 +182,8 @@ export class PtzController {
   }
 
   /**
-   * Guarantee 3: a new token sends the wanted state, not the refused command.
-   * Once only, so that a server that rejects every token starts no loop.
+   * A new token sends the wanted state, since the refused move may have ended.
+   * It does so once, so that a server that rejects every token starts no loop.
    */
   private resendAfterRenewal(): void {
     if (!this.resentAfterRenewal) {
@@ -192,7 +192,7 @@ export class PtzController {
     }
   }
 
-  private letOthersThrough(): void {
+  private resumeOtherRequests(): void {
     this.holdBackEnd.clear();
     this.endHoldBack?.();
     this.endHoldBack = undefined;

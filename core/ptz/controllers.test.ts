@@ -10,8 +10,8 @@ function holding(): Rig {
 describe('10. stopping goes on in the background', () => {
   test('the app stays awake for 25 s at most', async () => {
     const rig = holding();
-    rig.fleet.enterBackground();
-    rig.fleet.enterBackground();
+    rig.controllers.enterBackground();
+    rig.controllers.enterBackground();
     await rig.clock.advance(24_999);
     expect(rig.awake).toBe(1);
     await rig.clock.advance(1);
@@ -21,13 +21,13 @@ describe('10. stopping goes on in the background', () => {
 
   test('and only while some camera is owed a stop', () => {
     const rig = holding();
-    rig.fleet.controller('yard').stop();
-    rig.fleet.enterBackground();
+    rig.controllers.controller('yard').stop();
+    rig.controllers.enterBackground();
     rig.request(1).answer();
     expect(rig.awake).toBe(1);
     rig.request(2).answer();
     expect(rig.awake).toBe(0);
-    rig.fleet.enterBackground();
+    rig.controllers.enterBackground();
     expect(rig.awake).toBe(0);
   });
 
@@ -42,7 +42,7 @@ describe('10. stopping goes on in the background', () => {
 
   test('stops owed from the last run are sent at relaunch', () => {
     const rig = new Rig([CAMERA, 'yard']);
-    rig.fleet.sendOwed();
+    rig.controllers.sendOwed();
     expect(rig.words).toEqual(['stop', 'stop']);
     rig.request(0).answer();
     expect(rig.owed).toEqual(['yard']);
@@ -52,7 +52,7 @@ describe('10. stopping goes on in the background', () => {
     const rig = holding();
     rig.ptz.release();
     await rig.clock.advance(100_000);
-    rig.fleet.sendOwed();
+    rig.controllers.sendOwed();
     rig.request(-1).answer();
     expect(rig.view).toMatchObject({stopping: 'no', stoppedAt: 100_000});
     expect(rig.owed).toEqual([]);
@@ -60,9 +60,9 @@ describe('10. stopping goes on in the background', () => {
 
   test('a reconnection interrupts neither a hold nor a preset', () => {
     const rig = holding();
-    rig.fleet.sendOwed();
+    rig.controllers.sendOwed();
     rig.ptz.goTo(1);
-    rig.fleet.sendOwed();
+    rig.controllers.sendOwed();
     expect(rig.words).toEqual(['left', 'preset 1']);
   });
 });
@@ -71,7 +71,7 @@ describe('sign-out', () => {
   test('waits for the stop to be confirmed', async () => {
     const rig = holding();
     const settled = jest.fn();
-    void rig.fleet.settle().then(settled);
+    void rig.controllers.settle().then(settled);
     await rig.clock.advance(200);
     expect(settled).not.toHaveBeenCalled();
     rig.request(1).answer();
@@ -82,22 +82,22 @@ describe('sign-out', () => {
   test('waits 3 s at most', async () => {
     const rig = holding();
     const settled = jest.fn();
-    void rig.fleet.settle().then(settled);
+    void rig.controllers.settle().then(settled);
     await rig.clock.advance(3000);
     expect(settled).toHaveBeenCalled();
   });
 
   test('sends nothing when nothing is owed', async () => {
     const rig = new Rig();
-    await rig.fleet.settle();
+    await rig.controllers.settle();
     expect(rig.sent).toEqual([]);
   });
 
   test('a reset silences the old controllers and keeps what is owed', async () => {
     const rig = holding();
     const old = rig.ptz;
-    rig.fleet.enterBackground();
-    rig.fleet.reset();
+    rig.controllers.enterBackground();
+    rig.controllers.reset();
     rig.request(1).answer();
     old.press('up', 5);
     expect(rig.clock.pending).toBe(0);
@@ -107,8 +107,8 @@ describe('sign-out', () => {
 
   test('sequence numbers go on rising after a reset', () => {
     const rig = holding();
-    rig.fleet.reset();
-    rig.fleet.sendOwed();
+    rig.controllers.reset();
+    rig.controllers.sendOwed();
     expect(rig.sent.map(({sequence}) => sequence)).toEqual([1, 2]);
   });
 });

@@ -26,7 +26,7 @@ export class PtzControllers {
   readonly inDoubt = new Observable<string[]>([]);
   private readonly controllers = new Map<string, PtzController>();
   private readonly waiting = new Set<() => void>();
-  /** Never restarts: the server remembers it for as long as the app runs. */
+  /** The count never restarts, because the server remembers it for as long as the app runs. */
   private sequence = 0;
   private readonly awakeEnd: Timer;
   private endAwake?: Cancel;
@@ -43,12 +43,12 @@ export class PtzControllers {
     this.controllers.forEach(controller => controller.release());
   }
 
-  /** Guarantee 10. */
+  /** The app stays awake for a while, because a frozen one cannot retry a stop. */
   enterBackground(): void {
     this.releaseAll();
     if (this.owesAny()) {
       this.endAwake ??= this.options.stayAwake();
-      this.awakeEnd.set(BACKGROUND_MS, () => this.letSleep());
+      this.awakeEnd.set(BACKGROUND_MS, () => this.stopStayingAwake());
     }
   }
 
@@ -130,10 +130,10 @@ export class PtzControllers {
 
   private stopWaiting(): void {
     this.waiting.forEach(done => done());
-    this.letSleep();
+    this.stopStayingAwake();
   }
 
-  private letSleep(): void {
+  private stopStayingAwake(): void {
     this.awakeEnd.clear();
     this.endAwake?.();
     this.endAwake = undefined;

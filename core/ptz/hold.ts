@@ -4,7 +4,7 @@ import {type Direction, shareMotor, STOP} from './commands';
 import type {Intent, IntentHost} from './intent';
 import {mayOverrule, type Outcome} from './link';
 import {HOLD_SILENCE_MS, MOVE_REPEAT_MS} from './timing';
-import type {Flight} from './traffic';
+import type {PtzRequest} from './pendingRequests';
 
 /** A finger is down: repeats the move for as long as the server answers. */
 export class Hold implements Intent {
@@ -23,7 +23,7 @@ export class Hold implements Intent {
     private direction: Direction,
     private speed: number,
   ) {
-    this.firstId = host.traffic.nextId;
+    this.firstId = host.requests.nextId;
     this.repeat = new Timer(host.clock);
     this.silence = new Timer(host.clock);
   }
@@ -50,8 +50,8 @@ export class Hold implements Intent {
     }
   }
 
-  answered(flight: Flight, outcome: Outcome): void {
-    const {command, id} = flight;
+  answered(request: PtzRequest, outcome: Outcome): void {
+    const {command, id} = request;
     const isOwnMove = command.kind === 'move' && id >= this.firstId;
     if (outcome.kind === 'done') {
       if (isOwnMove) {
@@ -62,7 +62,7 @@ export class Hold implements Intent {
       }
       const other = command.kind === 'move' ? command.direction : null;
       if (other !== this.direction && mayOverrule(outcome)) {
-        // Guarantee 8: the camera may be following the older command.
+        // The camera may be following the older command.
         this.takeOverFrom(other);
       }
     } else if (isOwnMove) {
@@ -77,11 +77,11 @@ export class Hold implements Intent {
   resend(): void {
     const {host, direction, speed} = this;
     if (this.stopFirstId !== undefined) {
-      host.traffic.send(STOP, host.nextSequence());
+      host.requests.send(STOP, host.nextSequence());
       this.sequence = undefined;
     }
     this.sequence ??= host.nextSequence();
-    host.traffic.send({kind: 'move', direction, speed}, this.sequence);
+    host.requests.send({kind: 'move', direction, speed}, this.sequence);
     this.repeat.set(MOVE_REPEAT_MS, () => this.resend());
   }
 
@@ -90,10 +90,10 @@ export class Hold implements Intent {
     this.silence.clear();
   }
 
-  /** Guarantee 1: between pad and zoom, a stop goes first. */
+  /** Between pad and zoom a stop goes first, or both motors might run. */
   private takeOverFrom(previous: Direction | null): void {
     if (previous && !shareMotor(previous, this.direction)) {
-      this.stopFirstId = this.host.traffic.nextId;
+      this.stopFirstId = this.host.requests.nextId;
     }
     this.resend();
   }
@@ -103,7 +103,6 @@ export class Hold implements Intent {
     this.silence.set(HOLD_SILENCE_MS, () => this.fail(this.cause));
   }
 
-  /** Guarantee 7. */
   private fail(problem: Problem): void {
     this.host.stop();
     this.host.report(problem);

@@ -3,7 +3,7 @@ import type {Observable} from '../observable';
 import type {Problem} from '../problem';
 import type {Direction} from './commands';
 import type {Outcome} from './link';
-import type {Flight, Traffic} from './traffic';
+import type {PtzRequest, PendingRequests} from './pendingRequests';
 
 export interface PtzView {
   /** The direction being held. */
@@ -21,7 +21,7 @@ export interface PtzView {
 /** The wanted state of a camera: a hold, a stop or a preset. One is current. */
 export interface Intent {
   /** Hears every outcome, those of earlier intents' commands too. */
-  answered(flight: Flight, outcome: Outcome): void;
+  answered(request: PtzRequest, outcome: Outcome): void;
   /** Sends the wanted state now, if the camera may not agree with it yet. */
   resend(): void;
   /** A newer intent takes over: send nothing more. */
@@ -31,7 +31,7 @@ export interface Intent {
 /** What the controller lends to its intents. */
 export interface IntentHost {
   readonly clock: Clock;
-  readonly traffic: Traffic;
+  readonly requests: PendingRequests;
   readonly view: Observable<PtzView>;
   readonly owesStop: Observable<boolean>;
   nextSequence(): number;

@@ -5,7 +5,7 @@ import type {Command} from './commands';
 export interface Envelope {
   cameraId: string;
   command: Command;
-  /** Rises with each new wish. A repeat keeps its number (guarantee 12). */
+  /** Rises with each new command. A repeat keeps its number. */
   sequence: number;
   /** With no reply by then, the outcome is `failed`. */
   timeoutMs: number;

@@ -4,9 +4,9 @@ import type {Intent, IntentHost} from './intent';
 import {mayOverrule, type Outcome} from './link';
 import {Retry} from './retry';
 import {PRESET_WINDOW_MS} from './timing';
-import type {Flight} from './traffic';
+import type {PtzRequest} from './pendingRequests';
 
-/** The camera should be at a preset: calls it, for a short time (guarantee 9). */
+/** The camera should be at a preset: calls it, for a short time. */
 export class PresetCall implements Intent {
   /** Within the window, the preset stands in for any stop that is owed. */
   open = true;
@@ -30,13 +30,13 @@ export class PresetCall implements Intent {
     this.retry.start();
   }
 
-  answered(flight: Flight, outcome: Outcome): void {
-    if (!this.retry.owns(flight)) {
+  answered(request: PtzRequest, outcome: Outcome): void {
+    if (!this.retry.owns(request)) {
       if (mayOverrule(outcome)) {
-        this.overruled(flight);
+        this.overruled(request);
       }
     } else if (this.retry.running) {
-      if (this.retry.isConfirmedBy(flight, outcome)) {
+      if (this.retry.isConfirmedBy(request, outcome)) {
         this.confirm(outcome.kind === 'done' && outcome.ordered);
       } else if ('problem' in outcome && outcome.problem.status) {
         this.close(outcome.problem);
@@ -58,9 +58,9 @@ export class PresetCall implements Intent {
     this.window.clear();
   }
 
-  private overruled({command}: Flight): void {
+  private overruled({command}: PtzRequest): void {
     if (this.open) {
-      // Guarantee 8.
+      // The camera may be following the older command.
       this.retry.start();
     } else if (command.kind === 'move') {
       this.host.stop();
@@ -69,10 +69,10 @@ export class PresetCall implements Intent {
   }
 
   private confirm(ordered: boolean): void {
-    const {clock, traffic, owesStop} = this.host;
+    const {clock, requests, owesStop} = this.host;
     this.retry.end();
-    traffic.moved = false;
-    if (ordered || !traffic.inDoubt(clock.now())) {
+    requests.moved = false;
+    if (ordered || !requests.inDoubt(clock.now())) {
       owesStop.set(false);
     }
   }

@@ -67,7 +67,7 @@ class World {
   }
 
   async take(next: Step): Promise<void> {
-    const {ptz, fleet, clock} = this.rig;
+    const {ptz, controllers, clock} = this.rig;
     switch (next.do) {
       case 'press':
       case 'nudge':
@@ -79,7 +79,7 @@ class World {
         return ptz.release();
       case 'background':
         this.heldUntil = -1;
-        return fleet.enterBackground();
+        return controllers.enterBackground();
       case 'stop':
         this.heldUntil = -1;
         this.wish = 'stop';
@@ -89,7 +89,7 @@ class World {
         this.wish = `preset ${next.index}`;
         return ptz.goTo(next.index);
       case 'reconnect':
-        return fleet.sendOwed();
+        return controllers.sendOwed();
       case 'wait':
         return clock.advance(next.ms);
       case 'arrive':
@@ -115,12 +115,12 @@ class World {
    * so they arrive only if `strays` is set.
    */
   async heal({strays = false, lateMs = 0} = {}): Promise<void> {
-    const {clock, fleet} = this.rig;
+    const {clock, controllers} = this.rig;
     await this.take({do: 'release'});
     this.healed = true;
     const late = this.travelling.splice(0).reverse();
     this.deliverAll();
-    fleet.sendOwed();
+    controllers.sendOwed();
     await clock.advance(lateMs);
     this.travelling.push(...late.filter(sent => strays || sent.open));
     this.deliverAll();

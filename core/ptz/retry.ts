@@ -3,9 +3,9 @@ import type {Command} from './commands';
 import type {IntentHost} from './intent';
 import type {Outcome} from './link';
 import {QUICK_RETRIES_MS, SLOW_REPLY_MS, STEADY_RETRY_MS} from './timing';
-import type {Flight} from './traffic';
+import type {PtzRequest} from './pendingRequests';
 
-/** Repeats a stop or a preset, under one number, until told to end (guarantee 4). */
+/** Repeats a stop or a preset, under one number, until told to end. */
 export class Retry {
   running = false;
   private readonly sequence: number;
@@ -23,7 +23,7 @@ export class Retry {
   /** Sends now and begins the schedule anew. Earlier tries no longer count. */
   start(): void {
     this.running = true;
-    this.firstId = this.host.traffic.nextId;
+    this.firstId = this.host.requests.nextId;
     this.send(0);
   }
 
@@ -32,35 +32,35 @@ export class Retry {
     this.next.clear();
   }
 
-  owns(flight: Flight): boolean {
-    return flight.sequence === this.sequence;
+  owns(request: PtzRequest): boolean {
+    return request.sequence === this.sequence;
   }
 
-  /** Guarantee 5, which a server that keeps the order makes needless (12). */
-  isConfirmedBy(flight: Flight, outcome: Outcome): boolean {
+  /** A try from before `start` may have been overtaken, unless the server keeps the order. */
+  isConfirmedBy(request: PtzRequest, outcome: Outcome): boolean {
     return (
-      this.owns(flight) &&
+      this.owns(request) &&
       outcome.kind === 'done' &&
-      (outcome.ordered || flight.id >= this.firstId)
+      (outcome.ordered || request.id >= this.firstId)
     );
   }
 
   private send(tries: number): void {
     if (tries > QUICK_RETRIES_MS.length + 1) {
-      this.spareOldest();
+      this.keepOldestOpen();
     }
-    this.host.traffic.send(this.command, this.sequence);
+    this.host.requests.send(this.command, this.sequence);
     this.next.set(QUICK_RETRIES_MS[tries] ?? STEADY_RETRY_MS, () =>
       this.send(tries + 1),
     );
   }
 
   /** If the oldest try always made room, no reply slower than 2 s would be heard. */
-  private spareOldest(): void {
-    const {traffic, clock} = this.host;
-    const [oldest, newer] = traffic.unanswered(this.command.kind);
+  private keepOldestOpen(): void {
+    const {requests, clock} = this.host;
+    const [oldest, newer] = requests.unanswered(this.command.kind);
     if (oldest && newer && clock.now() - oldest.sentAt < SLOW_REPLY_MS) {
-      traffic.abort(newer);
+      requests.abort(newer);
     }
   }
 }

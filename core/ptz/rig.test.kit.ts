@@ -37,19 +37,19 @@ export const wordFor = (command: Command): string =>
       ? `preset ${command.index}`
       : 'stop';
 
-/** A fleet on a link that answers only when a test says so. */
+/** Controllers on a link that answers only when a test says so. */
 export class Rig implements PtzLink {
   readonly clock = new FakeClock(0);
   readonly sent: Sent[] = [];
   readonly owed: string[];
-  readonly fleet: PtzControllers;
+  readonly controllers: PtzControllers;
   heldBack = 0;
   awake = 0;
   onSend?: (sent: Sent) => void;
 
   constructor(owed: string[] = []) {
     this.owed = owed;
-    this.fleet = new PtzControllers({
+    this.controllers = new PtzControllers({
       clock: this.clock,
       link: this,
       owed: {
@@ -65,7 +65,7 @@ export class Rig implements PtzLink {
   }
 
   get ptz() {
-    return this.fleet.controller(CAMERA);
+    return this.controllers.controller(CAMERA);
   }
 
   get view() {

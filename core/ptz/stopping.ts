@@ -10,7 +10,7 @@ import {
   STOP_WINDOW_MS,
   TRAILING_STOPS_MS,
 } from './timing';
-import type {Flight} from './traffic';
+import type {PtzRequest} from './pendingRequests';
 
 /** No retry mends a withdrawn right or a removed camera. */
 const isFinal = ({kind}: Problem): boolean =>
@@ -35,16 +35,16 @@ export class Stopping implements Intent {
   }
 
   start(): void {
-    this.insist();
+    this.sendUntilConfirmed();
     this.warnUnlessConfirmed();
   }
 
-  answered(flight: Flight, outcome: Outcome): void {
-    if (flight.command.kind !== 'stop' && mayOverrule(outcome)) {
+  answered(request: PtzRequest, outcome: Outcome): void {
+    if (request.command.kind !== 'stop' && mayOverrule(outcome)) {
       this.overruled();
-    } else if (this.retry.isConfirmedBy(flight, outcome)) {
+    } else if (this.retry.isConfirmedBy(request, outcome)) {
       this.confirm(outcome.kind === 'done' && outcome.ordered);
-    } else if (this.retry.owns(flight)) {
+    } else if (this.retry.owns(request)) {
       if (
         outcome.kind === 'refused' &&
         isFinal(outcome.problem) &&
@@ -52,7 +52,7 @@ export class Stopping implements Intent {
       ) {
         this.abandon(outcome.problem);
       }
-    } else if (this.confirmed && !this.mustWait()) {
+    } else if (this.confirmed && !this.staysOwed()) {
       this.finish();
     }
   }
@@ -63,8 +63,8 @@ export class Stopping implements Intent {
     }
   }
 
-  /** Sends a stop now, and retries it for a minute (guarantees 2 and 4). */
-  insist(): void {
+  /** Sends a stop now, and retries it for a minute. */
+  sendUntilConfirmed(): void {
     this.confirmed = false;
     this.retry.start();
     this.window.set(STOP_WINDOW_MS, () => {
@@ -81,10 +81,10 @@ export class Stopping implements Intent {
     this.trailing.clear();
   }
 
-  /** Guarantees 5 and 8: what was just answered may have run after our stop. */
+  /** What was just answered may have run after our stop. */
   private overruled(): void {
     const {view, owesStop} = this.host;
-    this.insist();
+    this.sendUntilConfirmed();
     if (view.get().stoppedAt !== null) {
       this.warnUnlessConfirmed();
     }
@@ -93,12 +93,12 @@ export class Stopping implements Intent {
   }
 
   private confirm(ordered: boolean): void {
-    const {clock, traffic, view} = this.host;
+    const {clock, requests, view} = this.host;
     this.cancel();
     this.confirmed = true;
     this.firstConfirmedAt ??= clock.now();
-    traffic.moved = false;
-    if (!ordered && this.mustWait()) {
+    requests.moved = false;
+    if (!ordered && this.staysOwed()) {
       this.planTrailingStop(this.firstConfirmedAt);
     } else {
       this.finish();
@@ -110,26 +110,25 @@ export class Stopping implements Intent {
   }
 
   /** The stop stays owed while a move is unanswered or a trailing stop is due. */
-  private mustWait(): boolean {
-    const {clock, traffic} = this.host;
+  private staysOwed(): boolean {
+    const {clock, requests} = this.host;
     return this.trailingLeft.length > 0
-      ? traffic.inDoubt(this.firstConfirmedAt ?? clock.now())
-      : traffic.awaitsMove;
+      ? requests.inDoubt(this.firstConfirmedAt ?? clock.now())
+      : requests.awaitsMove;
   }
 
-  /** Guarantee 6. */
+  /** A move that was given up can still arrive, so the stop is repeated later. */
   private planTrailingStop(from: number): void {
     const [delay, ...later] = this.trailingLeft;
     if (delay !== undefined) {
       const wait = Math.max(from + delay - this.host.clock.now(), 0);
       this.trailing.set(wait, () => {
         this.trailingLeft = later;
-        this.insist();
+        this.sendUntilConfirmed();
       });
     }
   }
 
-  /** Guarantee 11. */
   private warnUnlessConfirmed(): void {
     const {view} = this.host;
     this.warning.set(SLOW_STOP_MS, () => {
@@ -147,9 +146,9 @@ export class Stopping implements Intent {
    * and could cut into someone's work on the day that the right returns.
    */
   private abandon(problem: Problem): void {
-    const {traffic, view} = this.host;
+    const {requests, view} = this.host;
     this.finish();
-    view.update({stopping: traffic.mayBeMoving ? 'doubtful' : 'no'});
+    view.update({stopping: requests.mayBeMoving ? 'doubtful' : 'no'});
     this.host.report(problem);
   }
 

@@ -4,7 +4,7 @@ import type {Outcome, PtzLink} from './link';
 import {DOUBT_MS, LISTEN_MS, MOST_IN_FLIGHT} from './timing';
 
 /** One request. */
-export interface Flight {
+export interface PtzRequest {
   /** Its place in the order of leaving. */
   readonly id: number;
   readonly command: Command;
@@ -12,51 +12,51 @@ export interface Flight {
   readonly sentAt: number;
 }
 
-export interface TrafficListener {
-  answered(flight: Flight, outcome: Outcome): void;
+export interface ReplyListener {
+  answered(request: PtzRequest, outcome: Outcome): void;
   renewed(): void;
 }
 
 /** One camera's unanswered requests, and what they leave unknown. */
-export class Traffic {
-  /** The id that the next flight will have. */
+export class PendingRequests {
+  /** The id that the next request will have. */
   nextId = 0;
   /** A move may have run since the camera was last known to be at rest. */
   moved = false;
-  private readonly open = new Map<Flight, Cancel>();
+  private readonly open = new Map<PtzRequest, Cancel>();
   private moveGivenUpAt = -Infinity;
 
   constructor(
     private readonly cameraId: string,
     private readonly link: PtzLink,
     private readonly clock: Clock,
-    private readonly listener: TrafficListener,
+    private readonly listener: ReplyListener,
   ) {}
 
-  /** Sends in this tick. Nothing is ever queued (guarantees 2 and 3). */
+  /** Sends in this tick. Nothing is ever queued. */
   send(command: Command, sequence: number): void {
     const [oldest, ...newer] = this.unanswered(command.kind);
     if (oldest && newer.length + 1 >= MOST_IN_FLIGHT[command.kind]) {
       this.abort(oldest);
     }
     const {cameraId, clock, listener} = this;
-    const flight = {id: this.nextId++, command, sequence, sentAt: clock.now()};
+    const request = {id: this.nextId++, command, sequence, sentAt: clock.now()};
     const abort = this.link.send(
       {cameraId, command, sequence, timeoutMs: LISTEN_MS[command.kind]},
       {
         answered: outcome => {
-          if (this.close(flight, outcome.kind)) {
-            listener.answered(flight, outcome);
+          if (this.close(request, outcome.kind)) {
+            listener.answered(request, outcome);
           }
         },
         renewed: listener.renewed,
       },
     );
-    this.open.set(flight, abort);
+    this.open.set(request, abort);
   }
 
   /** Oldest first. */
-  unanswered(kind: Command['kind']): Flight[] {
+  unanswered(kind: Command['kind']): PtzRequest[] {
     return [...this.open.keys()].filter(({command}) => command.kind === kind);
   }
 
@@ -68,27 +68,27 @@ export class Traffic {
     return this.moved || this.awaitsMove;
   }
 
-  /** Whether a move could still reach the camera after `time` (guarantee 6). */
+  /** Whether a move could still reach the camera after `time`. */
   inDoubt(time: number): boolean {
     return this.awaitsMove || time - this.moveGivenUpAt < DOUBT_MS;
   }
 
   /** Frees the connection. The request itself may arrive all the same. */
-  abort(flight: Flight): void {
-    const abort = this.open.get(flight);
-    this.close(flight, 'failed');
+  abort(request: PtzRequest): void {
+    const abort = this.open.get(request);
+    this.close(request, 'failed');
     abort?.();
   }
 
   /** Stops listening. Stops are left to arrive, as they can only help. */
   dispose(): void {
-    this.unanswered('move').forEach(flight => this.abort(flight));
+    this.unanswered('move').forEach(request => this.abort(request));
     this.open.clear();
   }
 
-  private close(flight: Flight, ending: Outcome['kind']): boolean {
-    const wasOpen = this.open.delete(flight);
-    if (wasOpen && flight.command.kind === 'move') {
+  private close(request: PtzRequest, ending: Outcome['kind']): boolean {
+    const wasOpen = this.open.delete(request);
+    if (wasOpen && request.command.kind === 'move') {
       this.moved ||= ending === 'done' || ending === 'failed';
       if (ending === 'failed') {
         this.moveGivenUpAt = this.clock.now();
