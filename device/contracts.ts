@@ -37,6 +37,7 @@ export type AppPhase = 'active' | 'inactive' | 'background';
 export interface Lifecycle {
   watchPhase(listener: (phase: AppPhase) => void): Cancel;
   watchConnection(listener: (online: boolean) => void): Cancel;
+  watchCellular(listener: (cellular: boolean) => void): Cancel;
   /** Takes over the hardware Back button. */
   catchBack(listener: () => void): Cancel;
 }
@@ -46,6 +47,13 @@ export interface Background {
   clock: Clock;
   stayAwake(): Cancel;
 }
+
+export interface Haptics {
+  tick(): void;
+}
+
+/** Props that call `run` when a screen reader or a keyboard activates a view. */
+export type OnActivation = (run: () => void) => ViewProps;
 
 export interface Feel {
   tick(): void;
@@ -69,6 +77,7 @@ export interface StepSliderProps {
   max: number;
   label: string;
   color: string;
+  trackColor?: string;
   disabled: boolean;
   onChange(value: number): void;
 }

@@ -23,6 +23,8 @@ export const lifecycle: Lifecycle = {
     NetInfo.addEventListener(({isConnected}) =>
       listener(isConnected !== false),
     ),
+  watchCellular: listener =>
+    NetInfo.addEventListener(({type}) => listener(type === 'cellular')),
   catchBack(listener) {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',

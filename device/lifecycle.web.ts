@@ -10,6 +10,9 @@ function listen(handlers: Record<string, (event: Event) => void>): Cancel {
   return () => done.abort();
 }
 
+/** Only Chromium has this, and only on a phone does it give a `type`. */
+const {connection} = navigator as {connection?: EventTarget & {type?: string}};
+
 export const lifecycle: Lifecycle = {
   watchPhase: listener =>
     listen({
@@ -25,6 +28,12 @@ export const lifecycle: Lifecycle = {
       online: () => listener(true),
       offline: () => listener(false),
     });
+  },
+  watchCellular(listener) {
+    const report = (): void => listener(connection?.type === 'cellular');
+    report();
+    connection?.addEventListener('change', report);
+    return () => connection?.removeEventListener('change', report);
   },
   catchBack: listener =>
     listen({

@@ -7,6 +7,8 @@ import {persisted, readRecord} from './persisted';
 interface PreferencesState {
   lastServerUrl: string;
   defaultGridSize: GridSize;
+  /** Whether the grid shows only stills while the device is on a mobile link. */
+  savesMobileData: boolean;
   /** Camera ids, by owner. */
   hidden: Record<string, string[]>;
 }
@@ -14,6 +16,7 @@ interface PreferencesState {
 const initialState: PreferencesState = {
   lastServerUrl: '',
   defaultGridSize: 4,
+  savesMobileData: false,
   hidden: {},
 };
 const NONE: string[] = [];
@@ -27,6 +30,9 @@ const slice = createSlice({
     },
     defaultGridSizeChosen(state, {payload}: PayloadAction<GridSize>) {
       state.defaultGridSize = payload;
+    },
+    savesMobileDataChosen(state, {payload}: PayloadAction<boolean>) {
+      state.savesMobileData = payload;
     },
     hiddenChanged(
       state,
@@ -46,6 +52,7 @@ const slice = createSlice({
   selectors: {
     selectLastServerUrl: state => state.lastServerUrl,
     selectDefaultGridSize: state => state.defaultGridSize,
+    selectSavesMobileData: state => state.savesMobileData,
     selectHiddenOf: (state, owner: string) => state.hidden[owner] ?? NONE,
   },
 });
@@ -53,8 +60,18 @@ const slice = createSlice({
 export const preferencesReducer = persisted(slice, {
   lastServerUrl: stored => tryParse(string().strict(), stored),
   defaultGridSize: asGridSize,
+  savesMobileData: stored => stored === true,
   hidden: readRecord(stored => tryParseEach(string().required(), stored)),
 });
-export const {serverUsed, defaultGridSizeChosen, hiddenChanged} = slice.actions;
-export const {selectLastServerUrl, selectDefaultGridSize, selectHiddenOf} =
-  slice.selectors;
+export const {
+  serverUsed,
+  defaultGridSizeChosen,
+  savesMobileDataChosen,
+  hiddenChanged,
+} = slice.actions;
+export const {
+  selectLastServerUrl,
+  selectDefaultGridSize,
+  selectSavesMobileData,
+  selectHiddenOf,
+} = slice.selectors;

@@ -73,9 +73,9 @@ export const signIn =
 /** Drops all that belonged to the session. Saved files and preferences stay. */
 export const forgetSession =
   (expired: boolean): Thunk =>
-  (dispatch, _, {ptz, stills, streams, saves}) => {
+  (dispatch, _, {ptz, stills, streams, endSaves}) => {
     ptz.reset();
-    saves.forEach(save => save.abort());
+    endSaves();
     stills.clear();
     streams.clear();
     dispatch(signedOut({expired}));

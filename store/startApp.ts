@@ -27,7 +27,7 @@ async function restoreSession({
 /** Restores the session, and is the one listener to the app's phase and network. */
 export async function startApp(app: App): Promise<void> {
   const {store, services} = app;
-  const {session, ptz, handover, foreground, online} = services;
+  const {session, ptz, handover, foreground, online, cellular} = services;
 
   // A 403 to the reload itself must not start another.
   let reloading: Promise<unknown> | undefined;
@@ -69,6 +69,7 @@ export async function startApp(app: App): Promise<void> {
     }
   });
   lifecycle.watchConnection(online.set.bind(online));
+  lifecycle.watchCellular(cellular.set.bind(cellular));
   online.subscribe(() => (online.get() ? resume() : ptz.releaseAll()));
   Dimensions.addEventListener('change', () => ptz.releaseAll());
   resume();

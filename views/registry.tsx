@@ -8,7 +8,6 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {ToastHost} from '../components/Toast';
 import type {Routes} from '../helpers/navigation';
 import {ServicesContext} from '../helpers/services';
 import {intl} from '../helpers/text';
@@ -55,9 +54,7 @@ const Surroundings: FC<PropsWithChildren<{app: App; screenId: string}>> = ({
       <RawIntlProvider value={intl}>
         <Provider store={app.store}>
           <ServicesContext value={app.services}>
-            <ScreenIdContext value={screenId}>
-              <ToastHost>{children}</ToastHost>
-            </ScreenIdContext>
+            <ScreenIdContext value={screenId}>{children}</ScreenIdContext>
           </ServicesContext>
         </Provider>
       </RawIntlProvider>

@@ -15,8 +15,9 @@ async function fetchList(
   session: Session,
   url: string,
   limit?: Counted,
+  signal?: AbortSignal,
 ): Promise<unknown[]> {
-  const list = jsonOf(await session.request({url}));
+  const list = jsonOf(await session.request({url, signal}));
   if (!Array.isArray(list)) {
     throw new ProblemError('badReply');
   }
@@ -83,9 +84,10 @@ export async function fetchRecordings(
   session: Session,
   cameraId: string,
   range: Span,
+  signal?: AbortSignal,
 ): Promise<Listing<Span>> {
   const url = session.paths.recordings(cameraId, range);
-  const list = await fetchList(session, url, 'segmentsPerQuery');
+  const list = await fetchList(session, url, 'segmentsPerQuery', signal);
   // Two dates need no schema, which would take seconds over 20,000 segments.
   const segments = (list as (Record<string, unknown> | null)[])
     .map(entry => ({start: timeOf(entry?.start), end: timeOf(entry?.end)}))

@@ -5,7 +5,9 @@ import type {HttpReply} from './transport';
 
 const LONGEST_MESSAGE = 300;
 
-export function jsonOf(reply: HttpReply): unknown {
+type Answer = Pick<HttpReply, 'status' | 'text'>;
+
+export function jsonOf(reply: Answer): unknown {
   try {
     return JSON.parse(reply.text);
   } catch {
@@ -21,7 +23,7 @@ export function readReply<T>(schema: Shape<T>, reply: HttpReply): T {
   return value;
 }
 
-export const errorBodyOf = (reply: HttpReply) =>
+export const errorBodyOf = (reply: Answer) =>
   tryParse(errorSchema, jsonOf(reply));
 
 export function statusProblem(status: number, message?: string): ProblemError {
@@ -43,7 +45,7 @@ export const isSuccess = (status: number): boolean =>
   status >= 200 && status < 300;
 
 /** Passes a 2xx reply through, and throws what any other status means. */
-export function expectSuccess(reply: HttpReply): HttpReply {
+export function expectSuccess<Reply extends Answer>(reply: Reply): Reply {
   if (!isSuccess(reply.status)) {
     throw statusProblem(reply.status, errorBodyOf(reply)?.message);
   }

@@ -12,8 +12,14 @@ import type {HttpReply, HttpRequest, Transport} from './transport';
 /** A Date header has whole seconds, so a smaller difference means nothing. */
 const CLOCK_TOLERANCE_MS = 3 * SECOND;
 
+/**
+ * Only the server's own origin gets this, because another host's CORS rules may
+ * refuse the header. The phones' HTTP clients keep no cache for any host.
+ */
+const NO_STORE = {'Cache-Control': 'no-store'};
+
 export interface SessionHooks {
-  /** The server refused the refresh token. The session has ended. */
+  /** The server refused the refresh token. The session ends once this returns, so a last stop can still be sent. */
   expired(): void;
   /** A 403: the user's rights or sites may have changed. */
   forbidden(): void;
@@ -25,6 +31,7 @@ export class Session {
   hooks: SessionHooks = {expired() {}, forbidden() {}};
   /** Changes at each sign-in and sign-out, so that late replies can be dropped. */
   private generation = 0;
+  private readonly answers = new Observable(0);
   private renewal?: Renewal;
   private renewalFailures = 0;
   private cancelRenewalTimer?: Cancel;
@@ -79,7 +86,11 @@ export class Session {
     const bearer = this.authorize(request.url);
     const reply = await this.transport({
       ...request,
-      headers: {...request.headers, ...bearer},
+      headers: {
+        ...(bearer.Authorization && NO_STORE),
+        ...request.headers,
+        ...bearer,
+      },
     });
     this.assertSame(generation);
     if (bearer.Authorization) {
@@ -100,9 +111,18 @@ export class Session {
 
   /** The same, but never held back: for the picture that a hold is steering by. */
   async requestNow(request: HttpRequest): Promise<HttpReply> {
-    return expectSuccess(
+    const reply = expectSuccess(
       await this.withToken(request.url, () => this.sendNow(request)),
     );
+    if (this.isOwn(request.url)) {
+      this.answers.set(this.answers.get() + 1);
+    }
+    return reply;
+  }
+
+  /** Calls `listener` after each ordinary call to the server that succeeds. */
+  onAnswer(listener: () => void): Cancel {
+    return this.answers.subscribe(listener);
   }
 
   /** Runs `attempt` with a live token, and again with a new one after a 401. */
@@ -181,8 +201,8 @@ export class Session {
         this.adopt(credentials);
       },
       refused: () => {
-        this.end();
         this.hooks.expired();
+        this.end();
       },
       failed: () => {
         this.renewal = undefined;

@@ -7,10 +7,11 @@ export interface HttpRequest {
   method?: 'GET' | 'POST';
   headers?: Record<string, string>;
   json?: unknown;
-  /** Asks for `bytes` instead of `text`. */
+  /** Asks for `bytes`. Only an error then comes with `text`. */
   binary?: boolean;
   timeoutMs?: number;
   signal?: AbortSignal;
+  onProgress?(loadedBytes: number): void;
 }
 
 export interface HttpReply {
@@ -32,6 +33,24 @@ export const REQUEST_TIMEOUT_MS = 15 * SECOND;
 
 /** React Native puts the system's words for a failure in `responseText`. */
 const CERTIFICATE_WORDS = /certificat|trust anchor|not verified/i;
+
+const LONGEST_ERROR_BYTES = 4096;
+
+/** An error's body can hold the server's reason. Hermes has no TextDecoder to read it with. */
+function errorText(status: number, bytes: Uint8Array): string {
+  if (status < 400 || bytes.length > LONGEST_ERROR_BYTES) {
+    return '';
+  }
+  const escaped = Array.from(
+    bytes,
+    byte => `%${byte.toString(16).padStart(2, '0')}`,
+  );
+  try {
+    return decodeURIComponent(escaped.join(''));
+  } catch {
+    return '';
+  }
+}
 
 /**
  * XMLHttpRequest rather than fetch: in the Android background, fetch settles
@@ -65,7 +84,6 @@ export const xhrTransport: Transport = request =>
     xhr.withCredentials = false;
     xhr.responseType = binary ? 'arraybuffer' : 'text';
     const headers = {
-      'Cache-Control': 'no-store',
       ...(json !== undefined && {'Content-Type': 'application/json'}),
       ...request.headers,
     };
@@ -78,6 +96,7 @@ export const xhrTransport: Transport = request =>
         ? fail(new ProblemError('certificate'))
         : giveUp();
     xhr.onprogress = ({loaded, total}) => {
+      request.onProgress?.(loaded);
       if (Math.max(loaded, total) > limits.replyBytes) {
         fail(new ProblemError('tooLarge', {detail: 'reply'}));
       }
@@ -85,11 +104,12 @@ export const xhrTransport: Transport = request =>
     xhr.onload = () => {
       settle();
       const replyHeaders = xhr.getAllResponseHeaders().toLowerCase();
+      const bytes = binary ? new Uint8Array(xhr.response ?? 0) : undefined;
       resolve({
         status: xhr.status,
         url: xhr.responseURL || url,
-        text: binary ? '' : xhr.responseText,
-        bytes: binary ? new Uint8Array(xhr.response ?? 0) : undefined,
+        text: bytes ? errorText(xhr.status, bytes) : xhr.responseText,
+        bytes,
         // A browser logs an error when asked for a header that it hides.
         header: name =>
           replyHeaders.includes(`${name.toLowerCase()}:`)

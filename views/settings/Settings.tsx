@@ -2,6 +2,7 @@ import {type FC, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Group, Paragraph} from '../../components/forms/Group';
+import {SwitchRow} from '../../components/forms/SwitchRow';
 import {LayoutChoice} from '../../components/LayoutChoice';
 import {Screen} from '../../components/Screen';
 import {useText} from '../../helpers/text';
@@ -9,7 +10,9 @@ import {selectAccount} from '../../store/account';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   defaultGridSizeChosen,
+  savesMobileDataChosen,
   selectDefaultGridSize,
+  selectSavesMobileData,
 } from '../../store/preferences';
 import {signOut} from '../../store/sessionThunks';
 import {DataUsage} from './DataUsage';
@@ -24,6 +27,7 @@ export const Settings: FC = () => {
   const dispatch = useAppDispatch();
   const account = useAppSelector(selectAccount);
   const defaultSize = useAppSelector(selectDefaultGridSize);
+  const savesMobileData = useAppSelector(selectSavesMobileData);
   const [leaving, setLeaving] = useState(false);
 
   const leave = (): void => {
@@ -35,6 +39,13 @@ export const Settings: FC = () => {
     <Screen title={say('title')}>
       <ScrollView contentContainerStyle={styles.page}>
         <DataUsage />
+        <SwitchRow
+          title={say('saveMobileData')}
+          detail={say('saveMobileDataNote')}
+          value={savesMobileData}
+          onChange={on => dispatch(savesMobileDataChosen(on))}
+        />
+
         <Group heading={say('layout')}>
           <LayoutChoice
             value={defaultSize}

@@ -9,6 +9,9 @@ export const messages = {
     usageNote:
       'Video is worked out from what was played. Stills and downloads are exact.',
     reset: 'Reset data usage',
+    saveMobileData: 'Save mobile data',
+    saveMobileDataNote:
+      'On mobile data the grid shows a still every 5 seconds. Open a camera to watch its video.',
     layout: 'Default layout',
     layoutNote:
       'The number of tiles after you sign in, until you choose another in Live.',
