@@ -30,6 +30,8 @@ const FEATURES = {
   requireLocation: false,
   deadManStop: false,
   sequenceChecks: false,
+  refuseAtTinyGaps: false,
+  stopAtTinyGaps: false,
 };
 
 export type Features = typeof FEATURES;
