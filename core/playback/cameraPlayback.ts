@@ -15,11 +15,15 @@ import {ByteMeter} from '../stream/byteMeter';
 import type {OpenedStream} from '../stream/openedStream';
 import {LaneTrouble} from './laneTrouble';
 import {reelAt, toClockTime, toPlayerTime} from './reel';
-import {holds, spanFrom} from './spans';
+import {holds, spanAt} from './spans';
+import {footageStep} from './footageStep';
+import {type FetchStill, PlaybackStills} from './playbackStills';
+import {RecordingIndex, type RecordingList} from './recordingList';
 
 export interface CameraPlaybackView {
   /** `broken` footage will not play; `waiting` is for a server that is away. */
-  status: 'gap' | 'loading' | 'ready' | 'broken' | 'waiting';
+  status: 'gap' | 'loading' | 'ready' | 'ended' | 'broken' | 'waiting';
+  hasPicture: boolean;
   problem?: Problem;
   mount: Mount | null;
   /** The picture of the moment sought, until the player has it. */
@@ -32,9 +36,14 @@ export interface CameraPlaybackView {
 
 export interface CameraPlaybackParts {
   clock: Clock;
-  spans: Span[];
-  open(reel: Span, signal: AbortSignal): Promise<OpenedStream>;
-  stillAt(time: number, signal: AbortSignal): Promise<Still | null>;
+  serverNow(): number;
+  loadList(time: number): void;
+  open(
+    reel: Span,
+    minWidth: number,
+    signal: AbortSignal,
+  ): Promise<OpenedStream>;
+  stillAt: FetchStill;
 }
 
 const BUFFER_MS = 12 * SECOND;
@@ -44,7 +53,8 @@ const LATE_AFTER_MS = 5 * SECOND;
 /** One camera's player in a playback. It goes where the playback's clock is. */
 export class CameraPlayback {
   readonly view = new Observable<CameraPlaybackView>({
-    status: 'gap',
+    status: 'loading',
+    hasPicture: false,
     mount: null,
     still: null,
     stepping: false,
@@ -62,9 +72,89 @@ export class CameraPlayback {
   private aimedAt = 0;
   private heardAt = 0;
   private opening = new AbortController();
-  private fetchingStill = new AbortController();
+  private minWidth = 0;
+  readonly index: RecordingIndex;
+  private readonly stills: PlaybackStills;
 
-  constructor(private readonly parts: CameraPlaybackParts) {}
+  constructor(
+    readonly id: string,
+    private readonly parts: CameraPlaybackParts,
+  ) {
+    this.index = new RecordingIndex({now: parts.serverNow}, parts.loadList);
+    this.stills = new PlaybackStills(
+      parts.clock,
+      parts.stillAt,
+      still => this.status === 'loading' && this.show({still}),
+    );
+    this.aimedAt = parts.clock.now();
+  }
+
+  configure(list: RecordingList, minWidth: number): void {
+    this.index.set(list);
+    if (
+      this.reel &&
+      Number.isFinite(minWidth) !== Number.isFinite(this.minWidth)
+    ) {
+      this.release();
+    }
+    this.minWidth = minWidth;
+  }
+
+  get isUnsupported(): boolean {
+    return this.view.get().problem?.kind === 'unsupportedVideo';
+  }
+
+  get recordedUntil(): number {
+    return spanAt(this.index.recordings, this.time)?.end ?? this.time;
+  }
+
+  isRecorded(time: number): boolean {
+    return spanAt(this.index.recordings, time) !== undefined;
+  }
+
+  forgetFailures(): void {
+    this.trouble.forgive();
+    this.index.resetBackoff();
+  }
+
+  prepare(time: number): void {
+    if (this.isRecorded(time)) {
+      this.stills.prefetch(time);
+    }
+  }
+
+  scrub(time: number): void {
+    if (!this.isRecorded(time)) {
+      this.enter(time);
+    } else if (this.reel || this.status !== 'loading' || time !== this.time) {
+      if (this.reel || this.status !== 'loading') {
+        this.release();
+      }
+      this.time = time;
+      this.stills.scrub(time);
+    }
+  }
+
+  adjacentFrame(direction: 1 | -1): number | undefined {
+    return this.status === 'ready' || this.status === 'ended'
+      ? footageStep(
+          [this.index.list.files],
+          this.time,
+          direction * Math.round(SECOND / 15),
+        )
+      : undefined;
+  }
+
+  step(time: number): void {
+    this.jump(time, false);
+  }
+
+  private show(fields: Partial<CameraPlaybackView>): void {
+    const {status, still, stepping} = {...this.view.get(), ...fields};
+    const hasPicture =
+      status === 'ready' || status === 'ended' || still !== null || stepping;
+    this.view.update({...fields, hasPicture});
+  }
 
   get status(): CameraPlaybackView['status'] {
     return this.view.get().status;
@@ -94,11 +184,11 @@ export class CameraPlayback {
   }
 
   /** The first moment from `time` on that this camera can show. */
-  nextFootage(time: number): number {
+  nextPossible(time: number): number {
     const from = holds(this.trouble.broken, time)
       ? this.trouble.broken.end
       : time;
-    return Math.max(from, spanFrom(this.parts.spans, from)?.start ?? Infinity);
+    return this.index.nextPossible(from);
   }
 
   /** Keeps up with a clock that is running by itself. */
@@ -109,16 +199,16 @@ export class CameraPlayback {
     }
     if (time - this.time > LANDING_TOLERANCE_MS) {
       // The clock has gone on without this lane, so its still is out of date.
-      this.view.update({still: null});
+      this.show({still: null});
     }
     const due = this.status !== 'waiting' || now >= this.trouble.retryAt;
-    if (!holds(this.reel, time) && (due || this.nextFootage(time) > time)) {
+    if (!holds(this.reel, time) && (due || this.nextPossible(time) > time)) {
       this.enter(time);
     }
   }
 
   /** Goes to `time`. A far jump is worth a still, which comes sooner than video. */
-  jump(time: number, withStill: boolean): void {
+  jump(time: number, withStill = true): void {
     const {mount} = this.view.get();
     if (mount && holds(this.reel, time) && !this.trouble.fault) {
       if (this.status === 'ready') {
@@ -141,7 +231,7 @@ export class CameraPlayback {
       this.heardAt = this.parts.clock.now();
     }
     // A new rate would start a paused iOS player for a moment.
-    this.view.update(paused ? {paused} : {paused, rate});
+    this.show(paused ? {paused} : {paused, rate});
   }
 
   /** Lets the player go. The next `follow` mounts a new one. */
@@ -150,9 +240,9 @@ export class CameraPlayback {
     problem?: Problem,
   ): void {
     this.opening.abort();
-    this.fetchingStill.abort();
+    this.stills.cancel();
     this.reel = undefined;
-    this.view.update({
+    this.show({
       status,
       problem,
       mount: null,
@@ -162,10 +252,20 @@ export class CameraPlayback {
   }
 
   private async enter(time: number, withStill = true): Promise<void> {
-    const recording = spanFrom(this.parts.spans, time);
-    if (!holds(recording, time) || holds(this.trouble.broken, time)) {
-      const status = holds(recording, time) ? 'broken' : 'gap';
-      return status === this.status ? undefined : this.release(status);
+    const recording = spanAt(this.index.recordings, time);
+    if (
+      !recording &&
+      this.status === 'ended' &&
+      Math.abs(time - this.time) < SECOND
+    ) {
+      return;
+    }
+    if (!recording && !this.index.isListed(time)) {
+      const {problem} = this.index.list;
+      return this.release(problem ? 'waiting' : 'loading', problem);
+    }
+    if (!recording || holds(this.trouble.broken, time)) {
+      return this.release(recording ? 'broken' : 'gap');
     }
     this.release();
     const reel = (this.reel = reelAt(recording, time));
@@ -173,7 +273,7 @@ export class CameraPlayback {
     this.trouble.fault = undefined;
     this.aimAt(time, withStill);
     try {
-      const stream = await this.parts.open(reel, signal);
+      const stream = await this.parts.open(reel, this.minWidth, signal);
       if (!signal.aborted) {
         this.mount(stream, reel);
       }
@@ -185,19 +285,16 @@ export class CameraPlayback {
     }
   }
 
-  private async aimAt(time: number, withStill: boolean): Promise<void> {
+  private aimAt(time: number, withStill: boolean): void {
     this.steppedFrom = this.time;
     this.time = time;
     this.aimedAt = this.heardAt = this.parts.clock.now();
-    this.fetchingStill.abort();
     const stepping = !withStill && this.view.get().mount !== null;
-    this.view.update({status: 'loading', still: null, stepping});
+    this.show({status: 'loading', still: null, stepping});
     if (withStill) {
-      const {signal} = (this.fetchingStill = new AbortController());
-      const still = await this.parts.stillAt(time, signal);
-      if (!signal.aborted && this.status === 'loading') {
-        this.view.update({still});
-      }
+      this.stills.show(time);
+    } else {
+      this.stills.cancel();
     }
   }
 
@@ -236,7 +333,7 @@ export class CameraPlayback {
       },
     );
     this.heardAt = this.parts.clock.now();
-    this.view.update({mount});
+    this.show({mount});
   }
 
   private hear({position}: PlayerProgress, reel: Span): void {
@@ -260,7 +357,7 @@ export class CameraPlayback {
     this.time = Math.max(time, this.time);
     this.heardAt = this.parts.clock.now();
     if (landing) {
-      this.view.update({status: 'ready', still: null});
+      this.show({status: 'ready', still: null});
       this.onChange();
     }
   }
@@ -272,14 +369,18 @@ export class CameraPlayback {
       this.release('broken');
     } else {
       this.time = reel.end;
-      this.view.update({status: 'ready', still: null});
+      this.show({
+        status: this.isRecorded(reel.end) ? 'ready' : 'ended',
+        still: null,
+      });
     }
     this.onChange();
   }
 
   private isStuck(now: number): boolean {
     const {mount, paused, status} = this.view.get();
-    const expectsNews = mount && (status === 'loading' || !paused);
+    const expectsNews =
+      mount && (status === 'loading' || (status === 'ready' && !paused));
     return Boolean(expectsNews) && now - this.heardAt > this.trouble.patienceMs;
   }
 

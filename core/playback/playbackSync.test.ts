@@ -9,12 +9,14 @@ const range = {start: 0, end: 3_600_000};
 /** A lane with a player that seeks in 100 ms, and runs at `pace` times what it is asked. */
 function playerLane(
   clock,
+  id,
   {spans = [range], pace = 1, fastest = 8, fault, open = async () => {}},
 ) {
   const player = {position: 0, reel: undefined, rates: new Set()};
-  const lane = new CameraPlayback({
+  const lane = new CameraPlayback(id, {
     clock,
-    spans,
+    serverNow: clock.now,
+    loadList() {},
     stillAt: async () => null,
     async open(reel) {
       await open();
@@ -46,6 +48,7 @@ function playerLane(
   });
   return {
     lane,
+    spans,
     player,
     picture: () => player.reel.start + player.position * 1000,
   };
@@ -53,14 +56,19 @@ function playerLane(
 
 function playing(plans, speed = 1, startAt = 0) {
   const clock = new FakeClock();
-  const lanes = plans.map(plan => playerLane(clock, plan));
+  const lanes = plans.map((plan, id) => playerLane(clock, String(id), plan));
   const playback = new PlaybackSync(
-    clock,
-    lanes.map(({lane}) => lane),
-    range,
+    {clock, serverNow: clock.now, createCamera: id => lanes[id].lane},
     startAt,
-    speed,
   );
+  playback.setCameras(
+    lanes.map(({lane, spans}) => ({
+      id: lane.id,
+      minWidth: 0,
+      list: {files: spans, covered: [{start: 0, end: clock.now()}]},
+    })),
+  );
+  playback.setSpeed(speed);
   playback.attach();
   return {clock, lanes, playback};
 }
@@ -116,7 +124,7 @@ test('a shared gap is skipped at the same speed, and the end stops play', async 
   });
   expect(playback.time.get()).toBeGreaterThan(601_000);
   await clock.advance(20_000);
-  expect(playback.state.get()).toMatchObject({playing: false, ended: true});
+  expect(playback.state.get()).toMatchObject({atEnd: true});
 });
 
 test('play goes on from one reel into the next', async () => {
@@ -169,7 +177,7 @@ test('a new player, for a token or after the background, begins at the same mome
   const {clock, lanes, playback} = playing([{}], 1, 90_000);
   await clock.advance(3000);
   const before = lanes[0].lane.view.get().mount;
-  playback.reload();
+  lanes[0].lane.release();
   await clock.advance(1000);
   expect(lanes[0].lane.view.get().mount).not.toBe(before);
   expect(Math.abs(playback.time.get() - 93_700)).toBeLessThan(400);

@@ -2,26 +2,45 @@ import {type Cancel, type Clock, every, SECOND} from '../clock';
 import type {Span} from '../model';
 import {Observable} from '../observable';
 import type {CameraPlayback} from './cameraPlayback';
-import {clamp} from './spans';
+import {footageStep} from './footageStep';
+import {LONGEST_GAP_MS, nextFootage} from './gaps';
+import {keepInStep, pacesetters} from './pacing';
+import type {RecordingList} from './recordingList';
+import {clamp, SHORTEST_GAP_MS} from './spans';
 import {type Speed, SUREST_RATE} from './speeds';
 
-export interface Skip extends Span {
-  /** Footage that would not play, rather than a gap. */
+interface Skip extends Span {
+  /** It was footage that would not play, rather than a gap. */
   broken: boolean;
 }
 
-export interface PlayState {
+interface PlayState {
   playing: boolean;
   speed: Speed;
-  ended: boolean;
+  /** There is no later footage yet. Play goes on when a list grows. */
+  atEnd: boolean;
+  scrubbing: boolean;
   /** What was last passed over, for a notice. */
   skipped: Skip | null;
 }
 
+export interface PlaybackCamera {
+  id: string;
+  list: RecordingList;
+  /** The least width of rendition that its tile needs. */
+  minWidth: number;
+}
+
+interface Parts {
+  clock: Clock;
+  serverNow(): number;
+  createCamera(id: string): CameraPlayback;
+}
+
 const TICK_MS = 50;
 const SKIP_NOTICE_MS = 8 * SECOND;
-/** In real time: a lane this far ahead of the slowest waits for it. */
-const MOST_AHEAD_MS = 200;
+/** Lists are loaded this far ahead of play, in real time. */
+const LIST_AHEAD_MS = 10 * SECOND;
 const STEP_MS = SECOND / 2;
 /** A step that took longer than this does not make the next one larger still. */
 const LONGEST_STEP_MS = 3 * SECOND;
@@ -32,51 +51,65 @@ const LONGEST_STEP_MS = 3 * SECOND;
  */
 export class PlaybackSync {
   readonly time: Observable<number>;
-  readonly state: Observable<PlayState>;
-  /** Where the lanes are sent. While stepping, `time` follows once they arrive. */
+  readonly cameras = new Observable<CameraPlayback[]>([]);
+  readonly state = new Observable<PlayState>({
+    playing: true,
+    speed: 1,
+    atEnd: false,
+    scrubbing: false,
+    skipped: null,
+  });
+  /** Where the cameras are sent. While stepping, `time` follows once they arrive. */
   private target: number;
   private steppedAt = 0;
   private skippedAt = 0;
+  /** A step that ended outside the lists, to be measured again once they reach it. */
+  private unlistedStep?: {from: number; ms: number};
   private stopTicking?: Cancel;
 
   constructor(
-    private readonly clock: Clock,
-    readonly cameras: CameraPlayback[],
-    readonly range: Span,
+    private readonly parts: Parts,
     startAt: number,
-    speed: Speed = 1,
   ) {
-    this.target = clamp(startAt, range.start, range.end - 1);
+    this.target = this.upToNow(startAt);
     this.time = new Observable(this.target);
-    this.state = new Observable<PlayState>({
-      playing: true,
-      speed,
-      ended: false,
-      skipped: null,
+  }
+
+  /** Cameras that stay keep their players, and the place, pause and speed stay too. */
+  setCameras(wanted: PlaybackCamera[]): void {
+    const before = this.cameras.get();
+    const after = wanted.map(({id, list, minWidth}) => {
+      const camera = this.cameraOf(id) ?? this.parts.createCamera(id);
+      camera.onChange = () => this.tick();
+      camera.configure(list, minWidth);
+      return camera;
     });
-    cameras.forEach(lane => (lane.onChange = () => this.tick()));
+    before.filter(old => !after.includes(old)).forEach(old => old.release());
+    if (
+      after.length !== before.length ||
+      after.some((camera, index) => camera !== before[index])
+    ) {
+      this.cameras.set(after);
+    }
+    this.tick();
   }
 
   /** Mounts the players. */
   attach(): void {
-    this.stopTicking ??= every(this.clock, TICK_MS, () => this.tick());
-    this.steppedAt = this.clock.now();
-    this.tick();
+    this.stopTicking ??= every(this.parts.clock, TICK_MS, () => this.tick());
+    this.change({});
   }
 
   /** Releases the players. The next `attach` is paused at the same moment. */
   detach(): void {
     this.stopTicking?.();
     this.stopTicking = undefined;
-    this.state.update({playing: false});
+    this.state.update({playing: false, scrubbing: false});
     this.target = this.time.get();
-    this.cameras.forEach(lane => lane.release());
+    this.cameras.get().forEach(camera => camera.release());
   }
 
   play(): void {
-    if (this.state.get().ended) {
-      this.seek(this.range.start);
-    }
     this.change({playing: true});
   }
 
@@ -85,131 +118,178 @@ export class PlaybackSync {
   }
 
   toggle(): void {
-    return this.state.get().playing ? this.pause() : this.play();
+    this.change({playing: !this.state.get().playing});
   }
 
   setSpeed(speed: Speed): void {
     this.change({speed});
   }
 
-  seek(time: number): void {
-    this.state.update({ended: false, skipped: null});
-    this.cameras.forEach(lane => lane.trouble.forgive());
-    this.jump(clamp(Math.round(time), this.range.start, this.range.end - 1));
+  /** Fetches what a seek to `time` will need, short of video. */
+  prepare(time: number): void {
+    this.attached.forEach(camera => camera.prepare(this.upToNow(time)));
+  }
+
+  /** Shows stills of `time`, and loads no video until the next `seek`. */
+  scrub(time: number): void {
+    this.state.update({scrubbing: true, atEnd: false, skipped: null});
+    this.moveTo(this.upToNow(time));
     this.tick();
   }
 
-  /** Gives lanes a new player at the same moment, for a new token or size. */
-  reload(lanes = this.cameras): void {
-    lanes.filter(lane => lane.view.get().mount).forEach(lane => lane.release());
+  seek(time: number): void {
+    this.state.update({scrubbing: false, skipped: null});
+    this.cameras.get().forEach(camera => camera.forgetFailures());
+    this.jump(this.upToNow(time));
     this.tick();
+  }
+
+  /** Moves by that much footage, so a gap that all cameras share counts for nothing. */
+  stepBy(ms: number): void {
+    const from = this.time.get();
+    const indexes = this.cameras.get().map(({index}) => index);
+    const possible = indexes.flatMap(({list, recordings, unlisted}) =>
+      list.problem ? [recordings] : [recordings, unlisted],
+    );
+    this.seek(footageStep(possible, from, ms));
+    this.unlistedStep = this.isListed ? undefined : {from, ms};
+  }
+
+  /** Pauses, and moves all cameras by one frame of the given one, unless that is loading. */
+  stepFrame(direction: 1 | -1, cameraId: string): void {
+    this.pause();
+    const time = this.cameraOf(cameraId)?.adjacentFrame(direction);
+    if (time !== undefined) {
+      this.moveTo(time);
+      this.attached.forEach(camera => camera.step(time));
+    }
+  }
+
+  private get attached(): CameraPlayback[] {
+    return this.stopTicking ? this.cameras.get() : [];
+  }
+
+  private get isListed(): boolean {
+    return this.cameras
+      .get()
+      .every(({index}) => index.list.problem || index.isListed(this.target));
+  }
+
+  private cameraOf(id: string): CameraPlayback | undefined {
+    return this.cameras.get().find(camera => camera.id === id);
+  }
+
+  private upToNow(time: number): number {
+    return Math.round(clamp(time, 0, this.parts.serverNow() - SECOND));
   }
 
   private change(fields: Partial<PlayState>): void {
-    this.steppedAt = this.clock.now();
+    this.steppedAt = this.parts.clock.now();
     this.state.update(fields);
     this.tick();
   }
 
-  private jump(time: number): void {
+  private moveTo(time: number): void {
     this.target = time;
-    this.steppedAt = this.clock.now();
+    this.unlistedStep = undefined;
+    this.steppedAt = this.parts.clock.now();
     this.time.set(time);
-    if (this.stopTicking) {
-      this.cameras.forEach(lane => lane.jump(time, true));
-    }
   }
 
-  /** The lanes that the clock goes by. A late one counts only if all are late. */
-  private get active(): CameraPlayback[] {
-    const lanes = this.cameras.filter(
-      ({status}) => status === 'ready' || status === 'loading',
-    );
-    const onTime = lanes.filter(lane => !lane.isLate);
-    return onTime.length ? onTime : lanes;
+  private jump(time: number): void {
+    this.moveTo(time);
+    this.attached.forEach(camera => camera.jump(time));
   }
 
   private tick(): void {
-    if (!this.stopTicking) {
-      return;
+    const cameras = this.attached;
+    const {playing, speed, scrubbing} = this.state.get();
+    if (scrubbing) {
+      this.requestLists(this.target);
+      cameras.forEach(camera => camera.scrub(this.target));
+    } else if (cameras.length) {
+      this.finishStep();
+      this.readClock();
+      this.crossGap();
+      cameras.forEach(camera => camera.follow(this.target));
+      const bySeeks =
+        speed > SUREST_RATE &&
+        pacesetters(cameras).some(camera => !camera.canPlayFast);
+      if (playing && bySeeks) {
+        this.advanceBySeek(speed);
+      }
+      keepInStep(cameras, playing && !bySeeks, speed);
     }
-    // A late lane arrives where the clock was, and must not pull it back.
-    this.active
+  }
+
+  private finishStep(): void {
+    if (this.unlistedStep && this.isListed) {
+      const {from, ms} = this.unlistedStep;
+      const recorded = this.attached.map(({index}) => index.recordings);
+      this.jump(this.upToNow(footageStep(recorded, from, ms)));
+    }
+  }
+
+  private readClock(): void {
+    // A late camera arrives where the clock was, and must not pull it back.
+    pacesetters(this.attached)
       .filter(
         ({status, time}) => status === 'ready' && this.target - time > SECOND,
       )
-      .forEach(lane => lane.jump(this.target, true));
-    if (
-      this.active.length &&
-      this.active.every(lane => lane.status === 'ready')
-    ) {
-      this.target = Math.min(...this.active.map(lane => lane.time));
+      .forEach(camera => camera.jump(this.target));
+    const active = pacesetters(this.attached);
+    if (active.every(({status}) => status === 'ready')) {
+      const ended = this.attached.filter(({status}) => status === 'ended');
+      this.target = active.length
+        ? Math.min(...active.map(({time}) => time))
+        : Math.max(this.target, ...ended.map(({time}) => time));
       this.time.set(this.target);
     }
-    if (this.clock.now() - this.skippedAt > SKIP_NOTICE_MS) {
-      this.state.update({skipped: null});
-    }
-    if (this.state.get().playing) {
-      this.crossGap();
-    }
-    this.cameras.forEach(lane => lane.follow(this.target));
+  }
 
-    const {playing, speed} = this.state.get();
-    const stepping =
-      speed > SUREST_RATE && this.active.some(lane => !lane.canPlayFast);
-    if (playing && stepping) {
-      this.step(speed);
+  /** Asks for whatever the lists lack between the clock and `until`. */
+  private requestLists(until: number): void {
+    for (const {index} of this.attached) {
+      const edge = index.listedUntil(this.target);
+      if (edge <= Math.min(until, this.target + LONGEST_GAP_MS)) {
+        index.request(edge);
+      }
     }
-    this.keepInStep(playing && !stepping, speed);
   }
 
   /** Skips what no camera can show. */
   private crossGap(): void {
-    const start = this.target;
-    const end = Math.min(...this.cameras.map(lane => lane.nextFootage(start)));
-    if (end === start) {
-      return;
-    }
-    const broken = this.cameras.some(lane => lane.status === 'broken');
-    if (end >= this.range.end) {
-      this.state.update({playing: false, ended: true});
-    } else {
-      const last = this.state.get().skipped;
+    const {playing, speed, skipped: last} = this.state.get();
+    const [start, now] = [this.target, this.parts.clock.now()];
+    const {kind, at: end} = nextFootage(
+      this.attached,
+      start,
+      this.parts.serverNow(),
+    );
+    this.requestLists(playing ? end + LIST_AHEAD_MS * speed : start);
+    let skipped = now - this.skippedAt > SKIP_NOTICE_MS ? null : last;
+    if (playing && kind === 'recorded' && end > start) {
+      const broken = this.attached.some(({status}) => status === 'broken');
       const goesOn = broken && last?.broken && start - last.end < SECOND;
-      this.state.update({
-        skipped: {start: goesOn ? last.start : start, end, broken},
-      });
-      this.skippedAt = this.clock.now();
+      if (end - start >= SHORTEST_GAP_MS || goesOn) {
+        skipped = {start: goesOn ? last.start : start, end, broken};
+        this.skippedAt = now;
+      }
       this.jump(end);
     }
+    this.state.update({atEnd: kind === 'end', skipped});
   }
 
   /** Where a player cannot run that fast, time advances by seeks instead. */
-  private step(speed: Speed): void {
-    const elapsed = this.clock.now() - this.steppedAt;
-    if (
-      elapsed >= STEP_MS &&
-      this.active.every(lane => lane.status === 'ready')
-    ) {
+  private advanceBySeek(speed: Speed): void {
+    const elapsed = this.parts.clock.now() - this.steppedAt;
+    const active = pacesetters(this.attached);
+    if (elapsed >= STEP_MS && active.every(({status}) => status === 'ready')) {
       this.steppedAt += elapsed;
       const stride = Math.min(elapsed, LONGEST_STEP_MS) * speed;
-      this.target = Math.min(this.target + stride, this.range.end);
-      this.cameras.forEach(lane => lane.jump(this.target, false));
-    }
-  }
-
-  private keepInStep(running: boolean, speed: Speed): void {
-    const {active} = this;
-    const slowest = Math.min(...active.map(lane => lane.estimate));
-    for (const lane of this.cameras) {
-      const othersLoading = active.some(
-        other => other !== lane && other.status === 'loading',
-      );
-      // One that waits goes on waiting until the slowest is nearly level.
-      const allowed =
-        (lane.view.get().paused ? MOST_AHEAD_MS / 2 : MOST_AHEAD_MS) * speed;
-      const ahead = lane.estimate - slowest > allowed;
-      lane.drive(!running || othersLoading || ahead, speed);
+      const end = Math.max(...active.map(camera => camera.recordedUntil));
+      this.target = Math.min(this.target + stride, end);
+      this.attached.forEach(camera => camera.step(this.target));
     }
   }
 }

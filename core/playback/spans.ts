@@ -1,3 +1,4 @@
+import {SECOND} from '../clock';
 import type {Span} from '../model';
 
 /** Continuous recordings within `range`: sorted, apart from each other. */
@@ -50,4 +51,27 @@ export function fitInside(start: number, length: number, range: Span): Span {
   const fitting = Math.min(length, lengthOf(range));
   const from = clamp(start, range.start, range.end - fitting);
   return {start: from, end: from + fitting};
+}
+
+/** Recorders lose a moment between two files, which is no gap to a viewer. */
+export const SHORTEST_GAP_MS = SECOND;
+
+/** Sorted files as recordings: those less than a second apart are one. */
+export function joinFiles(files: Span[]): Span[] {
+  const recordings: Span[] = [];
+  let last: Span | undefined;
+  for (const {start, end} of files) {
+    if (last && start - last.end < SHORTEST_GAP_MS) {
+      last.end = Math.max(last.end, end);
+    } else {
+      recordings.push((last = {start, end}));
+    }
+  }
+  return recordings;
+}
+
+/** The span that holds `time`. */
+export function spanAt(spans: Span[], time: number): Span | undefined {
+  const span = spanFrom(spans, time);
+  return holds(span, time) ? span : undefined;
 }

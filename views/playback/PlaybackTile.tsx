@@ -10,13 +10,13 @@ import {useProblemText} from '../../helpers/problemText';
 import {useValue} from '../../helpers/services';
 import {useText} from '../../helpers/text';
 import {chrome} from '../../helpers/theme';
-import {messages} from './messages';
+import {tileMessages} from './tileMessages';
 
 const styles = StyleSheet.create({
   tile: {
     position: 'absolute',
     overflow: 'hidden',
-    backgroundColor: chrome.well,
+    backgroundColor: chrome.black,
   },
   edge: {
     ...StyleSheet.absoluteFill,
@@ -28,33 +28,37 @@ const styles = StyleSheet.create({
 });
 
 interface Props {
-  lane: CameraPlayback;
+  camera: CameraPlayback;
   name: string;
   frame: Frame;
   /** The one of several that a screenshot or a clip is of. */
   marked: boolean;
+  zoomable: boolean;
+  /** How much of the tile's top a bar covers. */
+  nameTop: number;
   onPress(): void;
 }
 
 export const PlaybackTile: FC<Props> = ({
-  lane,
+  camera,
   name,
   frame,
   marked,
+  nameTop,
   onPress,
 }) => {
-  const say = useText(messages);
+  const say = useText(tileMessages);
   const explain = useProblemText();
-  const {status, problem, mount, still, paused, rate, stepping} = useValue(
-    lane.view,
+  const {status, problem, mount, still, paused, rate, hasPicture} = useValue(
+    camera.view,
   );
 
   let trouble: string | undefined;
   if (status === 'waiting') {
     trouble = explain(problem ?? {kind: 'unreachable'});
-  } else if (status !== 'ready' && !still && !stepping) {
+  } else if (!hasPicture) {
     // Until the player arrives, its old picture is not of the time on the clock.
-    trouble = say(status);
+    trouble = say(status === 'gap' || status === 'broken' ? status : 'loading');
   }
 
   return (
@@ -72,7 +76,9 @@ export const PlaybackTile: FC<Props> = ({
       {trouble !== undefined && (
         <StatusOverlay text={trouble} width={frame.width} />
       )}
-      <NameStrip name={name} width={frame.width} />
+      <View style={{top: nameTop}}>
+        <NameStrip name={name} width={frame.width} />
+      </View>
       <View style={[styles.edge, marked && styles.marked]} />
     </Pressable>
   );

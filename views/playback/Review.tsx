@@ -1,11 +1,4 @@
-import {
-  type FC,
-  type PropsWithChildren,
-  type RefObject,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import {type FC, type PropsWithChildren, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Camera, Listing, Span} from '../../core/model';
 import {suggestedClip} from '../../core/playback/clip';
@@ -16,13 +9,14 @@ import {
   CAMERA_ASPECT,
   type Size,
 } from '../../core/tiling';
+import {useValue} from '../../helpers/services';
 import {useSize} from '../../helpers/useSize';
 import {ClipDialog} from './ClipDialog';
 import {Controls} from './Controls';
 import {Evidence} from './Evidence';
 import {Stage} from './Stage';
 import {Timeline} from './timeline/Timeline';
-import {type Bookmark, usePlaybackSync} from './usePlaybackSync';
+import {usePlaybackSync} from './usePlaybackSync';
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
@@ -35,7 +29,7 @@ interface Props {
   cameras: Camera[];
   recordings: Listing<Span>[];
   range: Span;
-  bookmark: RefObject<Bookmark>;
+  startAt: number;
 }
 
 /** Upright, it is `rows` full-width pictures high, where there is room. */
@@ -50,7 +44,7 @@ const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
   cameras,
   recordings,
   range,
-  bookmark,
+  startAt,
   size,
   children,
 }) => {
@@ -66,27 +60,20 @@ const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
     : arrangeTiles(cameras.length, stage);
   const sharp = enlarged || cameras.length === 1 ? selected : undefined;
   const playback = usePlaybackSync({
-    cameraIds: cameras.map(({id}) => id),
-    recordings,
-    range,
-    bookmark,
-    minWidthOf: lane =>
-      lane === sharp ? FULL_WIDTH : (frames[lane]?.width ?? 0),
+    cameras: cameras.map(({id}, index) => ({
+      id,
+      list: {
+        files: recordings[index]?.items ?? [],
+        covered: [{start: 0, end: Number.MAX_SAFE_INTEGER}],
+      },
+      minWidth: index === sharp ? FULL_WIDTH : (frames[index]?.width ?? 0),
+    })),
+    startAt,
+    covered: false,
+    loadList: () => {},
   });
   const camera = cameras[selected];
-  const lane = playback.cameras[selected];
-
-  // The enlarged camera changes to its best rendition, and back when it shrinks.
-  const wasSharp = useRef(sharp);
-  useEffect(() => {
-    const changed = [wasSharp.current, sharp];
-    if (wasSharp.current !== sharp) {
-      wasSharp.current = sharp;
-      playback.reload(
-        playback.cameras.filter((_, index) => changed.includes(index)),
-      );
-    }
-  }, [playback, sharp]);
+  const lane = useValue(playback.cameras)[selected];
 
   const tap = (index: number): void => {
     if (cameras.length > 1) {
@@ -109,6 +96,7 @@ const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
       />
       <ScrollView style={styles.fill}>
         <Timeline
+          range={range}
           playback={playback}
           cameras={cameras}
           recordings={recordings}

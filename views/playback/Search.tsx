@@ -22,7 +22,6 @@ import {CameraChooser} from './CameraChooser';
 import {messages} from './messages';
 import {Review} from './Review';
 import {SearchForm} from './SearchForm';
-import type {Bookmark} from './usePlaybackSync';
 
 const styles = StyleSheet.create({
   page: {width: '100%', maxWidth: 560, alignSelf: 'center'},
@@ -48,7 +47,7 @@ export const Search: FC = () => {
   );
   const [range, setRange] = useState<Span>();
   /** Outlives a change of cameras, so that the place and the speed do too. */
-  const bookmark = useRef<Bookmark>({time: 0, speed: 1});
+  const bookmark = useRef(0);
 
   const cameras = useMemo(() => {
     const chosen = (chosenIds ?? []).flatMap(
@@ -67,7 +66,7 @@ export const Search: FC = () => {
   useRetry(error, refetch);
 
   const show = (next: Span, time = next.start): void => {
-    bookmark.current = {time, speed: 1};
+    bookmark.current = time;
     setChosenIds(ids => ids ?? cameraIds);
     setDraft(draftOfSpan(next, zone));
     setRange(next);
@@ -106,7 +105,7 @@ export const Search: FC = () => {
           cameras={cameras}
           recordings={lanes}
           range={range}
-          bookmark={bookmark}>
+          startAt={bookmark.current}>
           {form}
         </Review>
       ) : (

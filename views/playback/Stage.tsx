@@ -48,7 +48,8 @@ export const Stage: FC<Props> = ({
 }) => {
   const say = useText(messages);
   const zone = useAppSelector(selectZone);
-  const {playing, skipped, ended} = useValue(playback.state);
+  const {playing, skipped, atEnd: ended} = useValue(playback.state);
+  const lanes = useValue(playback.cameras);
   const [hasPaused, setHasPaused] = useState(false);
   if (!playing && !hasPaused) {
     setHasPaused(true);
@@ -64,14 +65,16 @@ export const Stage: FC<Props> = ({
 
   return (
     <View style={[styles.stage, size]}>
-      {playback.cameras.map((lane, index) => {
+      {lanes.map((lane, index) => {
         const [camera, frame] = [cameras[index], frames[index]];
         return (
           camera &&
           frame && (
             <PlaybackTile
               key={camera.id}
-              lane={lane}
+              camera={lane}
+              zoomable
+              nameTop={0}
               name={camera.name}
               frame={frame}
               marked={cameras.length > 1 && index === selected}

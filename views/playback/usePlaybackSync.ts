@@ -1,83 +1,69 @@
-import {type RefObject, useEffect, useMemo} from 'react';
-import type {Listing, Span} from '../../core/model';
-import {PlaybackSync} from '../../core/playback/playbackSync';
+import {useEffect, useLayoutEffect, useState} from 'react';
 import {CameraPlayback} from '../../core/playback/cameraPlayback';
-import type {Speed} from '../../core/playback/speeds';
+import {
+  type PlaybackCamera,
+  PlaybackSync,
+} from '../../core/playback/playbackSync';
 import {BRIDGE_STILL_WIDTH} from '../../core/stream/widths';
 import {useServices} from '../../helpers/services';
 import {useLatest} from '../../helpers/useLatest';
 import {useIsVisible} from '../../helpers/visibility';
 
-export interface Bookmark {
-  time: number;
-  speed: Speed;
+interface Options {
+  cameras: PlaybackCamera[];
+  /** It is read once. A later search is a seek. */
+  startAt: number;
+  /** Something lies over the pictures, so their players are released. */
+  covered: boolean;
+  /** Called when playback needs a camera's list at a time that it does not cover. */
+  loadList(cameraId: string, time: number): void;
 }
 
-interface Plan {
-  cameraIds: string[];
-  recordings: Listing<Span>[];
-  range: Span;
-  bookmark: RefObject<Bookmark>;
-  /** The least width of rendition for a lane, asked each time it opens one. */
-  minWidthOf(lane: number): number;
-}
-
-/** Plays the recordings for as long as the screen shows. A new `range` object starts anew. */
-export function usePlaybackSync(plan: Plan): PlaybackSync {
+/** One playback for the life of the component, with players only while the screen shows. */
+export function usePlaybackSync({
+  cameras,
+  startAt,
+  covered,
+  loadList,
+}: Options): PlaybackSync {
   const {clock, session, streams, snapshots} = useServices();
-  const visible = useIsVisible();
-  const latest = useLatest(plan);
-  const {recordings, range, bookmark} = plan;
+  const visible = useIsVisible() && !covered;
+  const latestLoadList = useLatest(loadList);
 
-  const playback = useMemo(() => {
-    const idOf = (lane: number): string => latest.current.cameraIds[lane] ?? '';
-    const lanes = recordings.map(
-      ({items: spans}, lane) =>
-        new CameraPlayback({
-          clock,
-          spans,
-          open: (reel, signal) =>
-            streams.recorded(
-              idOf(lane),
-              reel,
-              latest.current.minWidthOf(lane),
-              signal,
-            ),
-          stillAt: (time, signal) =>
-            snapshots
-              .still({
-                cameraId: idOf(lane),
-                at: time,
-                width: BRIDGE_STILL_WIDTH,
-                signal,
-              })
-              .catch(() => null),
-        }),
-    );
-    return new PlaybackSync(
-      clock,
-      lanes,
-      range,
-      bookmark.current.time,
-      bookmark.current.speed,
-    );
-  }, [recordings, range, bookmark, clock, streams, snapshots, latest]);
+  const [playback] = useState(() => {
+    const serverNow = (): number => session.serverNow();
+    const createCamera = (cameraId: string): CameraPlayback =>
+      new CameraPlayback(cameraId, {
+        clock,
+        serverNow,
+        loadList: time => latestLoadList.current(cameraId, time),
+        open: (window, minWidth, signal) =>
+          streams.recorded(cameraId, window, minWidth, signal),
+        stillAt: (at, signal) =>
+          snapshots
+            .still({cameraId, at, width: BRIDGE_STILL_WIDTH, signal})
+            .catch(() => null),
+      });
+    return new PlaybackSync({clock, serverNow, createCamera}, startAt);
+  });
+
+  useLayoutEffect(() => playback.setCameras(cameras), [playback, cameras]);
 
   useEffect(() => {
     if (!visible) {
       return undefined;
     }
-    // A new search brings a new bookmark, which this playback must leave alone.
-    const mark = bookmark.current;
-    const cancels = [
-      playback.time.subscribe(() => (mark.time = playback.time.get())),
-      playback.state.subscribe(() => (mark.speed = playback.state.get().speed)),
-      session.credentials.subscribe(() => playback.reload()),
-      () => playback.detach(),
-    ];
+    const cancel = session.credentials.subscribe(() =>
+      playback.cameras
+        .get()
+        .forEach(camera => camera.view.get().mount && camera.release()),
+    );
     playback.attach();
-    return () => cancels.forEach(cancel => cancel());
-  }, [playback, visible, session, bookmark]);
+    return () => {
+      cancel();
+      playback.detach();
+    };
+  }, [playback, visible, session]);
 
   return playback;
 }

@@ -34,15 +34,16 @@ const ZOOM_STEP = 4;
 
 interface Props {
   playback: PlaybackSync;
+  range: Span;
   cameras: Camera[];
   recordings: Listing<Span>[];
 }
 
-export const Timeline: FC<Props> = ({playback, cameras, recordings}) => {
+export const Timeline: FC<Props> = ({playback, range, cameras, recordings}) => {
   const say = useText(messages);
   const {text} = useTheme();
   const zone = useAppSelector(selectZone);
-  const {range, time} = playback;
+  const {time} = playback;
   const [view, setView] = useState(range);
   const [dragging, setDragging] = useState(false);
   const [size, onLayout] = useSize();
@@ -87,6 +88,7 @@ export const Timeline: FC<Props> = ({playback, cameras, recordings}) => {
       <View style={styles.body} onLayout={onLayout}>
         {size && (
           <Track
+            range={range}
             playback={playback}
             view={view}
             width={size.width}

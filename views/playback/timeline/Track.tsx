@@ -63,6 +63,7 @@ const useLook = themed(theme => ({
 
 interface Props {
   playback: PlaybackSync;
+  range: Span;
   view: Span;
   width: number;
   zone: Zone;
@@ -126,7 +127,7 @@ export const Track: FC<PropsWithChildren<Props>> = ({children, ...props}) => {
     );
 
   const x = xOf(scrubbed ?? now, view, width);
-  const {range} = playback;
+  const {range} = props;
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View

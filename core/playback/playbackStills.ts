@@ -1,0 +1,85 @@
+import type {Clock} from '../clock';
+import type {Still} from '../player';
+import {Timer} from '../timer';
+
+/** The pause between two of a camera's stills while a finger drags. */
+const SCRUB_PAUSE_MS = 200;
+
+export type FetchStill = (
+  time: number,
+  signal: AbortSignal,
+) => Promise<Still | null>;
+
+interface Request {
+  time: number;
+  still: Promise<Still | null>;
+  abort(): void;
+}
+
+/** Fetches the stills that stand in for one camera's video, one at a time. */
+export class PlaybackStills {
+  private request?: Request;
+  /** The request whose still is to be shown. Any other was only made early. */
+  private awaited?: Request;
+  /** Where the finger is, for as long as a request or the pause after it lasts. */
+  private scrubbedTo?: number;
+  private readonly pause: Timer;
+
+  constructor(
+    clock: Clock,
+    private readonly fetch: FetchStill,
+    private readonly onStill: (still: Still | null) => void,
+  ) {
+    this.pause = new Timer(clock);
+  }
+
+  /** Starts the request that a `show` of the same time will join. */
+  prefetch(time: number): Request {
+    if (this.request?.time !== time) {
+      this.request?.abort();
+      const controller = new AbortController();
+      const still = this.fetch(time, controller.signal);
+      this.request = {time, still, abort: () => controller.abort()};
+    }
+    return this.request;
+  }
+
+  show(time: number): void {
+    this.endScrub();
+    this.deliver(time);
+  }
+
+  /** Follows a finger. A request is left to finish, so that a moving finger sees pictures too. */
+  async scrub(time: number): Promise<void> {
+    const busy = this.scrubbedTo !== undefined;
+    this.scrubbedTo = time;
+    if (!busy && (await this.deliver(time))) {
+      this.pause.set(SCRUB_PAUSE_MS, () => {
+        const latest = this.scrubbedTo ?? time;
+        this.endScrub();
+        return latest === time ? undefined : this.scrub(latest);
+      });
+    }
+  }
+
+  cancel(): void {
+    this.endScrub();
+    this.request?.abort();
+    this.request = this.awaited = undefined;
+  }
+
+  private endScrub(): void {
+    this.pause.clear();
+    this.scrubbedTo = undefined;
+  }
+
+  /** Tells whether the still was still wanted when it came. */
+  private async deliver(time: number): Promise<boolean> {
+    const request = (this.awaited = this.prefetch(time));
+    const still = await request.still;
+    if (request === this.awaited) {
+      this.onStill(still);
+    }
+    return request === this.awaited;
+  }
+}
