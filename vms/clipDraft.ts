@@ -1,5 +1,5 @@
 import type {DownloadReply} from '../core/media/files';
-import {isWholeMp4} from '../core/media/mp4';
+import {readMp4Length} from '../core/media/mp4';
 import type {SavedMedia} from '../core/media/savedMedia';
 import {watchDownload} from '../core/media/watchDownload';
 import {ProblemError} from '../core/problem';
@@ -50,23 +50,19 @@ export async function draftClip(
 ): Promise<Partial<SavedMedia>> {
   const {drafts, session} = parts;
   const {draft} = job;
-  const {cameraId, capturedAt, endsAt = capturedAt, footageMs = 0} = job.item;
+  const {cameraId, capturedAt, endsAt = capturedAt} = job.item;
   const url = session.paths.clip(cameraId, {start: capturedAt, end: endsAt});
   const reply = await session.withToken(url, () => download(parts, url, job));
   if (!isSuccess(reply.status)) {
     throw statusProblem(reply.status);
   }
   const bytes = await drafts.size(draft);
-  const whole =
-    bytes === (reply.contentLength ?? bytes) &&
-    (await isWholeMp4(
-      bytes,
-      (at, length) => drafts.read(draft, at, length),
-      reply.contentLength ? undefined : footageMs,
-    ));
-  if (!whole) {
+  if (bytes !== (reply.contentLength ?? bytes)) {
     throw new ProblemError('brokenFile');
   }
+  const footageMs = await readMp4Length(bytes, (at, length) =>
+    drafts.read(draft, at, length),
+  );
   const thumbnailUri = await drafts.thumbnail(draft).catch(() => undefined);
-  return {bytes, thumbnailUri};
+  return {bytes, footageMs, thumbnailUri};
 }

@@ -12,7 +12,7 @@ async function pictureFor(
   const at = item.capturedAt;
   try {
     return {
-      jpeg: await snapshots.jpeg({cameraId: item.cameraId, at, signal}),
+      jpeg: (await snapshots.fetch({cameraId: item.cameraId, at, signal})).jpeg,
       at,
     };
   } catch (error) {

@@ -1,118 +1,93 @@
 import {SECOND} from '../clock';
+import {ProblemError} from '../problem';
+import {type Box, BoxReader, type ReadBytes} from './boxReader';
+import {
+  lastFragmentOffset,
+  readFragment,
+  SEARCH_STEP_BYTES,
+} from './mp4Fragments';
+import {listedBytes, readVideoTrack, type VideoTrack} from './mp4Track';
 
-type Read = (offset: number, length: number) => Promise<Uint8Array>;
+/** So many fragments tell how large the rest are likely to be. */
+const SAMPLED_FRAGMENTS = 8;
 
-interface Box {
-  type: string;
-  /** Where its content begins and ends. */
-  start: number;
-  end: number;
-  /** It states no size, and runs to wherever the file ends. */
-  open: boolean;
+function expectWhole(condition: unknown): asserts condition {
+  if (!condition) {
+    throw new ProblemError('brokenFile');
+  }
 }
 
-/** Recorders cut at key frames, so a clip may be this much shorter than asked. */
-const SHORTFALL_MS = 3 * SECOND;
-
-const viewOf = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-const uint64 = (view: DataView, at: number): number =>
-  view.getUint32(at) * 2 ** 32 + view.getUint32(at + 4);
-
-/** The boxes in a stretch of the file, or none unless they fill it exactly. */
-async function boxesIn(
-  {start, end}: Pick<Box, 'start' | 'end'>,
-  read: Read,
-): Promise<Box[]> {
+/** The boxes before the first fragment, which are all the boxes of a plain MP4. */
+async function leadingBoxes(file: BoxReader): Promise<Box[]> {
   const boxes: Box[] = [];
-  let offset = start;
-  while (offset + 8 <= end) {
-    const head = await read(offset, Math.min(16, end - offset));
-    const stated = viewOf(head).getUint32(0);
-    const long = stated === 1 && head.length === 16;
-    const length = long ? uint64(viewOf(head), 8) : stated || end - offset;
-    if (length < 8) {
-      return [];
+  for (let offset = 0; offset < file.size;) {
+    const box = await file.boxAt(offset);
+    expectWhole(offset > 0 || box.type === 'ftyp');
+    if (box.type === 'moof') {
+      break;
     }
-    const type = String.fromCharCode(...head.subarray(4, 8));
-    boxes.push({
-      type,
-      start: offset + (long ? 16 : 8),
-      end: offset + length,
-      open: !stated,
-    });
-    offset += length;
+    boxes.push(box);
+    offset = box.end;
   }
-  return offset === end ? boxes : [];
+  return boxes;
 }
 
-/** The content of the first box down that path, whose first byte is its version. */
-async function contentOf(
-  parent: Box | undefined,
-  path: string[],
-  read: Read,
-): Promise<DataView | undefined> {
-  let box = parent;
-  for (const type of path) {
-    box = box && (await boxesIn(box, read)).find(child => child.type === type);
+/** The video's length in ticks, with that of the fragments from `first` on. */
+async function ticksWithFragments(
+  file: BoxReader,
+  track: VideoTrack,
+  first: number,
+): Promise<number> {
+  let start = track.ticks ? 0 : undefined;
+  let end = track.ticks;
+  let fragments = 0;
+  let awaitsMedia = false;
+  for (let offset = first; offset < file.size;) {
+    const box = await file.boxAt(offset);
+    offset = box.end;
+    awaitsMedia = box.type === 'moof' || (awaitsMedia && box.type !== 'mdat');
+    const video = box.type === 'moof' && (await readFragment(file, box, track));
+    if (!video) {
+      continue;
+    }
+    start ??= video.start ?? 0;
+    end = (video.start ?? end) + video.ticks;
+    // The last fragment dates the end, so those between are skipped if that takes fewer reads.
+    if (++fragments === SAMPLED_FRAGMENTS && video.start !== undefined) {
+      const bytesEach = (offset - first) / fragments;
+      if ((file.size - offset) / bytesEach > bytesEach / SEARCH_STEP_BYTES) {
+        offset = await lastFragmentOffset(file, track, offset);
+      }
+    }
   }
-  return box && viewOf(await read(box.start, box.end - box.start));
+  expectWhole(!awaitsMedia);
+  return end - (start ?? 0);
 }
 
-/** How long a run of fragments plays, taking the last to be as long as the rest. */
-async function lengthOfFragments(
-  index: Box,
-  fragments: Box[],
-  read: Read,
-): Promise<number | undefined> {
-  const header = await contentOf(index, ['trak', 'mdia', 'mdhd'], read);
-  const first = await contentOf(fragments[0], ['traf', 'tfdt'], read);
-  const last = await contentOf(
-    fragments[fragments.length - 1],
-    ['traf', 'tfdt'],
-    read,
-  );
-  if (!header || !first || !last || fragments.length < 2) {
-    return undefined;
-  }
-  const timeOf = (view: DataView): number =>
-    view.getUint8(0) ? uint64(view, 4) : view.getUint32(4);
-  const seconds =
-    (timeOf(last) - timeOf(first)) /
-    header.getUint32(header.getUint8(0) ? 20 : 12);
-  return (seconds * SECOND * fragments.length) / (fragments.length - 1);
+async function lengthOf(file: BoxReader): Promise<number> {
+  const boxes = await leadingBoxes(file);
+  const moov = boxes.find(({type}) => type === 'moov');
+  const last = boxes[boxes.length - 1];
+  expectWhole(moov && last);
+  const track = await readVideoTrack(file, moov);
+  const mediaBytes = boxes
+    .filter(({type}) => type === 'mdat')
+    .reduce((sum, {start, end}) => sum + end - start, 0);
+  expectWhole(mediaBytes || !track.ticks);
+  // A box that states no size fits wherever the file was cut.
+  expectWhole(!last.unsized || mediaBytes >= (await listedBytes(file, moov)));
+  const ticks =
+    (await ticksWithFragments(file, track, last.end)) - track.hiddenTicks;
+  expectWhole(ticks > 0 && track.ticksPerSecond);
+  return Math.round((ticks / track.ticksPerSecond) * SECOND);
 }
 
 /**
- * An MP4 is whole if its boxes fill it exactly, and hold an index and media.
- * Where the server stated no size, give `footageMs`: an export that dies between
- * two fragments leaves a file that only its length gives away.
+ * How long an MP4's video plays, in ms. Throws `brokenFile` for one that is
+ * cut off or has no video, and for what is no MP4.
  */
-export async function isWholeMp4(
-  size: number,
-  read: Read,
-  footageMs?: number,
-): Promise<boolean> {
-  const boxes = await boxesIn({start: 0, end: size}, read);
-  const all = (type: string): Box[] =>
-    boxes.filter(box => box.type === type && box.end > box.start);
-  const [index] = all('moov');
-  const fragments = all('moof');
-  const last = boxes[boxes.length - 1];
-  if (
-    boxes[0]?.type !== 'ftyp' ||
-    !index ||
-    !all('mdat').length ||
-    last?.type === 'moof'
-  ) {
-    return false;
-  }
-  // A fragment index is written last of all.
-  if (footageMs === undefined || last?.type === 'mfra') {
-    return true;
-  }
-  const length = fragments.length
-    ? ((await lengthOfFragments(index, fragments, read)) ?? 0)
-    : footageMs;
-  return !last?.open && length >= footageMs * 0.95 - SHORTFALL_MS;
-}
+export const readMp4Length = (size: number, read: ReadBytes): Promise<number> =>
+  lengthOf(new BoxReader(size, read)).catch(error => {
+    // A box that is shorter than its fields ends in a read out of range.
+    throw error instanceof RangeError ? new ProblemError('brokenFile') : error;
+  });
