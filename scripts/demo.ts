@@ -1,21 +1,28 @@
 import {DEMO_ACCOUNTS, DEMO_PASSWORD} from '../stand-in/accounts';
+import {needsRecorder} from '../stand-in/recorder/recorder';
 import {startStandIn} from '../stand-in/server';
+import {hideSecrets} from './addresses';
 import {command} from './command';
 import {HELP, readDemoOptions} from './demoOptions';
 import {buildPreview, PREVIEW_DIR} from './preview';
-import {ensureProgram} from './programs';
+import {ensureProgram, findMediaMtx} from './programs';
 
 command(async () => {
   const {help, open, port, cameras} = readDemoOptions(process.argv.slice(2));
   if (help) {
     return console.log(HELP);
   }
+  const mediamtx = cameras.some(({url}) => needsRecorder(url))
+    ? findMediaMtx()
+    : undefined;
   const ffmpeg = ensureProgram('ffmpeg');
   await buildPreview();
-  const server = await startStandIn({
+  const starting = startStandIn({
     port,
     cameras,
     ffmpeg,
+    mediamtx,
+    onCameraError: message => console.error(hideSecrets(message)),
     previewDir: PREVIEW_DIR,
   }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE'
@@ -23,8 +30,11 @@ command(async () => {
       : error;
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => server.close().finally(() => process.exit()));
+    process.on(signal, () =>
+      starting.then(({close}) => close()).finally(() => process.exit()),
+    );
   }
+  const server = await starting;
 
   console.log(`\nThe demo is at ${server.url}/\n`);
   console.log(`Accounts, all with the password "${DEMO_PASSWORD}":`);

@@ -1,28 +1,21 @@
 import {parseArgs} from 'node:util';
+import type {Source} from '../stand-in/estate';
+import {readCamera} from './cameraOption';
 
 export const HELP = `Runs the app's preview against a stand-in camera server, on 127.0.0.1.
 
-  --port N            Listen on this port. The default is any free one.
-  --no-open           Do not open a browser.
-  --camera NAME=URL   Add a real HLS source to the first site. Repeatable.
-  --help              Show this.`;
+  --port N               Listen on this port. The default is any free one.
+  --no-open              Do not open a browser.
+  --camera NAME=SOURCE   Add a real camera to the first site. Repeatable.
+                         SOURCE is an HLS address, or an RTSP address or a video
+                         file, which MediaMTX streams and records.
+  --help                 Show this.`;
 
 export interface DemoOptions {
   help: boolean;
   open: boolean;
   port: number;
-  cameras: {name: string; url: string}[];
-}
-
-function readCamera(text: string): DemoOptions['cameras'][number] {
-  const [, name = '', url = ''] =
-    /^(.*?)=\s*(https?:\/\/.*)$/is.exec(text) ?? [];
-  if (!name.trim() || !URL.canParse(url)) {
-    throw new Error(
-      `--camera takes NAME=URL, with the http or https address of an HLS playlist, not "${text}".`,
-    );
-  }
-  return {name: name.trim(), url: new URL(url).href};
+  cameras: Source[];
 }
 
 export function readDemoOptions(args: string[]): DemoOptions {

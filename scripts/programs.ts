@@ -1,4 +1,5 @@
 import {spawnSync} from 'node:child_process';
+import {resolve} from 'node:path';
 import which from 'which';
 
 interface Program {
@@ -68,4 +69,15 @@ export function ensureProgram(name: keyof typeof PROGRAMS): string {
     throw new Error(`Install ${name}, or set ${program.setting} to its path.`);
   }
   return path;
+}
+
+/** MediaMTX's path. It is never installed unasked, since no system package holds it. */
+export function findMediaMtx(): string {
+  const path = onPath(process.env.MEDIAMTX || 'mediamtx');
+  if (!path) {
+    throw new Error(`Recording a camera needs MediaMTX. Install it from conda-forge:
+  micromamba create -y -p ~/mediamtx -c conda-forge mediamtx=1.17.1
+Then put it on PATH, or set MEDIAMTX=~/mediamtx/bin/mediamtx.`);
+  }
+  return resolve(path);
 }

@@ -7,6 +7,8 @@ import {createFfmpeg} from './ffmpeg';
 import {withChange} from './footage/change';
 import {BUNDLED_FOOTAGE, openFootage} from './footage/library';
 import {createPtzPictures} from './ptz/picture';
+import {type RecorderOptions, startRecorder} from './recorder/recorder';
+import {recorderRoutes} from './recorder/routes';
 import {found} from './refusal';
 import {logRequests} from './requestLog';
 import {authRoutes} from './routes/auth';
@@ -21,7 +23,7 @@ import {sourceRoutes} from './routes/source';
 import {mountSso} from './sso/mount';
 import {createState, type StateOptions} from './state';
 
-export interface StandInOptions extends StateOptions {
+export interface StandInOptions extends StateOptions, RecorderOptions {
   port?: number;
   previewDir?: string;
   /** A folder made by `makeFootage`, in place of the bundled loops. */
@@ -102,12 +104,22 @@ export async function startStandIn(
     await previewRoutes(app, previewDir);
   }
 
-  return {
-    url: await app.listen({host: '127.0.0.1', port}),
-    control: createControl(state),
-    async close() {
-      ffmpeg.close();
-      await app.close();
-    },
-  };
+  const cameras = [...state.cameras.values()];
+  const recorder = await startRecorder(cameras, ffmpeg, options);
+  if (recorder) {
+    recorderRoutes(app, recorder, ffmpeg);
+  }
+
+  async function close(): Promise<void> {
+    await recorder?.close();
+    ffmpeg.close();
+    await app.close();
+  }
+  const url = await app
+    .listen({host: '127.0.0.1', port})
+    .catch(async (error: Error) => {
+      await close();
+      throw error;
+    });
+  return {url, control: createControl(state), close};
 }

@@ -37,7 +37,7 @@ export function retime(
   const copy = Buffer.from(fragment);
   copy.writeUInt32BE((index + 1) % 2 ** 32, bodyOf(copy, 'mfhd') + 4);
   copy.writeBigUInt64BE(
-    BigInt(index * seconds * timescale),
+    BigInt(Math.round(index * seconds * timescale)),
     bodyOf(copy, 'tfdt') + 4,
   );
   return copy;

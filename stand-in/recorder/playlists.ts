@@ -1,0 +1,51 @@
+import {mkdtemp, readFile, rm} from 'node:fs/promises';
+import path from 'node:path';
+import type {Ffmpeg} from '../ffmpeg';
+import {found} from '../refusal';
+import type {TimeRange} from './archive';
+import type {Recorder} from './recorder';
+
+/** Each is a copy of its footage on disk. One that was dropped is cut again when asked for. */
+const MOST_KEPT = 8;
+
+const TO_HLS =
+  '-i pipe:0 -map 0:v -c copy -f hls -hls_time 2 -hls_playlist_type vod -hls_segment_type fmp4'.split(
+    ' ',
+  );
+
+type ReadFile = (
+  cameraId: string,
+  range: TimeRange,
+  file: string,
+) => Promise<Buffer>;
+
+/** Has ffmpeg cut exports into HLS: `index.m3u8`, `init.mp4` and `index0.m4s` onward. */
+export function createPlaylists(recorder: Recorder, ffmpeg: Ffmpeg): ReadFile {
+  const kept = new Map<string, Promise<string>>();
+  const remove = (folder: string) => rm(folder, {recursive: true, force: true});
+
+  async function cut(cameraId: string, range: TimeRange): Promise<string> {
+    const video = await recorder.archive.export(cameraId, range);
+    const folder = await mkdtemp(path.join(recorder.folder, 'playback-'));
+    await ffmpeg.run([...TO_HLS, path.join(folder, 'index.m3u8')], video);
+    return folder;
+  }
+
+  return async (cameraId, range, file) => {
+    const key = `${cameraId} ${range.start} ${range.end}`;
+    const cutting = kept.get(key) ?? cut(cameraId, range);
+    kept.delete(key);
+    kept.set(key, cutting);
+    for (const [oldKey, old] of [...kept].slice(0, -MOST_KEPT)) {
+      kept.delete(oldKey);
+      old.then(remove, () => {});
+    }
+    const folder = await cutting.catch((error: Error) => {
+      kept.delete(key);
+      throw error;
+    });
+    return readFile(path.join(folder, file)).catch(() =>
+      found<Buffer>(undefined, 'file'),
+    );
+  };
+}
