@@ -14,7 +14,7 @@ export interface Audit extends SignInLocation {
 export type ListName = 'sites' | 'cameras' | 'recordings' | 'presets';
 
 export interface StateOptions {
-  /** Real HLS sources, which come first in the first site. */
+  /** Real cameras, by their HLS, RTSP or file addresses, which come first in the first site. */
   cameras?: Source[];
   accessTtlSeconds?: number;
   /** The recorder's zone where a site names none. By default, this computer's. */
