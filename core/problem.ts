@@ -21,6 +21,7 @@ export type ProblemKind =
   | 'badStream'
   | 'noStream'
   | 'slowLink'
+  | 'noStills'
   | 'unsupportedVideo'
   // Saving
   | 'noFolderAccess'

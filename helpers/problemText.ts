@@ -30,6 +30,7 @@ const english: Record<ProblemKind, string> = {
   badStream: 'The server sent no playable video.',
   noStream: "This camera's video does not arrive.",
   slowLink: 'The connection is too slow for this video.',
+  noStills: 'The server gives no still of this camera. Open it to see video.',
   unsupportedVideo: 'This device cannot decode the video.',
   noFolderAccess: 'Saving needs access to Downloads',
   noSpace: 'Not enough free space on this device.',
