@@ -7,24 +7,7 @@ import {
   test,
   until,
 } from './fixtures';
-
-const sent = control =>
-  control.ptzCommands('c1').map(({kind, direction}) => direction ?? kind);
-const moving = control => () => control.head('c1').moving;
-
-async function hold(phone, control, label = 'Pan left') {
-  await phone.fingers.down(await pointIn(phone.control(label)));
-  await until(moving(control)).toBe(true);
-}
-
-/** The head stands, and the next move that a hold would send never comes. */
-async function expectStopped({page}, control) {
-  await until(moving(control)).toBe(false);
-  const {position} = control.head('c1');
-  await page.waitForTimeout(700);
-  expect(control.head('c1')).toMatchObject({moving: false, position});
-  expect(sent(control).at(-1)).toBe('stop');
-}
+import {ENDINGS, expectStopped, hold, sent} from './steering';
 
 test('check 6: a hold moves at the chosen speed, a release stops, a preset is called', async ({
   phone,
@@ -80,31 +63,6 @@ test('check 7: there is no PTZ without the right, or on a fixed camera', async (
   await expect(phone.control('PTZ')).toHaveCount(0);
 });
 
-// The finger stays down through each of these, so a control is pressed as a screen reader would.
-const press = (phone, label) => phone.control(label).dispatchEvent('click');
-
-const ENDINGS = {
-  'a cancelled touch': ({phone}) => phone.fingers.cancel(),
-  'sliding off the pad': ({phone}) =>
-    phone.fingers.moveTo({x: 5, y: 100}, 0, 1),
-  'closing the panel': ({page}) => page.keyboard.press('Escape'),
-  'leaving the screen': ({phone}) => press(phone, 'Back'),
-  'another tab': ({phone}) => press(phone, 'Open playback'),
-  rotation: ({page}) => page.setViewportSize({width: 844, height: 390}),
-  'going inactive': ({page}) =>
-    page.evaluate(() => dispatchEvent(new Event('blur'))),
-  'the background': ({phone}) => phone.setBackground(true),
-  'a second finger on Stop': async ({phone}) =>
-    phone.fingers.down(await pointIn(phone.control('Stop')), 1),
-  'losing the network': async ({phone, context}) => {
-    await context.setOffline(true);
-    await expect(phone.text('This device is offline.')).toBeVisible();
-    await expect(phone.control('Pan left')).toBeDisabled();
-    await context.setOffline(false);
-  },
-  'a reload': ({page}) => page.reload(),
-};
-
 for (const [name, end] of Object.entries(ENDINGS)) {
   test(`a hold is ended by ${name}`, async ({
     phone,
@@ -132,19 +90,6 @@ test('a hold is ended by losing the camera', async ({phone, page, control}) => {
   });
   await expect(phone.text('The camera is offline.')).toBeVisible();
   await expectStopped(phone, control);
-});
-
-test('losing the right ends the hold, tries the stop and takes the panel away', async ({
-  phone,
-  control,
-}) => {
-  await openPtz(phone);
-  await hold(phone, control);
-  control.setUser('manager', {canPtz: false});
-  await expect(phone.control('Pan left')).toHaveCount(0);
-  await until(() => control.requests({call: 'ptzStop'}).length).toBeGreaterThan(
-    0,
-  );
 });
 
 test('sign-out sends an owed stop before it drops the tokens', async ({
@@ -220,7 +165,7 @@ test('dropped stops are retried, and the screen is honest meanwhile', async ({
   await expect(phone.text(/Camera may still be moving/)).toBeVisible();
   await phone.tap('Back');
   await expect(
-    phone.text(/^Camera may still be moving: its stop/),
+    phone.text('Camera may still be moving: Main aisle'),
   ).toBeVisible();
   expect(control.head('c1').moving).toBe(true);
   control.clearFaults();

@@ -2,9 +2,9 @@ import {nanoid} from '@reduxjs/toolkit';
 import {PtzControllers} from '../core/ptz/controllers';
 import {background} from '../device/background';
 import {createPtzLink} from '../vms/ptzLink';
-import {selectOwner} from './account';
+import {selectAccount, selectOwner} from './account';
 import type {BaseServices} from './baseServices';
-import {selectOwedOf, stopOwed} from './ptz';
+import {selectOwedOf, stopOwed, warningSet} from './ptz';
 import type {SlicesOf, StoreAccess} from './storeAccess';
 
 interface Needs extends BaseServices {
@@ -13,22 +13,28 @@ interface Needs extends BaseServices {
   >;
 }
 
-/** What steers cameras. */
-export function createPtzServices({session, store}: Needs) {
+/** Builds the services that steer cameras. */
+export function createPtzServices({session, store, log}: Needs) {
   const owner = (): string => selectOwner(store.getState());
   const owe = (owed: boolean) => (cameraId: string) => {
     store.dispatch(stopOwed({owner: owner(), cameraId, owed}));
     store.writeNow();
   };
-  return {
-    ptz: new PtzControllers({
-      ...background,
-      link: createPtzLink(session, nanoid()),
-      owed: {
-        list: () => selectOwedOf(store.getState(), owner()),
-        add: owe(true),
-        remove: owe(false),
-      },
-    }),
-  };
+  const ptz = new PtzControllers({
+    ...background,
+    log,
+    link: createPtzLink(session, nanoid()),
+    owed: {
+      list: () => selectOwedOf(store.getState(), owner()),
+      add: owe(true),
+      remove: owe(false),
+    },
+    setWarning(cameraId, shown) {
+      const serverUrl = selectAccount(store.getState())?.serverUrl ?? '';
+      store.dispatch(warningSet({serverUrl, cameraId, shown}));
+      store.writeNow();
+    },
+  });
+  session.onAnswer(() => ptz.onServerAnswer());
+  return {ptz};
 }

@@ -2,7 +2,7 @@ import {SECOND} from '../core/clock';
 import {toProblem} from '../core/problem';
 import type {Envelope, LinkListener, Outcome, PtzLink} from '../core/ptz/link';
 import type {Paths} from './paths';
-import {errorBodyOf, isSuccess, statusProblem} from './replies';
+import {errorBodyOf, isSuccess, jsonOf, statusProblem} from './replies';
 import type {Session} from './session';
 import type {HttpReply, HttpRequest} from './transport';
 
@@ -11,6 +11,8 @@ export const SEQUENCE_HEADER = 'X-Ptz-Sequence';
 
 /** How long a stop waits for a refresh, which may be lost, before another goes. */
 const STOP_PATIENCE_MS = 2 * SECOND;
+const HTML_TAG =
+  /<(!doctype html|html|head|body|title|meta|script|form|div|h1|p)[\s>]/i;
 
 function targetOf(
   paths: Paths,
@@ -29,7 +31,17 @@ function targetOf(
   }
 }
 
-function outcomeOf(reply: HttpReply, sequence: number): Outcome {
+/** A proxy's page says nothing of the camera. Some servers send a bare "OK" as HTML, so the type is no guide. */
+const isWebPage = (reply: HttpReply): boolean =>
+  HTML_TAG.test(reply.text) && jsonOf(reply) === undefined;
+
+const isRedirect = ({status, url}: HttpReply, askedUrl: string): boolean =>
+  url !== askedUrl || (status >= 300 && status < 400);
+
+function outcomeOf(reply: HttpReply, url: string, sequence: number): Outcome {
+  if (isRedirect(reply, url) || (isSuccess(reply.status) && isWebPage(reply))) {
+    return {kind: 'failed', problem: {kind: 'badReply', status: reply.status}};
+  }
   if (isSuccess(reply.status)) {
     const ordered = reply.header(SEQUENCE_HEADER) === String(sequence);
     return {kind: 'done', ordered};
@@ -60,7 +72,7 @@ export function createPtzLink(session: Session, controllerId: string): PtzLink {
         timeoutMs: envelope.timeoutMs,
         signal,
       });
-      return outcomeOf(reply, envelope.sequence);
+      return outcomeOf(reply, url, envelope.sequence);
     } catch (error) {
       return {kind: 'failed', problem: toProblem(error)};
     }

@@ -1,52 +1,44 @@
-import type {Cancel, Clock} from '../clock';
+import type {Clock} from '../clock';
 import {Observable} from '../observable';
 import type {Problem} from '../problem';
 import {Timer} from '../timer';
 import {type Direction, toSpeed} from './commands';
 import {Hold} from './hold';
-import type {Intent, IntentHost, PtzView} from './intent';
+import type {Intent, IntentHost, Motion} from './intent';
 import type {PtzLink} from './link';
+import {OtherRequests} from './otherRequests';
+import {PendingRequests} from './pendingRequests';
 import {PresetCall} from './presetCall';
 import {Stopping} from './stopping';
-import {HOLD_BACK_MS, NUDGE_MS, PROBLEM_SHOWN_MS} from './timing';
-import {PendingRequests} from './pendingRequests';
-
-export type {PtzView};
+import {PROBLEM_SHOWN_MS} from './timing';
 
 export interface ControllerOptions {
   cameraId: string;
   clock: Clock;
   link: PtzLink;
   nextSequence(): number;
+  /** Shows or removes the warning that the camera may still be moving. */
+  setWarning?(shown: boolean): void;
   /** A stop is owed from an earlier run of the app. */
   owesStop?: boolean;
 }
-
-const AT_REST: PtzView = {
-  direction: null,
-  stopping: 'no',
-  preset: null,
-  problem: null,
-  stoppedAt: null,
-};
 
 /**
  * Makes one camera agree with what the user wants. The newest intent replaces
  * the one before. Each sends before listeners hear, so that no render delays it.
  */
 export class PtzController {
-  readonly view = new Observable(AT_REST);
+  readonly motion = new Observable<Motion>({kind: 'unknown'});
+  /** The latest error, for a few seconds. */
+  readonly problem = new Observable<Problem | null>(null);
   /** True from the first move until no move can be running or on its way. */
   readonly owesStop: Observable<boolean>;
   private readonly host: IntentHost;
-  private readonly link: PtzLink;
-  private readonly nudgeEnd: Timer;
+  private readonly otherRequests: OtherRequests;
   private readonly problemEnd: Timer;
-  private readonly holdBackEnd: Timer;
   private intent?: Intent;
   private resentAfterRenewal = false;
   private lastDirection: Direction | null = null;
-  private endHoldBack?: Cancel;
   private disposed = false;
 
   constructor(options: ControllerOptions) {
@@ -54,53 +46,39 @@ export class PtzController {
     const requests = new PendingRequests(cameraId, link, clock, {
       answered: (request, outcome) => {
         this.intent?.answered(request, outcome);
-        if (this.view.get().stoppedAt !== null) {
-          this.resumeOtherRequests();
+        if (this.motion.get().kind === 'stopped') {
+          this.otherRequests.resume();
         }
       },
       renewed: () => this.resendAfterRenewal(),
     });
     requests.moved = owesStop;
-    this.link = link;
     this.owesStop = new Observable(owesStop);
-    this.nudgeEnd = new Timer(clock);
+    this.otherRequests = new OtherRequests(link, clock);
     this.problemEnd = new Timer(clock);
-    this.holdBackEnd = new Timer(clock);
     this.host = {
       clock,
       requests,
       nextSequence,
-      view: this.view,
+      motion: this.motion,
       owesStop: this.owesStop,
+      presetToResume: null,
       report: problem => this.report(problem),
-      stop: () => this.stop(),
+      setWarning: shown => options.setWarning?.(shown),
+      stop: () => this.sendStop(),
     };
   }
 
-  /** Begins a hold, or changes its direction. */
+  /** Begins a hold, or changes its direction and speed. */
   press(direction: Direction, speed: number): void {
-    if (this.disposed) {
-      return;
-    }
-    this.nudgeEnd.clear();
-    if (this.intent instanceof Hold) {
-      this.intent.setSpeed(toSpeed(speed));
-      this.intent.turn(direction);
-    } else {
-      const unstopped =
-        this.owesStop.get() && this.view.get().stoppedAt === null;
-      this.setIntent(new Hold(this.host, direction, toSpeed(speed))).start(
-        unstopped ? this.lastDirection : null,
-      );
-      this.holdBackEnd.clear();
-      this.endHoldBack ??= this.link.holdBack();
-    }
-    this.lastDirection = direction;
-    this.view.update({...AT_REST, direction});
-    this.owesStop.set(true);
+    this.hold(direction, speed)?.continueUntilRelease();
   }
 
-  /** Applies to the next move of the hold. */
+  /** Moves for a fixed short time. `release` ends it early. */
+  step(direction: Direction, speed: number): void {
+    this.hold(direction, speed)?.addStep();
+  }
+
   setSpeed(speed: number): void {
     if (this.intent instanceof Hold) {
       this.intent.setSpeed(toSpeed(speed));
@@ -114,33 +92,23 @@ export class PtzController {
     }
   }
 
-  /** A short hold, for those who cannot keep a finger down. */
-  nudge(direction: Direction, speed: number): void {
-    this.press(direction, speed);
-    if (this.intent instanceof Hold) {
-      this.nudgeEnd.set(NUDGE_MS, () => this.release());
-    }
-  }
-
   /** Always sends, whatever is known of the camera. */
   stop(): void {
-    if (!this.disposed) {
-      // A camera that was never moved is owed nothing, and must raise no lasting alarm.
-      const owed =
-        this.host.requests.mayBeMoving || this.intent instanceof PresetCall;
-      this.setIntent(new Stopping(this.host)).start();
-      if (owed) {
-        this.owesStop.set(true);
-      }
-      this.view.update({direction: null, stoppedAt: null});
-    }
+    this.cancelPresetResume();
+    this.sendStop();
   }
 
   goTo(index: number): void {
     if (!this.disposed) {
+      this.host.presetToResume = index;
       this.setIntent(new PresetCall(this.host, index)).start();
-      this.view.update({...AT_REST, preset: index});
+      this.show({kind: 'preset', index});
     }
+  }
+
+  /** The last preset is not called again, as it would now come as a surprise. */
+  cancelPresetResume(): void {
+    this.host.presetToResume = null;
   }
 
   /** Sends an owed stop, unless a hold or a preset is under way. */
@@ -158,22 +126,65 @@ export class PtzController {
     }
   }
 
+  /** Gives an owed stop whose retries have run out one more try. */
+  onServerAnswer(): void {
+    if (this.owesStop.get() && this.intent instanceof Stopping) {
+      this.intent.onServerAnswer();
+    }
+  }
+
   /** Ends all sending. An owed stop stays stored for the next session. */
   dispose(): void {
+    if (this.owesStop.get() && !this.intent?.confirmed) {
+      this.host.setWarning(true);
+    }
     this.disposed = true;
     this.intent?.cancel();
     this.intent = undefined;
     this.host.requests.dispose();
-    this.nudgeEnd.clear();
-    this.problemEnd.clear();
-    this.resumeOtherRequests();
-    this.view.update(AT_REST);
+    this.otherRequests.resume();
+    this.show({kind: 'unknown'});
+  }
+
+  private hold(direction: Direction, speed: number): Hold | undefined {
+    if (this.disposed) {
+      return undefined;
+    }
+    const motion = this.motion.get();
+    let hold: Hold;
+    if (this.intent instanceof Hold) {
+      hold = this.intent;
+      hold.change(direction, toSpeed(speed));
+    } else {
+      const mayBeMoving = this.owesStop.get() && motion.kind !== 'stopped';
+      this.cancelPresetResume();
+      hold = this.setIntent(new Hold(this.host, direction, toSpeed(speed)));
+      hold.start(mayBeMoving ? this.lastDirection : null);
+      this.otherRequests.pause();
+    }
+    this.lastDirection = direction;
+    if (motion.kind !== 'moving' || motion.direction !== direction) {
+      this.show({kind: 'moving', direction});
+    }
+    this.owesStop.set(true);
+    return hold;
+  }
+
+  private sendStop(): void {
+    if (!this.disposed) {
+      // A camera that this app has not moved is owed nothing, so it gets no warning.
+      const owed =
+        this.host.requests.mayBeMoving || this.motion.get().kind === 'preset';
+      this.setIntent(new Stopping(this.host)).start();
+      if (owed) {
+        this.owesStop.set(true);
+      }
+    }
   }
 
   private setIntent<Next extends Intent>(next: Next): Next {
     if (this.intent instanceof Hold) {
-      this.nudgeEnd.clear();
-      this.holdBackEnd.set(HOLD_BACK_MS, () => this.resumeOtherRequests());
+      this.otherRequests.resumeSoon();
     }
     this.intent?.cancel();
     this.intent = next;
@@ -192,16 +203,14 @@ export class PtzController {
     }
   }
 
-  private resumeOtherRequests(): void {
-    this.holdBackEnd.clear();
-    this.endHoldBack?.();
-    this.endHoldBack = undefined;
+  private show(motion: Motion): void {
+    this.problemEnd.clear();
+    this.problem.set(null);
+    this.motion.set(motion);
   }
 
   private report(problem: Problem): void {
-    this.problemEnd.set(PROBLEM_SHOWN_MS, () =>
-      this.view.update({problem: null}),
-    );
-    this.view.update({problem});
+    this.problemEnd.set(PROBLEM_SHOWN_MS, () => this.problem.set(null));
+    this.problem.set(problem);
   }
 }

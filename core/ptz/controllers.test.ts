@@ -54,7 +54,7 @@ describe('10. stopping goes on in the background', () => {
     await rig.clock.advance(100_000);
     rig.controllers.sendOwed();
     rig.request(-1).answer();
-    expect(rig.view).toMatchObject({stopping: 'no', stoppedAt: 100_000});
+    expect(rig.motion).toEqual({kind: 'stopped', at: 100_000});
     expect(rig.owed).toEqual([]);
   });
 
@@ -109,6 +109,6 @@ describe('sign-out', () => {
     const rig = holding();
     rig.controllers.reset();
     rig.controllers.sendOwed();
-    expect(rig.sent.map(({sequence}) => sequence)).toEqual([1, 2]);
+    expect(rig.sent.map(({sequence}) => sequence)).toEqual([1, 2, 3]);
   });
 });

@@ -1,5 +1,5 @@
 import type {Cancel, Clock} from '../clock';
-import {Observable} from '../observable';
+import type {Log} from '../log';
 import {Timer} from '../timer';
 import {PtzController} from './controller';
 import type {PtzLink} from './link';
@@ -16,14 +16,15 @@ export interface ControllersOptions {
   clock: Clock;
   link: PtzLink;
   owed: OwedStops;
+  log?: Log;
+  /** Shows or removes the warning that a camera may still be moving. */
+  setWarning(cameraId: string, shown: boolean): void;
   /** Keeps `clock` running in the background until the result is called. */
   stayAwake(): Cancel;
 }
 
-/** One controller a camera, for longer than any screen lives. */
+/** Keeps one controller for each camera, so that stopping outlives the screen. */
 export class PtzControllers {
-  /** The cameras that may still be moving, for a warning on any screen. */
-  readonly inDoubt = new Observable<string[]>([]);
   private readonly controllers = new Map<string, PtzController>();
   private readonly waiting = new Set<() => void>();
   /** The count never restarts, because the server remembers it for as long as the app runs. */
@@ -46,20 +47,25 @@ export class PtzControllers {
   /** The app stays awake for a while, because a frozen one cannot retry a stop. */
   enterBackground(): void {
     this.releaseAll();
+    this.controllers.forEach(controller => controller.cancelPresetResume());
     if (this.owesAny()) {
       this.endAwake ??= this.options.stayAwake();
       this.awakeEnd.set(BACKGROUND_MS, () => this.stopStayingAwake());
     }
   }
 
-  /** For a relaunch, a return to the foreground and a reconnection. */
+  /** Sends the owed stops at a relaunch, a return to the foreground or a reconnection. */
   sendOwed(): void {
     for (const cameraId of [...this.options.owed.list()]) {
       this.controller(cameraId).sendOwed();
     }
   }
 
-  /** For sign-out: gives every owed stop a short chance while there are tokens. */
+  onServerAnswer(): void {
+    this.controllers.forEach(controller => controller.onServerAnswer());
+  }
+
+  /** Before sign-out, gives every owed stop a short chance while there are tokens. */
   settle(): Promise<void> {
     for (const cameraId of [...this.options.owed.list()]) {
       this.controller(cameraId).stop();
@@ -79,22 +85,23 @@ export class PtzControllers {
     });
   }
 
-  /** For when the session has ended. The stored list waits for the next one. */
+  /** Ends with the session. Owed stops and warnings stay stored for the next one. */
   reset(): void {
+    this.releaseAll();
     const dropped = [...this.controllers.values()];
     this.controllers.clear();
-    this.inDoubt.set([]);
     dropped.forEach(controller => controller.dispose());
     this.stopWaiting();
   }
 
   private create(cameraId: string): PtzController {
-    const {clock, link, owed} = this.options;
+    const {clock, link, owed, log, setWarning} = this.options;
     const controller = new PtzController({
       cameraId,
       clock,
       link,
       nextSequence: () => ++this.sequence,
+      setWarning: shown => setWarning(cameraId, shown),
       owesStop: owed.list().includes(cameraId),
     });
     controller.owesStop.subscribe(() => {
@@ -107,19 +114,9 @@ export class PtzControllers {
         }
       }
     });
-    const noteDoubt = (): void => {
-      const doubtful =
-        controller.owesStop.get() &&
-        controller.view.get().stopping === 'doubtful';
-      const ids = this.inDoubt.get();
-      if (doubtful !== ids.includes(cameraId)) {
-        this.inDoubt.set(
-          doubtful ? [...ids, cameraId] : ids.filter(id => id !== cameraId),
-        );
-      }
-    };
-    controller.view.subscribe(noteDoubt);
-    controller.owesStop.subscribe(noteDoubt);
+    controller.motion.subscribe(() =>
+      log?.add(`ptz ${cameraId}`, controller.motion.get().kind),
+    );
     this.controllers.set(cameraId, controller);
     return controller;
   }

@@ -2,14 +2,15 @@ import type {Problem} from '../problem';
 import {Timer} from '../timer';
 import type {Intent, IntentHost} from './intent';
 import {mayOverrule, type Outcome} from './link';
+import type {PtzRequest} from './pendingRequests';
 import {Retry} from './retry';
 import {PRESET_WINDOW_MS} from './timing';
-import type {PtzRequest} from './pendingRequests';
 
-/** The camera should be at a preset: calls it, for a short time. */
+/** Sends the camera to a preset, and repeats the call for a short time. */
 export class PresetCall implements Intent {
   /** Within the window, the preset stands in for any stop that is owed. */
   open = true;
+  confirmed = false;
   private readonly retry: Retry;
   private readonly window: Timer;
   /** Why it was not acknowledged, should the window close first. */
@@ -25,7 +26,7 @@ export class PresetCall implements Intent {
 
   start(): void {
     this.window.set(PRESET_WINDOW_MS, () =>
-      this.close(this.retry.running ? this.cause : undefined),
+      this.confirmed ? this.close() : this.fail(this.cause),
     );
     this.retry.start();
   }
@@ -39,7 +40,7 @@ export class PresetCall implements Intent {
       if (this.retry.isConfirmedBy(request, outcome)) {
         this.confirm(outcome.kind === 'done' && outcome.ordered);
       } else if ('problem' in outcome && outcome.problem.status) {
-        this.close(outcome.problem);
+        this.fail(outcome.problem);
       } else if (outcome.kind === 'unauthorized') {
         this.cause = {kind: 'unauthorized'};
       }
@@ -58,34 +59,44 @@ export class PresetCall implements Intent {
     this.window.clear();
   }
 
+  /** The camera may be following an older command that was answered late. */
   private overruled({command}: PtzRequest): void {
     if (this.open) {
-      // The camera may be following the older command.
+      this.confirmed = false;
       this.retry.start();
     } else if (command.kind === 'move') {
       this.host.stop();
-      this.host.view.update({preset: null});
+    } else {
+      this.forget();
     }
   }
 
   private confirm(ordered: boolean): void {
     const {clock, requests, owesStop} = this.host;
     this.retry.end();
+    this.confirmed = true;
     requests.moved = false;
     if (ordered || !requests.inDoubt(clock.now())) {
+      this.host.setWarning(false);
       owesStop.set(false);
     }
   }
 
-  private close(problem?: Problem): void {
-    const {host} = this;
+  private close(): void {
     this.cancel();
-    if (host.owesStop.get()) {
-      host.stop();
+    if (this.host.owesStop.get()) {
+      this.host.stop();
     }
-    if (problem) {
-      host.view.update({preset: null});
-      host.report(problem);
-    }
+  }
+
+  private fail(problem: Problem): void {
+    this.forget();
+    this.close();
+    this.host.report(problem);
+  }
+
+  private forget(): void {
+    this.host.presetToResume = null;
+    this.host.motion.set({kind: 'unknown'});
   }
 }

@@ -14,7 +14,7 @@ const SETTINGS = {seed: 20270106, numRuns: 400};
 const direction = fc.constantFrom<Direction>('left', 'up', 'zoomIn', 'zoomOut');
 const pick = fc.nat(7);
 const step = fc.oneof(
-  fc.record({do: fc.constantFrom('press', 'nudge'), direction}),
+  fc.record({do: fc.constantFrom('press', 'step'), direction}),
   fc.record({
     do: fc.constantFrom('release', 'stop', 'background', 'reconnect'),
   }),
@@ -38,8 +38,6 @@ class World {
   readonly rig = new Rig();
   /** The last command that the camera ran. */
   camera = 'stop';
-  /** The last thing that the user asked for. */
-  wish = 'stop';
   movesAfterRelease = 0;
   readonly mostInFlight = {move: 0, stop: 0, preset: 0};
   private heldUntil = -1;
@@ -70,9 +68,8 @@ class World {
     const {ptz, controllers, clock} = this.rig;
     switch (next.do) {
       case 'press':
-      case 'nudge':
-        this.wish = 'stop';
-        this.heldUntil = next.do === 'press' ? Infinity : clock.now() + 300;
+      case 'step':
+        this.heldUntil = next.do === 'press' ? Infinity : clock.now() + 900;
         return ptz[next.do](next.direction, 5);
       case 'release':
         this.heldUntil = -1;
@@ -82,11 +79,9 @@ class World {
         return controllers.enterBackground();
       case 'stop':
         this.heldUntil = -1;
-        this.wish = 'stop';
         return ptz.stop();
       case 'preset':
         this.heldUntil = -1;
-        this.wish = `preset ${next.index}`;
         return ptz.goTo(next.index);
       case 'reconnect':
         return controllers.sendOwed();
@@ -175,7 +170,8 @@ test.each([0, 1000, 20_000])(
     forEveryStory(async world => {
       await world.heal({lateMs});
       expect(world.camera).toMatch(/^(stop|preset)/);
-      expect(world.rig.view).toMatchObject({direction: null, stopping: 'no'});
+      expect(world.rig.motion.kind).toMatch(/^(unknown|stopped|preset)$/);
+      expect(world.rig.warned).toBe(false);
     }),
 );
 
@@ -183,14 +179,8 @@ test('a preset called last is where the camera goes', () =>
   forEveryStory(async world => {
     await world.take({do: 'preset', index: 9});
     await world.heal();
-    // Under doubt a stop follows, but only when the camera has had time to travel.
-    const {sent} = world.rig;
-    const called = sent.find(s => wordFor(s.command) === world.wish) as Sent;
-    const since = sent.slice(sent.indexOf(called));
-    const stops = since.filter(s => s.command.kind === 'stop');
-    expect(world.camera).toBe(stops.length ? 'stop' : world.wish);
-    expect(stops.filter(s => s.at < called.at + 5000)).toEqual([]);
-    expect(world.rig.view.preset).toBe(9);
+    expect(world.camera).toBe('preset 9');
+    expect(world.rig.motion).toEqual({kind: 'preset', index: 9});
   }));
 
 test('nothing is left owed, awake, held back or timed', () =>

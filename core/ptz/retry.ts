@@ -27,6 +27,10 @@ export class Retry {
     this.send(0);
   }
 
+  sendOnce(): void {
+    this.host.requests.send(this.command, this.sequence);
+  }
+
   end(): void {
     this.running = false;
     this.next.clear();
@@ -49,7 +53,7 @@ export class Retry {
     if (tries > QUICK_RETRIES_MS.length + 1) {
       this.keepOldestOpen();
     }
-    this.host.requests.send(this.command, this.sequence);
+    this.sendOnce();
     this.next.set(QUICK_RETRIES_MS[tries] ?? STEADY_RETRY_MS, () =>
       this.send(tries + 1),
     );

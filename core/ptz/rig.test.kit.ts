@@ -43,6 +43,7 @@ export class Rig implements PtzLink {
   readonly sent: Sent[] = [];
   readonly owed: string[];
   readonly controllers: PtzControllers;
+  readonly warnings = new Set<string>();
   heldBack = 0;
   awake = 0;
   onSend?: (sent: Sent) => void;
@@ -57,6 +58,7 @@ export class Rig implements PtzLink {
         add: id => owed.push(id),
         remove: id => owed.splice(owed.indexOf(id), 1),
       },
+      setWarning: (id, shown) => this.warnings[shown ? 'add' : 'delete'](id),
       stayAwake: () => {
         this.awake++;
         return () => this.awake--;
@@ -68,12 +70,33 @@ export class Rig implements PtzLink {
     return this.controllers.controller(CAMERA);
   }
 
-  get view() {
-    return this.ptz.view.get();
+  get motion() {
+    return this.ptz.motion.get();
+  }
+
+  get problem() {
+    return this.ptz.problem.get();
+  }
+
+  get warned(): boolean {
+    return this.warnings.has(CAMERA);
   }
 
   get words(): string[] {
     return this.sent.map(({command}) => wordFor(command));
+  }
+
+  /** Presses, has the move acknowledged, and releases. */
+  tap(): void {
+    this.ptz.press('left', 5);
+    this.request(-1).answer();
+    this.ptz.release();
+  }
+
+  /** Presses and releases, with the move still unanswered. */
+  tapUnanswered(): void {
+    this.ptz.press('left', 5);
+    this.ptz.release();
   }
 
   /** The request at `index`, where -1 is the latest. */

@@ -3,57 +3,73 @@ import {Timer} from '../timer';
 import {STOP} from './commands';
 import type {Intent, IntentHost} from './intent';
 import {mayOverrule, type Outcome} from './link';
+import type {PtzRequest} from './pendingRequests';
 import {Retry} from './retry';
+import {StopProgress} from './stopProgress';
 import {
-  DOUBTFUL_STOP_MS,
-  SLOW_STOP_MS,
+  HOLD_SILENCE_MS,
+  LATE_RETRY_GAP_MS,
   STOP_WINDOW_MS,
   TRAILING_STOPS_MS,
 } from './timing';
-import type {PtzRequest} from './pendingRequests';
+
+type State =
+  | {kind: 'retrying'}
+  /** The retries have run out. Each further try follows a sign that the server is up. */
+  | {kind: 'awaitingServer'; nextTryAt: number}
+  | {kind: 'confirmed'}
+  | {kind: 'refused'};
 
 /** No retry mends a withdrawn right or a removed camera. */
 const isFinal = ({kind}: Problem): boolean =>
   kind === 'forbidden' || kind === 'notFound';
 
-/** The camera should be at rest: stops it, and again if a move may come later. */
+/** Stops the camera, and stops it again while a move may arrive later. */
 export class Stopping implements Intent {
+  private state: State = {kind: 'retrying'};
+  private readonly firstId: number;
   private readonly retry: Retry;
-  private readonly window: Timer;
-  private readonly warning: Timer;
-  private readonly trailing: Timer;
-  /** The latest stop has been acknowledged. */
-  private confirmed = false;
+  private readonly progress: StopProgress;
+  /** Runs the present state's next step. */
+  private readonly next: Timer;
   private firstConfirmedAt?: number;
   private trailingLeft = TRAILING_STOPS_MS;
 
   constructor(private readonly host: IntentHost) {
+    this.firstId = host.requests.nextId;
     this.retry = new Retry(host, STOP);
-    this.window = new Timer(host.clock);
-    this.warning = new Timer(host.clock);
-    this.trailing = new Timer(host.clock);
+    this.progress = new StopProgress(host);
+    this.next = new Timer(host.clock);
+  }
+
+  get confirmed(): boolean {
+    return this.state.kind === 'confirmed';
   }
 
   start(): void {
     this.sendUntilConfirmed();
-    this.warnUnlessConfirmed();
+    this.progress.begin();
   }
 
   answered(request: PtzRequest, outcome: Outcome): void {
-    if (request.command.kind !== 'stop' && mayOverrule(outcome)) {
-      this.overruled();
-    } else if (this.retry.isConfirmedBy(request, outcome)) {
-      this.confirm(outcome.kind === 'done' && outcome.ordered);
-    } else if (this.retry.owns(request)) {
-      if (
-        outcome.kind === 'refused' &&
-        isFinal(outcome.problem) &&
-        !this.confirmed
-      ) {
-        this.abandon(outcome.problem);
+    const {kind} = request.command;
+    if (this.retry.owns(request)) {
+      this.stopAnswered(request, outcome);
+    } else if (kind === 'preset' && request.id >= this.firstId) {
+      if (outcome.kind !== 'done' && this.confirmed) {
+        this.progress.stopped();
       }
+    } else if (kind !== 'stop' && mayOverrule(outcome)) {
+      // The command that was just answered may have run after the stop.
+      this.start();
+      this.host.owesStop.set(true);
     } else if (this.confirmed && !this.staysOwed()) {
       this.finish();
+    }
+    const isRecent = this.host.clock.now() - request.sentAt < HOLD_SILENCE_MS;
+    // A quick tap ends before its move is answered, and must not fail in silence.
+    if (kind === 'move' && isRecent && 'problem' in outcome) {
+      this.host.report(outcome.problem);
     }
   }
 
@@ -65,48 +81,76 @@ export class Stopping implements Intent {
 
   /** Sends a stop now, and retries it for a minute. */
   sendUntilConfirmed(): void {
-    this.confirmed = false;
+    this.state = {kind: 'retrying'};
     this.retry.start();
-    this.window.set(STOP_WINDOW_MS, () => {
-      this.cancel();
-      const stopping = this.host.owesStop.get() ? 'doubtful' : 'no';
-      this.host.view.update({stopping, stoppedAt: null});
+    this.next.set(STOP_WINDOW_MS, () => {
+      this.retry.end();
+      this.state = {kind: 'awaitingServer', nextTryAt: 0};
+      if (this.host.owesStop.get()) {
+        this.progress.unconfirmed();
+      }
     });
+  }
+
+  /** Tries once more after the retries have run out. */
+  onServerAnswer(): void {
+    const {state, host} = this;
+    if (state.kind === 'awaitingServer') {
+      this.next.set(Math.max(state.nextTryAt - host.clock.now(), 0), () => {
+        state.nextTryAt = host.clock.now() + LATE_RETRY_GAP_MS;
+        this.retry.sendOnce();
+      });
+    }
   }
 
   cancel(): void {
     this.retry.end();
-    this.window.clear();
-    this.warning.clear();
-    this.trailing.clear();
+    this.next.clear();
+    this.progress.cancel();
   }
 
-  /** What was just answered may have run after our stop. */
-  private overruled(): void {
-    const {view, owesStop} = this.host;
-    this.sendUntilConfirmed();
-    if (view.get().stoppedAt !== null) {
-      this.warnUnlessConfirmed();
+  private stopAnswered(request: PtzRequest, outcome: Outcome): void {
+    if (this.retry.isConfirmedBy(request, outcome)) {
+      this.confirm(outcome.kind === 'done' && outcome.ordered);
+    } else if (this.confirmed) {
+      if (mayOverrule(outcome)) {
+        this.resumePresetOrRest();
+      }
+    } else if (outcome.kind === 'refused' && isFinal(outcome.problem)) {
+      // If it stayed owed, the stop would be refused at every launch, and could
+      // interrupt another operator on the day that the right returns.
+      this.state = {kind: 'refused'};
+      this.finish();
+      this.progress.refused(outcome.problem);
+    } else if ('problem' in outcome) {
+      this.progress.cause = outcome.problem;
     }
-    owesStop.set(true);
-    view.update({stoppedAt: null, preset: null});
   }
 
   private confirm(ordered: boolean): void {
-    const {clock, requests, view} = this.host;
+    const {clock, requests} = this.host;
     this.cancel();
-    this.confirmed = true;
+    this.state = {kind: 'confirmed'};
     this.firstConfirmedAt ??= clock.now();
     requests.moved = false;
+    this.resumePresetOrRest();
+    this.host.setWarning(false);
     if (!ordered && this.staysOwed()) {
       this.planTrailingStop(this.firstConfirmedAt);
     } else {
       this.finish();
     }
-    view.update({
-      stopping: 'no',
-      stoppedAt: view.get().stoppedAt ?? clock.now(),
-    });
+  }
+
+  /** The stop may have ended the travel to a preset that the user still wants. */
+  private resumePresetOrRest(): void {
+    const {presetToResume: index, requests, motion} = this.host;
+    if (index === null) {
+      this.progress.stopped();
+    } else {
+      requests.send({kind: 'preset', index}, this.host.nextSequence());
+      motion.set({kind: 'preset', index});
+    }
   }
 
   /** The stop stays owed while a move is unanswered or a trailing stop is due. */
@@ -121,35 +165,11 @@ export class Stopping implements Intent {
   private planTrailingStop(from: number): void {
     const [delay, ...later] = this.trailingLeft;
     if (delay !== undefined) {
-      const wait = Math.max(from + delay - this.host.clock.now(), 0);
-      this.trailing.set(wait, () => {
+      this.next.set(Math.max(from + delay - this.host.clock.now(), 0), () => {
         this.trailingLeft = later;
         this.sendUntilConfirmed();
       });
     }
-  }
-
-  private warnUnlessConfirmed(): void {
-    const {view} = this.host;
-    this.warning.set(SLOW_STOP_MS, () => {
-      this.warning.set(DOUBTFUL_STOP_MS - SLOW_STOP_MS, () =>
-        view.update({stopping: 'doubtful'}),
-      );
-      if (view.get().stopping === 'no') {
-        view.update({stopping: 'slow'});
-      }
-    });
-  }
-
-  /**
-   * The stop is written off. Kept owed, it would be refused at every launch,
-   * and could cut into someone's work on the day that the right returns.
-   */
-  private abandon(problem: Problem): void {
-    const {requests, view} = this.host;
-    this.finish();
-    view.update({stopping: requests.mayBeMoving ? 'doubtful' : 'no'});
-    this.host.report(problem);
   }
 
   private finish(): void {

@@ -1,7 +1,10 @@
 import {SECOND} from '../clock';
 
 export const MOVE_REPEAT_MS = 500;
-export const NUDGE_MS = 300;
+export const SPEED_CHANGE_GAP_MS = 120;
+export const STEP_MS = 300;
+/** Quick taps add up, but the camera must not run on for long after the last. */
+export const MOST_STEPS_AHEAD = 3;
 /** A hold with no acknowledged move for this long has failed. */
 export const HOLD_SILENCE_MS = 2.5 * SECOND;
 
@@ -20,6 +23,8 @@ export const STEADY_RETRY_MS = SECOND;
 /** How long one of the steady retries is left open, for a very slow link. */
 export const SLOW_REPLY_MS = 5 * SECOND;
 export const STOP_WINDOW_MS = 60 * SECOND;
+/** After the window, a server that answers all but stops gets one this often at most. */
+export const LATE_RETRY_GAP_MS = 5 * SECOND;
 export const PRESET_WINDOW_MS = 5 * SECOND;
 
 /** Counted from the first confirmed stop. */
@@ -33,6 +38,6 @@ export const SIGN_OUT_WAIT_MS = 3 * SECOND;
 export const HOLD_BACK_MS = 1.5 * SECOND;
 
 /** An unconfirmed stop is mentioned after the first, and warned of after the second. */
-export const SLOW_STOP_MS = SECOND;
-export const DOUBTFUL_STOP_MS = 3 * SECOND;
+export const OVERDUE_STOP_MS = SECOND;
+export const UNCONFIRMED_STOP_MS = 3 * SECOND;
 export const PROBLEM_SHOWN_MS = 4 * SECOND;

@@ -23,7 +23,8 @@ export const PresetList: FC<Props> = ({cameraId, controller, disabled}) => {
   const {data, error, refetch} = serverData.usePresetsQuery(cameraId, {
     refetchOnMountOrArgChange: true,
   });
-  const called = useValue(controller.view).preset;
+  const motion = useValue(controller.motion);
+  const called = motion.kind === 'preset' && motion.index;
   useRetry(error, refetch);
 
   const call = (index: number): void => {

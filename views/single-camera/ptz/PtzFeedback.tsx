@@ -1,55 +1,49 @@
 import type {FC} from 'react';
-import {StyleSheet, Text} from 'react-native';
-import {FlashIcon} from '../../../components/video/FlashIcon';
+import {StyleSheet, Text, View} from 'react-native';
+import {useBars} from '../../../components/bars/barsContext';
+import {PtzWarning} from '../../../components/PtzWarning';
 import {useProblemText} from '../../../helpers/problemText';
 import {useServices, useValue} from '../../../helpers/services';
 import {useText} from '../../../helpers/text';
 import {chrome} from '../../../helpers/theme';
 import {messages} from './messages';
-import {KEY_ICONS} from './padLayout';
 
 const styles = StyleSheet.create({
-  warning: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    paddingVertical: 6,
+  place: {position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none'},
+  notice: {
+    paddingVertical: 4,
     paddingHorizontal: 12,
     color: chrome.black,
     backgroundColor: chrome.gold,
-    fontSize: 15,
+    fontSize: 14,
     fontWeight: '600',
     textAlign: 'center',
+    pointerEvents: 'none',
   },
-  doubt: {color: chrome.white, backgroundColor: chrome.count},
 });
 
-/** Answers a press over the picture at once, and warns there even after the panel closes. */
+/** Warns over the picture's top edge, because a banner would move the pad under a thumb. */
 export const PtzFeedback: FC<{cameraId: string}> = ({cameraId}) => {
   const say = useText(messages);
   const explain = useProblemText();
-  const {direction, stopping, problem} = useValue(
-    useServices().ptz.controller(cameraId).view,
-  );
-  const warning = [
-    stopping !== 'no' && say(stopping),
+  const controller = useServices().ptz.controller(cameraId);
+  const motion = useValue(controller.motion);
+  const problem = useValue(controller.problem);
+  const {covered} = useBars();
+  const notice = [
+    motion.kind === 'stopOverdue' && say('stopping'),
     problem && explain(problem),
   ]
     .filter(Boolean)
     .join('\n');
   return (
-    <>
-      {direction && (
-        <FlashIcon key={direction} held icon={KEY_ICONS[direction]} />
-      )}
-      {warning !== '' && (
-        <Text
-          role="alert"
-          style={[styles.warning, stopping === 'doubtful' && styles.doubt]}>
-          {warning}
+    <View style={[styles.place, {top: covered.top}]}>
+      <PtzWarning only={cameraId} />
+      {notice !== '' && (
+        <Text role="alert" style={styles.notice} maxFontSizeMultiplier={1.5}>
+          {notice}
         </Text>
       )}
-    </>
+    </View>
   );
 };

@@ -52,7 +52,8 @@ export const PtzPad: FC<Props> = ({controller, speed, disabled}) => {
   const theme = useTheme();
   const say = useText(messages);
   const visibility = useVisibility();
-  const held = useValue(controller.view).direction;
+  const motion = useValue(controller.motion);
+  const held = motion.kind === 'moving' && motion.direction;
   const latestSpeed = useLatest(speed);
 
   const thumb = useMemo(
@@ -64,7 +65,7 @@ export const PtzPad: FC<Props> = ({controller, speed, disabled}) => {
         },
         release: () => controller.release(),
         stop: () => controller.stop(),
-        isHolding: () => controller.view.get().direction !== null,
+        isHolding: () => controller.motion.get().kind === 'moving',
       }),
     [controller, latestSpeed],
   );
@@ -113,7 +114,7 @@ export const PtzPad: FC<Props> = ({controller, speed, disabled}) => {
           aria-label={say(direction)}
           aria-disabled={disabled}
           {...feel.activation(
-            () => disabled || controller.nudge(direction, speed),
+            () => disabled || controller.step(direction, speed),
           )}
           onStartShouldSetResponder={() => !disabled}
           onResponderTerminationRequest={() => false}

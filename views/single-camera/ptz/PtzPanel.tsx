@@ -12,9 +12,9 @@ import {useText} from '../../../helpers/text';
 import {themed, useTheme} from '../../../helpers/theme';
 import {useBackButton} from '../../../helpers/useBackButton';
 import {useSize} from '../../../helpers/useSize';
-import {selectOwner} from '../../../store/account';
+import {selectAccount, selectOwner} from '../../../store/account';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {selectSpeedOf, speedChosen} from '../../../store/ptz';
+import {panelOpened, selectSpeedOf, speedChosen} from '../../../store/ptz';
 import {messages} from './messages';
 import {PresetList} from './PresetList';
 import {PtzPad} from './PtzPad';
@@ -77,6 +77,10 @@ export const PtzPanel: FC<Props> = ({camera, stream, beside, onClose}) => {
   const padAway = cramped && presetsTurn;
   const disabled = !online || !camera.online;
 
+  const serverUrl = useAppSelector(selectAccount)?.serverUrl ?? '';
+  useEffect(() => {
+    dispatch(panelOpened({serverUrl, cameraId: camera.id, name: camera.name}));
+  }, [dispatch, serverUrl, camera.id, camera.name]);
   useBackButton(onClose);
   useEffect(() => {
     navigator.allowSwipeBack(false);

@@ -32,7 +32,7 @@ export const PtzStage: FC<PropsWithChildren<Props>> = ({
   <View style={[styles.fill, wide && styles.row]}>
     <View style={open && !wide ? styles.aboveSheet : styles.fill}>
       {children}
-      {camera.ptz && <PtzFeedback cameraId={camera.id} />}
+      <PtzFeedback cameraId={camera.id} />
     </View>
     {open && (
       <PtzPanel

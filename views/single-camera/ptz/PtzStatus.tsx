@@ -25,7 +25,7 @@ export const PtzStatus: FC<Props> = ({controller, stream, reason}) => {
   const styles = useLook();
   const say = useText(messages);
   const {clock} = useServices();
-  const {stoppedAt} = useValue(controller.view);
+  const motion = useValue(controller.motion);
   const [, refresh] = useReducer((count: number) => count + 1, 0);
   useEffect(() => every(clock, SECOND / 2, refresh), [clock]);
 
@@ -33,7 +33,8 @@ export const PtzStatus: FC<Props> = ({controller, stream, reason}) => {
     stream.view.get().status === 'live' ? stream.delayMs : undefined;
   let text = say('hint');
   if (delay !== undefined) {
-    const catchingUp = stoppedAt !== null && clock.now() - stoppedAt < delay;
+    const catchingUp =
+      motion.kind === 'stopped' && clock.now() - motion.at < delay;
     text = catchingUp
       ? say('catchingUp')
       : say('behind', {seconds: (Math.round(delay / 500) / 2).toFixed(1)});

@@ -1,0 +1,45 @@
+import {pointIn} from '../testing/browser/fingers';
+import {expect, until} from './fixtures';
+
+export const sent = control =>
+  control.ptzCommands('c1').map(({kind, direction}) => direction ?? kind);
+export const moving = control => () => control.head('c1').moving;
+
+export async function hold(phone, control, label = 'Pan left') {
+  await phone.fingers.down(await pointIn(phone.control(label)));
+  await until(moving(control)).toBe(true);
+}
+
+/** The head stands, and the next move that a hold would send never comes. */
+export async function expectStopped({page}, control) {
+  await until(moving(control)).toBe(false);
+  const {position} = control.head('c1');
+  await page.waitForTimeout(700);
+  expect(control.head('c1')).toMatchObject({moving: false, position});
+  expect(sent(control).at(-1)).toBe('stop');
+}
+
+// The finger stays down through each of these, so a control is pressed as a screen reader would.
+const press = (phone, label) => phone.control(label).dispatchEvent('click');
+
+export const ENDINGS = {
+  'a cancelled touch': ({phone}) => phone.fingers.cancel(),
+  'sliding off the pad': ({phone}) =>
+    phone.fingers.moveTo({x: 5, y: 100}, 0, 1),
+  'closing the panel': ({page}) => page.keyboard.press('Escape'),
+  'leaving the screen': ({phone}) => press(phone, 'Back'),
+  'another tab': ({phone}) => press(phone, 'Open playback'),
+  rotation: ({page}) => page.setViewportSize({width: 844, height: 390}),
+  'going inactive': ({page}) =>
+    page.evaluate(() => dispatchEvent(new Event('blur'))),
+  'the background': ({phone}) => phone.setBackground(true),
+  'a second finger on Stop': async ({phone}) =>
+    phone.fingers.down(await pointIn(phone.control('Stop')), 1),
+  'losing the network': async ({phone, context}) => {
+    await context.setOffline(true);
+    await expect(phone.text('This device is offline.')).toBeVisible();
+    await expect(phone.control('Pan left')).toBeDisabled();
+    await context.setOffline(false);
+  },
+  'a reload': ({page}) => page.reload(),
+};
