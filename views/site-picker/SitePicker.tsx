@@ -3,6 +3,7 @@ import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {ListProblems, Pending} from '../../components/LoadStatus';
+import {OfflineBadge} from '../../components/OfflineBadge';
 import {Screen} from '../../components/Screen';
 import {SearchList} from '../../components/SearchList';
 import type {Site} from '../../core/model';
@@ -42,19 +43,23 @@ export const SitePicker: FC<Routes['SitePicker']> = ({canGoBack}) => {
   };
 
   const renderRow = (site: Site) => {
-    const counts = say('counts', {
-      cameras: site.cameraCount,
-      online: site.onlineCount,
-    });
+    const {cameraCount: cameras, onlineCount: online} = site;
+    const counted = cameras !== undefined && online !== undefined;
+    const offline = counted ? cameras - online : 0;
     const current = site.id === currentId;
+    const details = [
+      counted && say('counts', {cameras, online}),
+      current && say('current'),
+    ].filter(Boolean);
     return (
       <ListRow
         icon={current ? 'check' : 'shop'}
         title={site.name}
-        detail={current ? say('current', {counts}) : counts}
+        detail={details.join(', ') || undefined}
         selected={current}
-        onPress={() => choose(site)}
-      />
+        onPress={() => choose(site)}>
+        {offline > 0 && <OfflineBadge count={offline} />}
+      </ListRow>
     );
   };
 

@@ -5,7 +5,7 @@ export const messages = {
     search: 'Search sites',
     counts:
       '{cameras, plural, one {# camera} other {# cameras}}, {online, number} online',
-    current: '{counts}, current site',
+    current: 'current site',
     none: 'No sites assigned; contact your administrator.',
     checkAgain: 'Check again',
   },
