@@ -11,7 +11,10 @@ const worklets = (): Plugin => ({
   name: 'worklets',
   enforce: 'pre',
   transform: {
-    filter: {id: /\.(tsx?|js)$/, code: /useAnimatedStyle\(|'worklet'/},
+    filter: {
+      id: /\.(tsx?|js)$/,
+      code: /useAnimated(Style|Reaction)\(|'worklet'/,
+    },
     async handler(source, filename) {
       const result = await transformAsync(source, {
         filename,
