@@ -85,6 +85,8 @@ for (const {width, height, textScale} of LOOKS) {
         }
       };
 
+      await phone.setInsets();
+      await phone.keepBars();
       await phone.signIn('manager', 'wrong');
       await inspect('sign-in', phone.text('Wrong username or password'));
       await phone.signIn('manager');

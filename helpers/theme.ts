@@ -56,7 +56,7 @@ export const chrome = {
   blue: '#0f4dc4',
   grey: '#5c5c5c',
   gold: '#ffd700',
-  green: '#1b7a34',
+  green: '#4cd964',
   remove: '#fc3d2f',
 };
 

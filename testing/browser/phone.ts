@@ -89,6 +89,13 @@ export class Phone {
     );
   }
 
+  /** Brings faded bars back whenever a later step needs the screen. */
+  keepBars(): Promise<void> {
+    return this.page.addLocatorHandler(this.control('Show controls'), button =>
+      button.tap(),
+    );
+  }
+
   /** Gives the page a phone's notch and home bar, which lie at the sides when it is sideways. */
   async setInsets(): Promise<void> {
     const {width = 0, height = 0} = this.page.viewportSize() ?? {};
