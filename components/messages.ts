@@ -6,7 +6,6 @@ export const messages = {
     retry: 'Retry',
     loading: 'Loading…',
     offline: 'Offline',
-    runaway: 'Camera may still be moving: its stop is not confirmed.',
     layout: 'Layout',
     tiles: '{count, plural, one {# tile} other {# tiles}}',
     skipped:

@@ -1,3 +1,5 @@
+import type {Mismatch} from './problem';
+
 /** The spec's data model. Every time is in milliseconds since the epoch. */
 
 export interface User {
@@ -12,9 +14,11 @@ export interface User {
 export interface Site {
   id: string;
   name: string;
-  cameraCount: number;
-  onlineCount: number;
+  cameraCount?: number;
+  onlineCount?: number;
   timeZone?: string;
+  /** The zone that the server named, if this device does not know it. */
+  unknownZone?: string;
 }
 
 export interface Camera {
@@ -30,6 +34,7 @@ export interface Camera {
 
 export interface Preset {
   id: string;
+  /** It is empty if the camera gives none. */
   name: string;
   index: number;
 }
@@ -44,6 +49,8 @@ export interface Span {
 export interface Listing<T> {
   items: T[];
   skipped: number;
+  /** One example for each field that could not be read, whether or not it cost an entry. */
+  mismatches?: Mismatch[];
 }
 
 export interface SignInLocation {
@@ -57,6 +64,8 @@ export interface SsoConfig {
   issuer: string;
   clientId: string;
   scopes: string[];
+  /** Some providers accept only one form of the app's address. */
+  redirectUri?: string;
 }
 
 export interface SsoGrant {

@@ -1,8 +1,7 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {object, string} from 'yup';
-import {tryParse} from '../core/tryParse';
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import {boolean, object, string} from 'yup';
 import type {User} from '../core/model';
-import {userSchema} from '../vms/schemas';
+import {tryParse} from '../core/tryParse';
 import {persisted} from './persisted';
 import {serverData} from './serverData';
 
@@ -12,12 +11,20 @@ interface Account {
 }
 
 interface AccountState {
-  /** Stored, so that the app opens offline. The tokens are in the keychain. */
+  /** It is stored, so that the app opens offline. The tokens are in the keychain. */
   current: Account | null;
-  expired: boolean;
+  /** A stored account counts as signed in only once its own tokens have been found. */
+  status: 'signedOut' | 'expired' | 'signedIn';
 }
 
-const initialState: AccountState = {current: null, expired: false};
+const initialState: AccountState = {current: null, status: 'signedOut'};
+
+/** The key under which one user of one server keeps things on this device. */
+export const ownerOf = ({serverUrl, user}: Account): string =>
+  `${serverUrl} ${user.id}`;
+
+const accountOf = ({current, status}: AccountState): Account | null =>
+  status === 'signedIn' ? current : null;
 
 const slice = createSlice({
   name: 'account',
@@ -25,11 +32,11 @@ const slice = createSlice({
   reducers: {
     signedIn(state, {payload}: PayloadAction<Account>) {
       state.current = payload;
-      state.expired = false;
+      state.status = 'signedIn';
     },
     signedOut(state, {payload}: PayloadAction<{expired: boolean}>) {
       state.current = null;
-      state.expired = payload.expired;
+      state.status = payload.expired ? 'expired' : 'signedOut';
     },
   },
   extraReducers: builder =>
@@ -42,23 +49,39 @@ const slice = createSlice({
       },
     ),
   selectors: {
-    selectAccount: state => state.current,
-    selectUser: state => state.current?.user,
-    selectExpired: state => state.expired,
-    /** The key under which one user of one server keeps things on this device. */
-    selectOwner: ({current}) =>
-      current ? `${current.serverUrl} ${current.user.id}` : '',
+    selectStoredAccount: state => state.current,
+    selectAccount: accountOf,
+    selectUser: state => accountOf(state)?.user,
+    selectExpired: state => state.status === 'expired',
+    selectOwner(state) {
+      const account = accountOf(state);
+      return account ? ownerOf(account) : '';
+    },
   },
 });
 
-const accountSchema = object({
+const storedAccount = object({
   serverUrl: string().required(),
-  user: userSchema,
+  user: object({
+    id: string().required(),
+    displayName: string().default(''),
+    role: string().default(''),
+    canPtz: boolean().default(false),
+    canPlayback: boolean().default(false),
+    canDownload: boolean().default(false),
+  }),
 });
 
-export const accountReducer = persisted(slice, {
-  current: stored => tryParse(accountSchema, stored),
-});
 export const {signedIn, signedOut} = slice.actions;
-export const {selectAccount, selectUser, selectExpired, selectOwner} =
-  slice.selectors;
+export const accountReducer = persisted(
+  slice,
+  {current: stored => tryParse(storedAccount, stored)},
+  {isReplacedBy: isAnyOf(signedIn, signedOut)},
+);
+export const {
+  selectStoredAccount,
+  selectAccount,
+  selectUser,
+  selectExpired,
+  selectOwner,
+} = slice.selectors;

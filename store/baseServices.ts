@@ -4,6 +4,7 @@ import {Observable} from '../core/observable';
 import {UsageCounter} from '../core/usage';
 import {background} from '../device/background';
 import {Auth} from '../vms/auth';
+import {loggedTransport} from '../vms/loggedTransport';
 import {Session} from '../vms/session';
 import {Snapshots} from '../vms/snapshots';
 import {xhrTransport} from '../vms/transport';
@@ -15,14 +16,16 @@ export function createBaseServices({dispatch, writeNow}: StoreAccess<unknown>) {
   const usage = new UsageCounter(clock, (day, bytes) =>
     dispatch(bytesUsed({day, bytes})),
   );
-  const session = new Session(xhrTransport, background.clock);
+  const log = new Log(clock);
+  const transport = loggedTransport(xhrTransport, log);
+  const session = new Session(transport, background.clock, log);
   return {
     clock,
-    log: new Log(clock),
+    log,
     writeNow,
     usage,
     session,
-    auth: new Auth(xhrTransport, clock, session),
+    auth: new Auth(transport, clock, session),
     snapshots: new Snapshots({session, countBytes: usage.add}),
     foreground: new Observable(true),
     online: new Observable(true),

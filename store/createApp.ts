@@ -1,12 +1,13 @@
-import {configureStore} from '@reduxjs/toolkit';
-import {persistStore} from 'redux-persist';
-import {rootReducer} from './rootReducer';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {configureStore, nanoid} from '@reduxjs/toolkit';
+import {Persistence} from './persistence';
+import {reducers} from './rootReducer';
 import {serverData} from './serverData';
 import {createServices, type Services} from './services';
 
-const createStore = (services: Services) =>
+const createStore = (services: Services, persistence: Persistence) =>
   configureStore({
-    reducer: rootReducer,
+    reducer: persistence.attach(reducers),
     middleware: defaults =>
       defaults({
         thunk: {extraArgument: services},
@@ -21,8 +22,7 @@ export type AppStore = ReturnType<typeof createStore>;
 export interface App {
   store: AppStore;
   services: Services;
-  /** Resolves once the stored state has been read. */
-  loaded: Promise<void>;
+  persistence: Persistence;
 }
 
 /** Builds the services and the store, and joins the two. */
@@ -30,11 +30,15 @@ export function createApp(): App {
   const services = createServices({
     dispatch: action => store.dispatch(action),
     getState: () => store.getState(),
-    writeNow: () => persistor.flush(),
+    writeNow: () => persistence.writeNow(),
   });
-  const store: AppStore = createStore(services);
-  let markLoaded = (): void => {};
-  const loaded = new Promise<void>(resolve => (markLoaded = resolve));
-  const persistor = persistStore(store, null, markLoaded);
-  return {store, services, loaded};
+  const {clock, log} = services;
+  const persistence: Persistence = new Persistence({
+    disk: AsyncStorage,
+    clock,
+    log,
+    runId: `${clock.now()}-${nanoid(6)}`,
+  });
+  const store: AppStore = createStore(services, persistence);
+  return {store, services, persistence};
 }

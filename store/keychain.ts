@@ -1,31 +1,49 @@
-import {tryParse} from '../core/tryParse';
+import {number, object, string} from 'yup';
 import {vault} from '../device/vault';
 import type {Credentials} from '../vms/credentials';
-import {credentialsSchema} from '../vms/schemas';
-import type {Session} from '../vms/session';
+import type {BaseServices} from './baseServices';
+import {retryingTask} from './retryingTask';
 
-/** A keychain that cannot be read means being signed out. */
-export const readKeychain = (): Promise<Credentials | undefined> =>
-  vault
-    .read()
-    .then(secret => tryParse(credentialsSchema, JSON.parse(secret ?? 'null')))
-    .catch(() => undefined);
+const storedCredentials = object({
+  serverUrl: string().required(),
+  userId: string().defined(),
+  authMethod: string()
+    .oneOf(['password', 'sso'] as const)
+    .required(),
+  accessToken: string().required(),
+  refreshToken: string().required(),
+  accessExpiresAt: number().required(),
+  renewAt: number().required(),
+});
 
-/** Keeps the keychain equal to the session, from now on. */
-export function mirrorToKeychain({credentials}: Session): void {
-  // In series, because an iOS write deletes the item and then adds it.
-  let writing = Promise.resolve();
-  const mirror = (): void => {
-    const current = credentials.get();
-    writing = writing
-      .then(() =>
-        current ? vault.write(JSON.stringify(current)) : vault.clear(),
-      )
-      // The session goes on in memory; the next launch asks for a sign-in.
-      .catch(() => {});
-  };
-  credentials.subscribe(mirror);
-  if (!credentials.get()) {
-    mirror();
+export async function readKeychain(): Promise<
+  Credentials | 'empty' | 'unreadable'
+> {
+  try {
+    const secret = await vault.read().catch(() => vault.read());
+    return secret === null
+      ? 'empty'
+      : storedCredentials.validateSync(JSON.parse(secret));
+  } catch {
+    return 'unreadable';
   }
+}
+
+/** Writes each change of the session to the keychain. Gives a function that writes it at once. */
+export function mirrorToKeychain({
+  session: {credentials},
+  clock,
+  log,
+}: BaseServices): () => void {
+  // Writes must not overlap, because an iOS write deletes the item and then adds it.
+  const mirror = retryingTask(
+    clock,
+    () => {
+      const current = credentials.get();
+      return current ? vault.write(JSON.stringify(current)) : vault.clear();
+    },
+    () => log.add('storage', 'the keychain could not be written'),
+  );
+  credentials.subscribe(mirror);
+  return mirror;
 }

@@ -1,7 +1,7 @@
-import {
-  combineReducers,
-  type ThunkAction,
-  type UnknownAction,
+import type {
+  StateFromReducersMapObject,
+  ThunkAction,
+  UnknownAction,
 } from '@reduxjs/toolkit';
 import {accountReducer} from './account';
 import {mediaReducer} from './media';
@@ -12,7 +12,7 @@ import type {Services} from './services';
 import {usageReducer} from './usage';
 import {viewReducer} from './view';
 
-export const rootReducer = combineReducers({
+export const reducers = {
   account: accountReducer,
   view: viewReducer,
   preferences: preferencesReducer,
@@ -20,9 +20,9 @@ export const rootReducer = combineReducers({
   media: mediaReducer,
   usage: usageReducer,
   serverData: serverData.reducer,
-});
+};
 
-export type State = ReturnType<typeof rootReducer>;
+export type State = StateFromReducersMapObject<typeof reducers>;
 export type Thunk<Result = void> = ThunkAction<
   Result,
   State,

@@ -1,9 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {Camera} from '../core/model';
-import {pageCount, pageOf} from '../core/paging';
+import {type GridSize, pageCount, pageOf} from '../core/paging';
 import {selectOwner} from './account';
 import {selectAllMedia} from './media';
-import {selectDefaultGridSize, selectHiddenOf} from './preferences';
+import {selectDefaultGridSizeOf, selectHiddenOf} from './preferences';
 import type {State} from './rootReducer';
 import {serverData} from './serverData';
 import {selectChosenGridSize, selectChosenPage, selectSite} from './view';
@@ -30,6 +30,9 @@ export const selectVisibleCameras = createSelector(
 
 export const selectHiddenCount = (state: State): number =>
   selectSiteCameras(state).length - selectVisibleCameras(state).length;
+
+export const selectDefaultGridSize = (state: State): GridSize =>
+  selectDefaultGridSizeOf(state, selectOwner(state));
 
 export const selectGrid = createSelector(
   [

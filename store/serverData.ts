@@ -10,11 +10,12 @@ import {
 } from '../vms/catalog';
 import type {Session} from '../vms/session';
 
-const ask =
+/** Makes a call to the server into an endpoint's `queryFn`. */
+export const ask =
   <Arg, Data>(fetch: (session: Session, arg: Arg) => Promise<Data>) =>
   (arg: Arg, {extra}: {extra: unknown}) =>
     fetch((extra as {session: Session}).session, arg).then(
-      // Frozen here, so that the store need not walk thousands of entries to do it.
+      // The data is frozen here, so that the store need not walk thousands of entries to do it.
       data => ({data: Object.freeze(data) as Data}),
       error => ({error: toProblem(error)}),
     );

@@ -3,7 +3,6 @@ import type {SsoConfig, SsoGrant} from '../core/model';
 import {isProblem, ProblemError, toProblem} from '../core/problem';
 import {authorize} from '../device/authorize';
 import {locator} from '../device/locator';
-import {fetchUser} from '../vms/catalog';
 import type {Proof} from '../vms/auth';
 import {selectAccount, signedIn, signedOut} from './account';
 import {serverUsed} from './preferences';
@@ -39,7 +38,7 @@ export const signIn =
     serverUrl: string,
     account?: {username: string; password: string},
   ): Thunk<Promise<boolean>> =>
-  async (dispatch, _, {auth, session, clock, ptz}) => {
+  async (dispatch, _, {auth, session, clock, ptz, log, writeNow}) => {
     try {
       const config = account ? undefined : await auth.ssoConfig(serverUrl);
       const location = await locate(locator, clock);
@@ -50,21 +49,25 @@ export const signIn =
       if (!proof) {
         return false;
       }
-      await auth.signIn(serverUrl, proof, location);
-      const user = await fetchUser(session);
-      // Known first, so that a user with one site never sees the picker.
+      const user = await auth.signIn(serverUrl, proof, location);
+      // A session that could not be read at launch has left its user's view behind.
+      dispatch(signedOut({expired: false}));
+      // The sites are known first, so that a user with one site never sees the picker.
       await dispatch(endpoints.sites.initiate(undefined, AGAIN));
       if (!session.credentials.get()) {
         throw new ProblemError('sessionExpired');
       }
       dispatch(serverUsed(serverUrl));
       dispatch(signedIn({serverUrl, user}));
+      writeNow();
+      log.add('session', `signed in by ${proof.method}`);
       ptz.sendOwed();
       return true;
     } catch (error) {
       if (isProblem(error, 'wrongCredentials', 'accountDisabled')) {
         dispatch(serverUsed(serverUrl));
       }
+      log.add('session', `sign-in failed: ${toProblem(error).kind}`);
       auth.signOut();
       throw error;
     }
@@ -73,19 +76,21 @@ export const signIn =
 /** Drops all that belonged to the session. Saved files and preferences stay. */
 export const forgetSession =
   (expired: boolean): Thunk =>
-  (dispatch, _, {ptz, stills, streams, endSaves}) => {
+  (dispatch, _, {ptz, stills, streams, endSaves, writeNow}) => {
     ptz.reset();
     endSaves();
     stills.clear();
     streams.clear();
     dispatch(signedOut({expired}));
     dispatch(serverData.util.resetApiState());
+    writeNow();
   };
 
 export const signOut =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _, {ptz, auth}) => {
+  async (dispatch, _, {ptz, auth, log}) => {
     await ptz.settle();
     auth.signOut();
     dispatch(forgetSession(false));
+    log.add('session', 'signed out');
   };

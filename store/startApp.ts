@@ -2,27 +2,9 @@ import {Dimensions} from 'react-native';
 import {lifecycle} from '../device/lifecycle';
 import {selectAccount} from './account';
 import type {App} from './createApp';
-import {mirrorToKeychain, readKeychain} from './keychain';
 import {sweepUnfinished} from './mediaThunks';
+import {restoreSession} from './restoreSession';
 import {forgetSession, reloadAccess} from './sessionThunks';
-
-/**
- * The stored account doubles as an install marker: iOS keeps keychain items
- * after an uninstall, and those must not sign a fresh install in.
- */
-async function restoreSession({
-  store,
-  services: {session},
-}: App): Promise<void> {
-  const credentials = await readKeychain();
-  const account = selectAccount(store.getState());
-  if (account && credentials?.serverUrl === account.serverUrl) {
-    session.begin(credentials);
-  } else {
-    store.dispatch(forgetSession(false));
-  }
-  mirrorToKeychain(session);
-}
 
 /** Restores the session, and is the one listener to the app's phase and network. */
 export async function startApp(app: App): Promise<void> {
@@ -47,7 +29,7 @@ export async function startApp(app: App): Promise<void> {
     forbidden: reload,
   };
 
-  await app.loaded;
+  await app.persistence.start(store);
   // What cannot be swept now is tried again at the next launch.
   await Promise.all([
     restoreSession(app),

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {number} from 'yup';
 import {tryParse} from '../core/tryParse';
 import type {UsageDays} from '../core/usage';
-import {persisted, readRecord} from './persisted';
+import {mergeRecords, persisted, readRecord} from './persisted';
 
 const initialState: {days: UsageDays} = {days: {}};
 
@@ -23,8 +23,16 @@ const slice = createSlice({
   selectors: {selectUsageDays: state => state.days},
 });
 
-export const usageReducer = persisted(slice, {
-  days: readRecord(stored => tryParse(number().min(0), stored)),
-});
+export const usageReducer = persisted(
+  slice,
+  {
+    days: readRecord(stored => tryParse(number().min(0), stored)),
+  },
+  {
+    mergers: {
+      days: (older, newer) => mergeRecords(older, newer, (a, b) => a + b),
+    },
+  },
+);
 export const {bytesUsed, usageReset} = slice.actions;
 export const {selectUsageDays} = slice.selectors;

@@ -1,10 +1,9 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {number} from 'yup';
+import {number, object, string} from 'yup';
 import {tryParse} from '../core/tryParse';
 import type {Site} from '../core/model';
 import {asGridSize, type GridSize} from '../core/paging';
 import {isKnownZone} from '../core/zonedTime';
-import {siteSchema} from '../vms/schemas';
 import {signedOut} from './account';
 import {persisted} from './persisted';
 import {serverData} from './serverData';
@@ -81,14 +80,24 @@ const slice = createSlice({
   },
 });
 
-export const viewReducer = persisted(slice, {
-  site(stored) {
-    const site = tryParse(siteSchema, stored);
-    return site?.timeZone && !isKnownZone(site.timeZone) ? undefined : site;
-  },
-  gridSize: asGridSize,
-  page: stored => tryParse(number().integer().min(1), stored),
+const storedSite = object({
+  id: string().required(),
+  name: string().default(''),
+  cameraCount: number(),
+  onlineCount: number(),
+  timeZone: string().transform(zone => (isKnownZone(zone) ? zone : undefined)),
+  unknownZone: string(),
 });
+
+export const viewReducer = persisted(
+  slice,
+  {
+    site: stored => tryParse(storedSite, stored),
+    gridSize: asGridSize,
+    page: stored => tryParse(number().integer().min(1), stored),
+  },
+  {isReplacedBy: signedOut.match},
+);
 export const {siteChosen, gridSizeChosen, pageChosen, playbackRequested} =
   slice.actions;
 export const {

@@ -1,10 +1,17 @@
 import type {Clock} from '../core/clock';
-import type {SignInLocation, SsoConfig, SsoGrant} from '../core/model';
-import {isProblem, ProblemError} from '../core/problem';
-import {type Credentials, readCredentials} from './credentials';
+import type {SignInLocation, SsoConfig, SsoGrant, User} from '../core/model';
+import {ProblemError, toProblem} from '../core/problem';
+import {fetchUser} from './catalog';
+import {bodies, replies} from './contract';
+import {type Credentials, readCredentials, SIGN_IN_CALLS} from './credentials';
 import {pathsOf} from './paths';
-import {errorBodyOf, expectSuccess, readReply} from './replies';
-import {ssoConfigSchema} from './schemas';
+import {
+  errorBodyOf,
+  expectSuccess,
+  fieldsOf,
+  isObject,
+  jsonOf,
+} from './replies';
 import type {Session} from './session';
 import type {HttpReply, Transport} from './transport';
 
@@ -21,7 +28,7 @@ const isForeignChallenge = (reply: HttpReply): boolean =>
 
 function explainRefusal(reply: HttpReply, {method}: Proof): void {
   const body = errorBodyOf(reply);
-  if (reply.status === 403 && body?.code === 'account_disabled') {
+  if (reply.status === 403 && body?.accountDisabled) {
     throw new ProblemError('accountDisabled');
   }
   if (
@@ -38,14 +45,17 @@ function explainRefusal(reply: HttpReply, {method}: Proof): void {
   }
 }
 
-/** Before there is a session, junk means that the address is the wrong one. */
-function fromCameraServer<T>(read: () => T): T {
+/** Before there is a session, a reply that is no JSON object means that the address is wrong. */
+function fromCameraServer<T>(reply: HttpReply, read: () => T): T {
+  expectSuccess(reply);
   try {
     return read();
   } catch (error) {
-    throw isProblem(error, 'badReply')
-      ? new ProblemError('notCameraServer')
-      : error;
+    throw isObject(jsonOf(reply))
+      ? error
+      : new ProblemError('notCameraServer', {
+          mismatch: toProblem(error).mismatch,
+        });
   }
 }
 
@@ -62,8 +72,8 @@ export class Auth {
     if (reply.status === 404) {
       throw new ProblemError('noSso');
     }
-    return fromCameraServer(() =>
-      readReply(ssoConfigSchema, expectSuccess(reply)),
+    return fromCameraServer(reply, () =>
+      replies.ssoConfig(fieldsOf('ssoConfig', reply)),
     );
   }
 
@@ -72,18 +82,26 @@ export class Auth {
     serverUrl: string,
     proof: Proof,
     location: SignInLocation,
-  ): Promise<void> {
+  ): Promise<User> {
+    const {session, clock} = this;
     const credentials = await this.fetchCredentials(serverUrl, proof, location);
-    this.session.begin(credentials);
-    await this.session.request({
+    session.begin(credentials);
+    // The audit goes first where it can, because the server may refuse the session on it.
+    const askedFirst = credentials.userId
+      ? undefined
+      : await fetchUser(session);
+    await session.request({
       method: 'POST',
-      url: this.session.paths.audit,
-      json: {
-        userId: credentials.userId,
-        at: new Date(this.clock.now()).toISOString(),
-        ...location,
-      },
+      url: session.paths.audit,
+      json: bodies.audit(
+        askedFirst?.id ?? credentials.userId,
+        clock.now(),
+        location,
+      ),
     });
+    const user = askedFirst ?? (await fetchUser(session));
+    session.identify(user.id);
+    return user;
   }
 
   /** Ends the session at once. The server is told, but not waited for. */
@@ -95,7 +113,7 @@ export class Auth {
         method: 'POST',
         url,
         headers: this.session.authorize(url),
-        json: {refreshToken: credentials.refreshToken},
+        json: bodies.refresh(credentials),
       }).catch(() => {});
     }
     this.session.end();
@@ -106,24 +124,18 @@ export class Auth {
     proof: Proof,
     location: SignInLocation,
   ): Promise<Credentials> {
-    const paths = pathsOf(serverUrl);
     const reply = await this.transport({
       method: 'POST',
-      ...(proof.method === 'sso'
-        ? {url: paths.ssoExchange, json: {...proof.grant, location}}
-        : {
-            url: paths.login,
-            json: {
-              username: proof.username,
-              password: proof.password,
-              location,
-            },
-          }),
+      url: pathsOf(serverUrl)[SIGN_IN_CALLS[proof.method]],
+      json:
+        proof.method === 'sso'
+          ? bodies.ssoExchange(proof.grant, location)
+          : bodies.login(proof.username, proof.password, location),
     });
     explainRefusal(reply, proof);
     const origin = {serverUrl, authMethod: proof.method};
-    return fromCameraServer(() =>
-      readCredentials(expectSuccess(reply), origin, this.clock.now()),
+    return fromCameraServer(reply, () =>
+      readCredentials(reply, origin, this.clock.now()),
     );
   }
 }

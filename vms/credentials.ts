@@ -1,44 +1,76 @@
-import {parseISO} from 'date-fns/parseISO';
-import type {InferType} from 'yup';
+import {jwtDecode, type JwtPayload} from 'jwt-decode';
 import {MINUTE, SECOND} from '../core/clock';
-import {readReply} from './replies';
-import {type credentialsSchema, tokensSchema} from './schemas';
+import {replies} from './contract';
+import {fieldsOf} from './replies';
+import {serverTimeOf} from './serverClock';
 import type {HttpReply} from './transport';
 
-export type Credentials = InferType<typeof credentialsSchema>;
+export interface Credentials {
+  serverUrl: string;
+  /** It is empty until the server has said whose the tokens are. */
+  userId: string;
+  authMethod: 'password' | 'sso';
+  accessToken: string;
+  refreshToken: string;
+  /** By the phone's clock, as is `renewAt`. */
+  accessExpiresAt: number;
+  renewAt: number;
+}
+
+/** What is known before the tokens come. A renewal knows the old ones too. */
+type Known = Pick<Credentials, 'serverUrl' | 'authMethod'> & {
+  refreshToken?: string;
+};
 
 const RENEW_EARLY_MS = 60 * SECOND;
 const SOONEST_RENEWAL_MS = 4 * SECOND;
-/** For a token that is born expired by our clock, which is then the wrong one. */
+/** For a token of unknown life, or one that a wrong clock makes seem expired. */
 const ASSUMED_LIFE_MS = 5 * MINUTE;
 
-/** The server's clock when it answered, to the second, if it says. */
-export function serverTimeOf(reply: HttpReply): number | undefined {
-  return Date.parse(reply.header('Date') ?? '') || undefined;
+export const SIGN_IN_CALLS = {password: 'login', sso: 'ssoExchange'} as const;
+
+function claimsOf(token: string): JwtPayload {
+  try {
+    return {...jwtDecode(token)};
+  } catch {
+    return {};
+  }
+}
+
+/** How long the access token lives, by the reply or else by the token itself. */
+function lifeOf(
+  {accessToken, expiresAt, lifeSeconds}: ReturnType<typeof replies.tokens>,
+  serverTime: number,
+): number {
+  const end = expiresAt ?? Number(claimsOf(accessToken).exp) * SECOND;
+  const life = lifeSeconds ? lifeSeconds * SECOND : end - serverTime;
+  return life > 0 ? life : ASSUMED_LIFE_MS;
 }
 
 /**
- * Reads a token pair. Its life is measured on the server's clock and then laid
+ * Reads new tokens. Their life is measured on the server's clock and then laid
  * on ours, so a phone that is minutes off still renews once and on time.
  */
 export function readCredentials(
   reply: HttpReply,
-  {serverUrl, authMethod}: Pick<Credentials, 'serverUrl' | 'authMethod'>,
+  known: Known,
   now: number,
 ): Credentials {
-  const tokens = readReply(tokensSchema, reply);
-  const stated =
-    parseISO(tokens.accessExpiresAt).getTime() - (serverTimeOf(reply) ?? now);
-  const life = stated > 0 ? stated : ASSUMED_LIFE_MS;
+  const {serverUrl, authMethod, refreshToken} = known;
+  const call = refreshToken ? 'refresh' : SIGN_IN_CALLS[authMethod];
+  const tokens = replies.tokens(fieldsOf(call, reply), refreshToken);
+  const life = lifeOf(tokens, serverTimeOf(reply) ?? now);
   const early = life - RENEW_EARLY_MS;
   const wait =
     early >= SOONEST_RENEWAL_MS
       ? early
       : Math.max(life / 2, SOONEST_RENEWAL_MS);
   return {
-    ...tokens,
     serverUrl,
     authMethod,
+    userId: tokens.userId ?? '',
+    accessToken: tokens.accessToken,
+    refreshToken: tokens.refreshToken,
     accessExpiresAt: now + life,
     renewAt: now + wait,
   };

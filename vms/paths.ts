@@ -1,36 +1,46 @@
 import type {Span} from '../core/model';
 import {withQuery} from '../core/url';
+import {type Call, PATHS, queries} from './contract';
 
-const utc = (time: number): string => new Date(time).toISOString();
-const range = ({start, end}: Span) => ({start: utc(start), end: utc(end)});
-const id = encodeURIComponent;
-
-/** Every address the app asks of the server. Adapt to another server here. */
-export const pathsOf = (server: string) => ({
-  login: `${server}/auth/login`,
-  ssoConfig: `${server}/auth/sso/config`,
-  ssoExchange: `${server}/auth/sso/exchange`,
-  refresh: `${server}/auth/refresh`,
-  logout: `${server}/auth/logout`,
-  audit: `${server}/audit/login`,
-  me: `${server}/me`,
-  sites: `${server}/sites`,
-  cameras: (site: string) => `${server}/sites/${id(site)}/cameras`,
-  snapshot: (camera: string, at?: number, width?: number) =>
-    withQuery(`${server}/cameras/${id(camera)}/snapshot.jpg`, {
-      at: at === undefined ? undefined : utc(at),
-      width: width?.toString(),
-    }),
-  recordings: (camera: string, span: Span) =>
-    withQuery(`${server}/cameras/${id(camera)}/recordings`, range(span)),
-  playback: (camera: string, span: Span) =>
-    withQuery(`${server}/cameras/${id(camera)}/playback.m3u8`, range(span)),
-  clip: (camera: string, span: Span) =>
-    withQuery(`${server}/cameras/${id(camera)}/clip.mp4`, range(span)),
-  presets: (camera: string) => `${server}/cameras/${id(camera)}/presets`,
-  ptzMove: (camera: string) => `${server}/cameras/${id(camera)}/ptz/move`,
-  ptzStop: (camera: string) => `${server}/cameras/${id(camera)}/ptz/stop`,
-  ptzPreset: (camera: string) => `${server}/cameras/${id(camera)}/ptz/preset`,
-});
+/** The address of each call on one server. */
+export function pathsOf(server: string) {
+  const of = (call: Call) => (id: string) =>
+    server + PATHS[call].replace('{id}', encodeURIComponent(id));
+  const ofPeriod = (call: Call) => (cameraId: string, period: Span) =>
+    withQuery(of(call)(cameraId), queries.period(period));
+  return {
+    login: server + PATHS.login,
+    ssoConfig: server + PATHS.ssoConfig,
+    ssoExchange: server + PATHS.ssoExchange,
+    refresh: server + PATHS.refresh,
+    logout: server + PATHS.logout,
+    audit: server + PATHS.audit,
+    me: server + PATHS.me,
+    sites: server + PATHS.sites,
+    cameras: of('cameras'),
+    snapshot: (cameraId: string, at?: number, width?: number) =>
+      withQuery(of('snapshot')(cameraId), queries.snapshot(at, width)),
+    recordings: ofPeriod('recordings'),
+    playback: ofPeriod('playback'),
+    clip: ofPeriod('clip'),
+    presets: of('presets'),
+    ptzMove: of('ptzMove'),
+    ptzStop: of('ptzStop'),
+    ptzPreset: of('ptzPreset'),
+  } satisfies Record<Call, unknown>;
+}
 
 export type Paths = ReturnType<typeof pathsOf>;
+
+const PATTERNS = Object.entries(PATHS).map(([call, path]) => ({
+  call: call as Call,
+  pattern: new RegExp(
+    `^[^?]*${path.replace(/[.?]/g, '\\$&').replace('{id}', '([^/?&]+)')}(?:[?&]|$)`,
+  ),
+}));
+
+/** The call that an address makes, with its site or camera. A stream's address has none. */
+export function callOf(url: string): {call: Call; id?: string} | undefined {
+  const found = PATTERNS.find(({pattern}) => pattern.test(url));
+  return found && {call: found.call, id: found.pattern.exec(url)?.[1]};
+}

@@ -1,6 +1,6 @@
-import {tryParse, type Shape} from '../core/tryParse';
 import {ProblemError} from '../core/problem';
-import {errorSchema} from './schemas';
+import {type Call, entriesOf, replies} from './contract';
+import {describeValue, Fields} from './fields';
 import type {HttpReply} from './transport';
 
 const LONGEST_MESSAGE = 300;
@@ -15,16 +15,47 @@ export function jsonOf(reply: Answer): unknown {
   }
 }
 
-export function readReply<T>(schema: Shape<T>, reply: HttpReply): T {
-  const value = tryParse(schema, jsonOf(reply));
-  if (value === undefined) {
-    throw new ProblemError('badReply');
-  }
-  return value;
+export const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** A body is described and never quoted, because it may hold a token. */
+function wrongBody(call: Call, reply: Answer, needed: string): ProblemError {
+  const json = jsonOf(reply);
+  const start = reply.text.trimStart().charAt(0);
+  const got =
+    json === undefined
+      ? ({'': 'empty', '<': 'a web page'}[start] ?? 'not JSON')
+      : describeValue(json, true);
+  return new ProblemError('badReply', {
+    mismatch: {call, field: 'the reply', got, needed},
+  });
 }
 
-export const errorBodyOf = (reply: Answer) =>
-  tryParse(errorSchema, jsonOf(reply));
+/** The fields of a reply that is one object. */
+export function fieldsOf(call: Call, reply: Answer): Fields {
+  const json = jsonOf(reply);
+  if (!isObject(json)) {
+    throw wrongBody(call, reply, 'a JSON object');
+  }
+  return new Fields(json, call);
+}
+
+/** The entries of a reply that is a list. */
+export function listOf(call: Call, reply: Answer): unknown[] {
+  const entries = entriesOf(jsonOf(reply));
+  if (!Array.isArray(entries)) {
+    throw wrongBody(call, reply, 'a JSON list');
+  }
+  return entries;
+}
+
+/** What an error's body says, if it is a JSON object. */
+export function errorBodyOf(
+  reply: Answer,
+): ReturnType<typeof replies.error> | undefined {
+  const json = jsonOf(reply);
+  return isObject(json) ? replies.error(new Fields(json, 'error')) : undefined;
+}
 
 export function statusProblem(status: number, message?: string): ProblemError {
   const kinds = {

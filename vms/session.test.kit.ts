@@ -7,6 +7,7 @@ export const SERVER = 'https://vms.example/api';
 
 export interface Call extends HttpRequest {
   at: number;
+  /** A `Content-Location` header stands for the address that a redirect led to. */
   reply(
     status: number,
     body?: unknown,
@@ -79,7 +80,7 @@ export class SignedIn {
         reply(status, body = '', headers = {}) {
           const text = typeof body === 'string' ? body : JSON.stringify(body);
           resolve({
-            url: request.url,
+            url: headers['Content-Location'] ?? request.url,
             status,
             text,
             header: name => headers[name] ?? null,

@@ -35,6 +35,37 @@ describe('the token', () => {
     expect(app.refreshes).toEqual([]);
   });
 
+  test('takes every header with it: a call to another origin has none', () => {
+    void app.session.sendNow({url: 'https://cdn.example/a.m3u8'});
+    expect(app.last.headers).toEqual({});
+    void app.session.sendNow(ME);
+    expect(app.last.headers).toMatchObject({'Cache-Control': 'no-store'});
+  });
+
+  test('follows a redirect that lost it, before any renewal', async () => {
+    const moved = `${SERVER}/v2/me`;
+    const call = app.session.request(ME);
+    await settle();
+    await app.last.reply(401, '', {'Content-Location': moved});
+    expect(app.last).toMatchObject({
+      url: moved,
+      headers: {Authorization: 'Bearer a0'},
+    });
+    await app.last.reply(200);
+    expect((await call).url).toBe(moved);
+    expect(app.refreshes).toEqual([]);
+  });
+
+  test.each([
+    ['to another origin', ME, 'https://cdn.example/me'],
+    ['from another origin', {url: 'https://cdn.example/a'}, ME.url],
+    ['of a POST', {...ME, method: 'POST' as const}, `${SERVER}/v2/me`],
+  ])('does not follow a redirect %s', async (_name, request, moved) => {
+    void app.session.sendNow(request);
+    await app.last.reply(401, '', {'Content-Location': moved});
+    expect(app.calls).toHaveLength(1);
+  });
+
   test('goes to the new server alone after another sign-in', () => {
     expect(app.session.paths.me).toBe(ME.url);
     app.signIn('https://other.example');

@@ -1,16 +1,16 @@
 import {backoffDelay} from '../core/backoff';
-import {type Cancel, type Clock, HOUR, SECOND} from '../core/clock';
+import {type Cancel, type Clock, HOUR} from '../core/clock';
+import {Log} from '../core/log';
 import {Observable} from '../core/observable';
-import {ProblemError} from '../core/problem';
+import {ProblemError, toProblem} from '../core/problem';
 import {originOf} from '../core/url';
-import {type Credentials, serverTimeOf} from './credentials';
+import type {Call} from './contract';
+import type {Credentials} from './credentials';
 import {type Paths, pathsOf} from './paths';
 import {Renewal} from './renewal';
 import {expectSuccess} from './replies';
+import {ServerClock} from './serverClock';
 import type {HttpReply, HttpRequest, Transport} from './transport';
-
-/** A Date header has whole seconds, so a smaller difference means nothing. */
-const CLOCK_TOLERANCE_MS = 3 * SECOND;
 
 /**
  * Only the server's own origin gets this, because another host's CORS rules may
@@ -29,24 +29,37 @@ export interface SessionHooks {
 export class Session {
   readonly credentials = new Observable<Credentials | null>(null);
   hooks: SessionHooks = {expired() {}, forbidden() {}};
+  /** The last reply to each list call, with what was read from it. */
+  readonly lastLists = new Map<
+    Call,
+    {url: string; text: string; listing: unknown}
+  >();
   /** Changes at each sign-in and sign-out, so that late replies can be dropped. */
   private generation = 0;
   private readonly answers = new Observable(0);
   private renewal?: Renewal;
   private renewalFailures = 0;
   private cancelRenewalTimer?: Cancel;
-  private clockOffset = 0;
+  private serverClock: ServerClock;
   private heldBack?: Promise<void>;
   private knownPaths?: Paths;
 
   constructor(
     private readonly transport: Transport,
-    private readonly clock: Clock,
-  ) {}
+    readonly clock: Clock,
+    private readonly log = new Log(clock),
+  ) {
+    this.serverClock = new ServerClock(clock);
+  }
 
   begin(credentials: Credentials): void {
     this.reset();
     this.adopt(credentials);
+  }
+
+  /** Records whose the tokens are, so that they are never restored for another user. */
+  identify(userId: string): void {
+    this.credentials.update({userId});
   }
 
   end(): void {
@@ -63,7 +76,7 @@ export class Session {
   }
 
   /** The time on the server's clock, which is the one footage is dated by. */
-  serverNow = (): number => this.clock.now() + this.clockOffset;
+  serverNow = (): number => this.serverClock.now();
 
   isOwn(url: string): boolean {
     const {serverUrl} = this;
@@ -80,23 +93,17 @@ export class Session {
       : {};
   }
 
-  /** Sends in this tick with the token at hand, and never replays. */
+  /** Sends in this tick with the token at hand, and never repeats a POST. */
   async sendNow(request: HttpRequest): Promise<HttpReply> {
-    const {generation} = this;
-    const bearer = this.authorize(request.url);
-    const reply = await this.transport({
-      ...request,
-      headers: {
-        ...(bearer.Authorization && NO_STORE),
-        ...request.headers,
-        ...bearer,
-      },
-    });
-    this.assertSame(generation);
-    if (bearer.Authorization) {
-      this.readClock(reply);
-    }
-    return reply;
+    const reply = await this.send(request);
+    // iOS drops every header on a redirect, even within the server's origin.
+    const lostToken =
+      reply.status === 401 &&
+      request.method !== 'POST' &&
+      reply.url !== request.url &&
+      this.isOwn(request.url) &&
+      this.isOwn(reply.url);
+    return lostToken ? this.send({...request, url: reply.url}) : reply;
   }
 
   /** An ordinary call: a 401 renews the token and tries once more. */
@@ -175,6 +182,18 @@ export class Session {
     await renewal.done;
   }
 
+  /** Runs the reading of a reply. A failure is logged, and a late result dropped. */
+  async reading<T>(call: Call, read: () => Promise<T>): Promise<T> {
+    const {generation} = this;
+    const value = await read().catch(error => {
+      const {kind, mismatch} = toProblem(error);
+      this.log.add(call, mismatch ? `${kind} in ${mismatch.field}` : kind);
+      throw error;
+    });
+    this.assertSame(generation);
+    return value;
+  }
+
   /** Keeps ordinary calls waiting, so that urgent ones find a free connection. */
   holdBack(): Cancel {
     let release: Cancel = () => {};
@@ -194,18 +213,39 @@ export class Session {
     return credentials;
   }
 
+  private async send(request: HttpRequest): Promise<HttpReply> {
+    const {generation} = this;
+    const bearer = this.authorize(request.url);
+    const reply = await this.transport({
+      ...request,
+      headers: {
+        ...(bearer.Authorization && request.method !== 'POST' && NO_STORE),
+        ...request.headers,
+        ...bearer,
+      },
+    });
+    this.assertSame(generation);
+    if (bearer.Authorization) {
+      this.serverClock.onReply(reply);
+    }
+    return reply;
+  }
+
   private newRenewal(): Renewal {
     return new Renewal(this.transport, this.clock, this.current, {
       renewed: credentials => {
         this.renewal = undefined;
-        this.adopt(credentials);
+        this.log.add('session', 'renewed');
+        this.adopt({...credentials, userId: this.current.userId});
       },
       refused: () => {
+        this.log.add('session', 'expired');
         this.hooks.expired();
         this.end();
       },
       failed: () => {
         this.renewal = undefined;
+        this.log.add('session', 'could not be renewed');
         this.renewAfter(backoffDelay(this.renewalFailures++));
       },
     });
@@ -228,16 +268,6 @@ export class Session {
     });
   }
 
-  private readClock(reply: HttpReply): void {
-    const serverTime = serverTimeOf(reply);
-    if (serverTime) {
-      const offset = serverTime + SECOND / 2 - this.clock.now();
-      if (Math.abs(offset - this.clockOffset) > CLOCK_TOLERANCE_MS) {
-        this.clockOffset = Math.abs(offset) > CLOCK_TOLERANCE_MS ? offset : 0;
-      }
-    }
-  }
-
   private assertSame(generation: number): void {
     if (generation !== this.generation) {
       throw new ProblemError('cancelled');
@@ -249,7 +279,8 @@ export class Session {
     this.renewal?.cancel();
     this.renewal = undefined;
     this.knownPaths = undefined;
-    this.clockOffset = 0;
+    this.lastLists.clear();
+    this.serverClock = new ServerClock(this.clock);
     this.cancelRenewalTimer?.();
   }
 }

@@ -17,6 +17,14 @@ const factoryState = () => ({
   locationWatches: 0,
   /** Whom the user signs in as on the provider's page, unless they close it. */
   ssoUser: 'employee' as string | null,
+  /** The provider's reason for refusing that user, if it does. */
+  ssoRefusal: null as string | null,
+  /** The cookies of the system's browser, which a private session neither reads nor keeps. */
+  browserCookies: new Map<string, string>(),
+  /** The system's words for a failed TLS handshake. */
+  tlsFailure: isAndroid
+    ? 'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.'
+    : 'The certificate for this server is invalid.',
   decoders: 16,
   /** How far a live picture is behind the clock. */
   liveLagMs: 3000,
@@ -25,6 +33,8 @@ const factoryState = () => ({
   awake: false,
   storage: new Map<string, string>(),
   keychain: new Map<string, {username: string; password: string}>(),
+  /** Picks the reads and writes that fail. The keychain's key is `keychain`. */
+  storageFails: (_access: 'read' | 'write', _key: string): boolean => false,
   files: new Map<string, Buffer>(),
   folders: new Set<string>(),
   notBackedUp: new Set<string>(),
@@ -33,6 +43,8 @@ const factoryState = () => ({
   onDownload: (): unknown => undefined,
   /** The files that were handed to the share sheet. */
   shared: [] as string[],
+  /** The texts that were handed to it. */
+  sharedTexts: [] as string[],
   /** What would have ended the process. */
   crashes: [] as string[],
 });
@@ -42,4 +54,10 @@ export const device = factoryState();
 
 export function resetDevice(): void {
   Object.assign(device, factoryState());
+}
+
+export function failIfBroken(access: 'read' | 'write', key: string): void {
+  if (device.storageFails(access, key)) {
+    throw new Error(`Could not ${access} ${key}`);
+  }
 }

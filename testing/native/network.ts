@@ -1,7 +1,7 @@
 import {Buffer} from 'node:buffer';
 import http from 'node:http';
 import {URL} from 'node:url';
-import {isAndroid} from './device';
+import {device} from './device';
 import {nativeTimer} from './timers';
 
 export interface Outgoing {
@@ -22,10 +22,6 @@ interface Receiver {
   end(error?: string): void;
 }
 
-const UNTRUSTED = isAndroid
-  ? 'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.'
-  : 'The certificate for this server is invalid.';
-
 /** Every request of every library, whether or not it was let out. */
 export const sent: {url: string; origin: string; token?: string}[] = [];
 /** The servers that the test runs. Nothing else is ever connected to. */
@@ -45,7 +41,9 @@ export function send(
   sent.push({url, origin, token});
   if (protocol === 'https:' || !reachable.has(origin)) {
     return nativeTimer(0, () =>
-      receiver.end(protocol === 'https:' ? UNTRUSTED : 'Failed to connect'),
+      receiver.end(
+        protocol === 'https:' ? device.tlsFailure : 'Failed to connect',
+      ),
     );
   }
 

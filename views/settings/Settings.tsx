@@ -6,14 +6,14 @@ import {SwitchRow} from '../../components/forms/SwitchRow';
 import {LayoutChoice} from '../../components/LayoutChoice';
 import {Screen} from '../../components/Screen';
 import {useText} from '../../helpers/text';
-import {selectAccount} from '../../store/account';
+import {selectAccount, selectOwner} from '../../store/account';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   defaultGridSizeChosen,
   savesMobileDataChosen,
-  selectDefaultGridSize,
   selectSavesMobileData,
 } from '../../store/preferences';
+import {selectDefaultGridSize} from '../../store/selectors';
 import {signOut} from '../../store/sessionThunks';
 import {DataUsage} from './DataUsage';
 import {messages} from './messages';
@@ -26,6 +26,7 @@ export const Settings: FC = () => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
   const account = useAppSelector(selectAccount);
+  const owner = useAppSelector(selectOwner);
   const defaultSize = useAppSelector(selectDefaultGridSize);
   const savesMobileData = useAppSelector(selectSavesMobileData);
   const [leaving, setLeaving] = useState(false);
@@ -49,7 +50,7 @@ export const Settings: FC = () => {
         <Group heading={say('layout')}>
           <LayoutChoice
             value={defaultSize}
-            onChange={size => dispatch(defaultGridSizeChosen(size))}
+            onChange={size => dispatch(defaultGridSizeChosen({owner, size}))}
           />
           <Paragraph quiet>{say('layoutNote')}</Paragraph>
         </Group>

@@ -1,5 +1,5 @@
 import type * as Library from 'react-native-keychain';
-import {device} from '../device';
+import {device, failIfBroken} from '../device';
 import {nativeDelay} from '../timers';
 
 const storage = 'KeystoreAESGCM_NoAuth' as Library.STORAGE_TYPE;
@@ -12,6 +12,7 @@ export const ACCESSIBLE = {
 export const getGenericPassword: typeof Library.getGenericPassword = async ({
   service = '',
 } = {}) => {
+  failIfBroken('read', 'keychain');
   const item = device.keychain.get(service);
   return item ? {...item, service, storage} : false;
 };
@@ -22,6 +23,7 @@ export const setGenericPassword: typeof Library.setGenericPassword = async (
   password,
   {service = ''} = {},
 ) => {
+  failIfBroken('write', 'keychain');
   device.keychain.delete(service);
   await nativeDelay();
   device.keychain.set(service, {username, password});
@@ -29,4 +31,7 @@ export const setGenericPassword: typeof Library.setGenericPassword = async (
 };
 
 export const resetGenericPassword: typeof Library.resetGenericPassword =
-  async ({service = ''} = {}) => device.keychain.delete(service);
+  async ({service = ''} = {}) => {
+    failIfBroken('write', 'keychain');
+    return device.keychain.delete(service);
+  };
