@@ -1,4 +1,3 @@
-import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
 import {HOUR} from './clock';
 
 /** An IANA name, or nothing for the phone's own zone. */
@@ -10,6 +9,8 @@ export interface WallClock {
   /** `14:02:11` */
   time: string;
 }
+
+const DAY = 24 * HOUR;
 
 const formats = new Map<Zone, Intl.DateTimeFormat>();
 
@@ -59,14 +60,46 @@ export function wallClock(at: number, zone: Zone): WallClock {
   return {day: iso.slice(0, 10), time: iso.slice(11, 19)};
 }
 
-/** The moment at which the clocks of `zone` show `time` (`22:00`) on `day`. */
-export function momentOf(day: string, time: string, zone: Zone): number {
-  const text = `${day}T${time}`;
-  return (zone ? fromZonedTime(text, zone) : new Date(text)).getTime();
+/** A clock time read as if it were UTC. */
+const wallOf = (day: string, time: string): number =>
+  Date.parse(`${day}T${time}Z`);
+
+/**
+ * The moments at which the clocks of `zone` show `time` (`22:00`) on `day`, in
+ * order. There is none in the hour that the clocks skip, and two in the hour
+ * that they repeat, where date-fns-tz would silently pick one.
+ */
+export function momentsOf(day: string, time: string, zone: Zone): number[] {
+  const wall = wallOf(day, time);
+  const candidates = [wall - DAY, wall + DAY].map(
+    near => wall - zoneOffset(near, zone),
+  );
+  return [...new Set(candidates)].filter(
+    at => at + zoneOffset(at, zone) === wall,
+  );
+}
+
+/** One of `momentsOf`. A time that the clocks skip moves forward with them. */
+export function momentOf(
+  day: string,
+  time: string,
+  zone: Zone,
+  repeat = 0,
+): number {
+  const wall = wallOf(day, time);
+  const moments = momentsOf(day, time, zone);
+  return moments[repeat] ?? moments[0] ?? wall - zoneOffset(wall - DAY, zone);
+}
+
+/** In the hour that the clocks repeat, 0 for the first time round and 1 for the second. */
+export function repeatOf(at: number, zone: Zone): number | undefined {
+  const {day, time} = wallClock(at, zone);
+  const [, second] = momentsOf(day, time, zone);
+  return second === undefined ? undefined : Number(at >= second);
 }
 
 export const shiftDay = (day: string, days: number): string =>
-  wallClock(Date.parse(day) + days * 24 * HOUR, 'UTC').day;
+  wallClock(Date.parse(day) + days * DAY, 'UTC').day;
 
 export const differsFromPhone = (at: number, zone: Zone): boolean =>
   zoneOffset(at, zone) !== zoneOffset(at, undefined);

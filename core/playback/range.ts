@@ -1,19 +1,35 @@
 import {HOUR, SECOND} from '../clock';
 import {limits} from '../limits';
 import type {Span} from '../model';
-import {momentOf, shiftDay, wallClock, type Zone} from '../zonedTime';
+import {
+  momentOf,
+  momentsOf,
+  repeatOf,
+  shiftDay,
+  wallClock,
+  type Zone,
+} from '../zonedTime';
 import {lengthOf} from './spans';
 
+export type Edge = keyof Span;
+export const EDGES: Edge[] = ['start', 'end'];
+
 /** A period as the form holds it, in the site's time. */
-export interface RangeDraft {
+export interface PeriodFields {
   day: string;
   start: string;
   end: string;
   endsNextDay: boolean;
+  /** Which time round each time means, where the clocks repeat it. */
+  repeats?: Partial<Record<Edge, number>>;
+  /** The shortcut that set the date, until the user sets it by hand. */
+  shortcut?: Span;
 }
 
-export type RangeFault =
+export type PeriodFault =
   | 'incomplete'
+  | 'startSkipped'
+  | 'endSkipped'
   | 'endBeforeStart'
   | 'tooLong'
   | 'startsInFuture'
@@ -24,15 +40,35 @@ const NIGHT = {start: '22:00', end: '06:00', endsNextDay: true};
 export const wholeSecond = (time: number): number =>
   Math.floor(time / SECOND) * SECOND;
 
-export function spanOfDraft(draft: RangeDraft, zone: Zone): Span {
-  const lastDay = draft.endsNextDay ? shiftDay(draft.day, 1) : draft.day;
-  return {
-    start: momentOf(draft.day, draft.start, zone),
-    end: momentOf(lastDay, draft.end, zone),
-  };
+/** How far `time` lies outside `span`. */
+export const distanceTo = ({start, end}: Span, time: number): number =>
+  Math.max(0, start - time, time - end);
+
+export const allUntil = (end: number): Span => ({start: 0, end});
+
+const isComplete = ({day, start, end}: PeriodFields): boolean =>
+  /^[12]\d{3}-/.test(day) && start !== '' && end !== '';
+
+const dayOf = (fields: PeriodFields, edge: Edge): string =>
+  edge === 'end' && fields.endsNextDay ? shiftDay(fields.day, 1) : fields.day;
+
+/** How often the site's clocks showed one of the form's times: once, unless they changed. */
+export const occurrences = (
+  fields: PeriodFields,
+  edge: Edge,
+  zone: Zone,
+): number =>
+  isComplete(fields)
+    ? momentsOf(dayOf(fields, edge), fields[edge], zone).length
+    : 1;
+
+export function spanOfFields(fields: PeriodFields, zone: Zone): Span {
+  const moment = (edge: Edge): number =>
+    momentOf(dayOf(fields, edge), fields[edge], zone, fields.repeats?.[edge]);
+  return {start: moment('start'), end: moment('end')};
 }
 
-export function draftOfSpan(span: Span, zone: Zone): RangeDraft {
+export function fieldsOfSpan(span: Span, zone: Zone): PeriodFields {
   const start = wallClock(span.start, zone);
   const end = wallClock(span.end, zone);
   return {
@@ -40,18 +76,56 @@ export function draftOfSpan(span: Span, zone: Zone): RangeDraft {
     start: start.time.slice(0, 5),
     end: end.time.slice(0, 5),
     endsNextDay: end.day !== start.day,
+    repeats: {start: repeatOf(span.start, zone), end: repeatOf(span.end, zone)},
   };
 }
 
-export function faultOfDraft(
-  draft: RangeDraft,
+/** Sets a time. After a shortcut, the date and the switch follow it within the same night. */
+export function withTime(
+  fields: PeriodFields,
+  edge: Edge,
+  time: string,
+  zone: Zone,
+): PeriodFields {
+  const edited = {...fields, [edge]: time};
+  const {shortcut} = fields;
+  if (!shortcut || !isComplete(edited)) {
+    return edited;
+  }
+  const first = wallClock(shortcut.start, zone).day;
+  const last = wallClock(shortcut.end, zone).day;
+  const nearestDay = (of: Edge): string => {
+    const distanceOn = (day: string): number =>
+      distanceTo(shortcut, momentOf(day, edited[of], zone));
+    return distanceOn(last) < distanceOn(first) ? last : first;
+  };
+  const day = nearestDay('start');
+  return {...edited, day, endsNextDay: nearestDay('end') > day};
+}
+
+/** Chooses a time round. The end follows the start's choice, so that it stays after it. */
+export const withRepeat = (
+  fields: PeriodFields,
+  edge: Edge,
+  repeat: number,
+): PeriodFields => ({
+  ...fields,
+  repeats: {...fields.repeats, end: repeat, [edge]: repeat},
+});
+
+export function faultOfFields(
+  fields: PeriodFields,
   zone: Zone,
   now: number,
-): RangeFault | undefined {
-  if (!/^[12]\d{3}-/.test(draft.day) || !draft.start || !draft.end) {
+): PeriodFault | undefined {
+  if (!isComplete(fields)) {
     return 'incomplete';
   }
-  const span = spanOfDraft(draft, zone);
+  const skipped = EDGES.find(edge => !occurrences(fields, edge, zone));
+  if (skipped) {
+    return `${skipped}Skipped`;
+  }
+  const span = spanOfFields(fields, zone);
   if (span.end <= span.start) {
     return 'endBeforeStart';
   }
@@ -76,5 +150,7 @@ export const lastHour = (now: number): Span => ({
 
 export function lastNight(now: number, zone: Zone): Span {
   const day = shiftDay(wallClock(now, zone).day, -1);
-  return untilNow(spanOfDraft({day, ...NIGHT}, zone), now);
+  return untilNow(spanOfFields({day, ...NIGHT}, zone), now);
 }
+
+export const draftOfSpan = fieldsOfSpan;

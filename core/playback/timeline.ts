@@ -1,11 +1,15 @@
 import {HOUR, MINUTE, SECOND} from '../clock';
 import type {Span} from '../model';
 import {type Zone, zoneOffset} from '../zonedTime';
-import {clamp, fitInside, indexFrom, lengthOf} from './spans';
+import {distanceTo, type Edge} from './range';
+import {clamp, fitInside, holds, indexFrom, lengthOf} from './spans';
 
-export interface Bar {
+interface Extent {
   left: number;
   width: number;
+}
+
+export interface Bar extends Extent {
   /** It stands for several recordings, whose gaps are too thin to draw. */
   patchy: boolean;
 }
@@ -14,6 +18,8 @@ const NARROWEST_VIEW_MS = 20 * SECOND;
 const THINNEST_BAR = 2;
 /** Recordings that begin within this many dp of a bar's start share it. */
 const CROWDED = 8;
+/** Half of the smallest touch area, in dp. */
+const REACH = 22;
 const TICK_STEPS = [
   ...[1, 5, 10, 30].map(n => n * SECOND),
   ...[1, 2, 5, 10, 15, 30].map(n => n * MINUTE),
@@ -25,6 +31,44 @@ export const xOf = (time: number, view: Span, width: number): number =>
 
 export const timeAt = (x: number, view: Span, width: number): number =>
   Math.round(view.start + clamp(x / width, 0, 1) * lengthOf(view));
+
+/**
+ * Where a tap at `time` leads. In a gap of every lane, a nearby recording that
+ * is too narrow for a finger takes the tap.
+ */
+export function tapTarget(
+  time: number,
+  lanes: Span[][],
+  view: Span,
+  width: number,
+): number {
+  const reachMs = (REACH / width) * lengthOf(view);
+  const neighbours = lanes.flatMap(spans => {
+    const next = indexFrom(spans, time);
+    return spans.slice(Math.max(0, next - 1), next + 1);
+  });
+  if (neighbours.some(span => holds(span, time))) {
+    return time;
+  }
+  const distance = (span: Span): number => distanceTo(span, time);
+  const [nearest] = neighbours
+    .filter(span => lengthOf(span) < 2 * reachMs && distance(span) <= reachMs)
+    .sort((a, b) => distance(a) - distance(b));
+  return nearest?.start ?? time;
+}
+
+/** The edge of `clip` that a finger at `x` takes hold of, if one is within its reach. */
+export function edgeAt(
+  x: number,
+  clip: Span,
+  view: Span,
+  width: number,
+): Edge | undefined {
+  const distance = (edge: Edge): number =>
+    Math.abs(xOf(clip[edge], view, width) - x);
+  const nearer = distance('start') < distance('end') ? 'start' : 'end';
+  return distance(nearer) <= REACH ? nearer : undefined;
+}
 
 /** What to draw of one lane. The work follows `width`, not the number of spans. */
 export function barsOf(spans: Span[], view: Span, width: number): Bar[] {
@@ -53,13 +97,15 @@ export function barsOf(spans: Span[], view: Span, width: number): Bar[] {
   return bars;
 }
 
-/** The stretches between bars. */
-export function gapsOf(bars: Bar[], width: number): Omit<Bar, 'patchy'>[] {
-  const edges = [0, ...bars.map(bar => bar.left + bar.width)];
-  return edges.map((left, index) => ({
-    left,
-    width: (bars[index]?.left ?? width) - left,
-  }));
+/** The parts of `within` that no bar covers. */
+export function gapsOf(bars: Extent[], within: Extent): Extent[] {
+  const right = within.left + within.width;
+  return [within.left, ...bars.map(bar => bar.left + bar.width)]
+    .map((edge, index) => {
+      const left = Math.max(edge, within.left);
+      return {left, width: Math.min(bars[index]?.left ?? right, right) - left};
+    })
+    .filter(({width}) => width > 0);
 }
 
 /** Magnifies by `factor`, keeping `anchor` where it is on screen. */

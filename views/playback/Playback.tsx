@@ -31,7 +31,9 @@ export const Playback: FC = () => {
     obstacle = <Notice text={say('noCameras')} />;
   }
 
-  return (
-    <Screen title={say('title')}>{obstacle ?? <Search key={siteId} />}</Screen>
+  return obstacle ? (
+    <Screen title={say('title')}>{obstacle}</Screen>
+  ) : (
+    <Search key={siteId} />
   );
 };

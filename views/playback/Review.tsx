@@ -1,135 +1,166 @@
-import {type FC, type PropsWithChildren, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import type {Camera, Listing, Span} from '../../core/model';
-import {suggestedClip} from '../../core/playback/clip';
-import {FULL_WIDTH} from '../../core/stream/playlist';
-import {
-  arrangeAround,
-  arrangeTiles,
-  CAMERA_ASPECT,
-  type Size,
-} from '../../core/tiling';
-import {useValue} from '../../helpers/services';
-import {useSize} from '../../helpers/useSize';
-import {ClipDialog} from './ClipDialog';
-import {Controls} from './Controls';
-import {Evidence} from './Evidence';
+import {type FC, useState} from 'react';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import type {ListLoader} from '../../core/playback/listLoader';
+import {TimelineView} from '../../core/playback/timelineView';
+import {useServices, useValue} from '../../helpers/services';
+import {useText} from '../../helpers/text';
+import {AlwaysDark} from '../../helpers/theme';
+import {useSideways} from '../../helpers/useSideways';
+import {ClipButtons, ClipFault} from './clip/ClipButtons';
+import {ClipLengths, ClipMarks} from './clip/ClipControls';
+import {useClipEditor} from './clip/useClipEditor';
+import {Actions, RightsNote} from './controls/Actions';
+import {ControlPanel} from './controls/ControlPanel';
+import {GoToTime} from './controls/GoToTime';
+import {CornerClock, PlayClock} from './controls/PlayClock';
+import {Speeds} from './controls/Speeds';
+import {Transport} from './controls/Transport';
+import {FindChange} from './find-change/FindChange';
+import {ListWarnings} from './ListStatus';
+import {messages} from './messages';
 import {Stage} from './Stage';
 import {Timeline} from './timeline/Timeline';
+import {ZoomButtons} from './timeline/ZoomButtons';
+import {type Lane, namesOf} from './useLanes';
+import {usePeriodHeading} from './usePeriodHeading';
 import {usePlaybackSync} from './usePlaybackSync';
-
-const styles = StyleSheet.create({
-  fill: {flex: 1},
-  row: {flexDirection: 'row'},
-});
-
-const SIDE_WIDTH = 340;
+import {useStage} from './useStage';
 
 interface Props {
-  cameras: Camera[];
-  recordings: Listing<Span>[];
-  range: Span;
+  lanes: Lane[];
+  loader: ListLoader;
   startAt: number;
+  /** The bars do not fade while a dialog lies over them. */
+  underDialog: boolean;
+  onChoosePeriod(): void;
+  onChooseCameras(): void;
 }
 
-/** Upright, it is `rows` full-width pictures high, where there is room. */
-function stageSize({width, height}: Size, rows: number): Size {
-  if (width > height) {
-    return {width: width - SIDE_WIDTH, height};
-  }
-  return {width, height: Math.min((width / CAMERA_ASPECT) * rows, height / 2)};
-}
-
-const Desk: FC<PropsWithChildren<Props & {size: Size}>> = ({
-  cameras,
-  recordings,
-  range,
+/** The footage that a search found, with the timeline and the controls. */
+export const Review: FC<Props> = ({
+  lanes,
+  loader,
   startAt,
-  size,
-  children,
+  underDialog,
+  onChoosePeriod,
+  onChooseCameras,
 }) => {
-  const [selected, setSelected] = useState(0);
-  const [enlarged, setEnlarged] = useState(false);
-  const [clip, setClip] = useState<Span>();
-  const stage = stageSize(
-    size,
-    enlarged ? 4 / 3 : cameras.length === 2 ? 2 : 1,
-  );
-  const frames = enlarged
-    ? arrangeAround(selected, cameras.length, stage)
-    : arrangeTiles(cameras.length, stage);
-  const sharp = enlarged || cameras.length === 1 ? selected : undefined;
+  const say = useText(messages);
+  const {serverNow} = useServices().session;
+  const sideways = useSideways();
+  const {period} = loader;
+  const [task, setTask] = useState<'findChange' | 'goToTime'>();
+  const [view] = useState(() => new TimelineView(period, serverNow));
+  const layout = useStage(lanes);
+  const {selected} = layout;
   const playback = usePlaybackSync({
-    cameras: cameras.map(({id}, index) => ({
-      id,
-      list: {
-        files: recordings[index]?.items ?? [],
-        covered: [{start: 0, end: Number.MAX_SAFE_INTEGER}],
-      },
-      minWidth: index === sharp ? FULL_WIDTH : (frames[index]?.width ?? 0),
-    })),
+    cameras: layout.cameras,
     startAt,
-    covered: false,
-    loadList: () => {},
+    covered: task === 'findChange',
+    loadList: loader.loadAt,
   });
-  const camera = cameras[selected];
-  const lane = useValue(playback.cameras)[selected];
+  const {playing} = useValue(playback.state);
+  const [clip, beginClip] = useClipEditor({playback, view, lanes, selected});
+  const periodHeading = usePeriodHeading(period, onChoosePeriod);
 
-  const tap = (index: number): void => {
-    if (cameras.length > 1) {
-      setEnlarged(!(enlarged && index === selected));
-      setSelected(index);
-    } else {
-      playback.toggle();
-    }
+  const endTask = (): void => setTask(undefined);
+  const goTo = (time: number): void => {
+    playback.seek(time);
+    endTask();
   };
 
-  return (
-    <View style={[styles.fill, size.width > size.height && styles.row]}>
-      <Stage
-        playback={playback}
-        cameras={cameras}
-        size={stage}
-        frames={frames}
-        selected={selected}
-        onTap={tap}
-      />
-      <ScrollView style={styles.fill}>
-        <Timeline
-          range={range}
-          playback={playback}
-          cameras={cameras}
-          recordings={recordings}
+  if (task === 'findChange') {
+    return (
+      <AlwaysDark>
+        <FindChange
+          lane={selected}
+          loader={loader}
+          onClose={endTask}
+          onPlay={time => {
+            goTo(time);
+            playback.play();
+          }}
         />
-        <Controls playback={playback} />
-        {camera && lane && (
-          <Evidence
-            camera={camera}
-            lane={lane}
-            onClip={() => setClip(suggestedClip(range, playback.time.get()))}
-          />
-        )}
-        {children}
-      </ScrollView>
-      {clip && camera && (
-        <ClipDialog
-          camera={camera}
-          recordings={recordings[selected]?.items ?? []}
-          range={range}
-          clip={clip}
-          onChange={setClip}
+      </AlwaysDark>
+    );
+  }
+
+  const buttons = clip ? (
+    <ClipButtons clip={clip} inTopBar={sideways} />
+  ) : (
+    <Actions
+      playback={playback}
+      camera={selected.camera}
+      inTopBar={sideways}
+      onFindChange={() => setTask('findChange')}
+      onClip={beginClip}
+    />
+  );
+
+  const actions = (
+    <>
+      {!clip && (
+        <Button
+          label={say('chosenCameras', {names: namesOf(lanes)})}
+          text={say('cameras')}
+          onPress={onChooseCameras}
         />
       )}
-    </View>
+      {sideways && buttons}
+    </>
   );
-};
 
-/** The pictures, the timeline and the controls, with the search form beneath them. */
-export const Review: FC<PropsWithChildren<Props>> = props => {
-  const [size, onLayout] = useSize();
+  const footer = (
+    <ControlPanel
+      warnings={<ListWarnings lanes={lanes} onRetry={loader.retry} />}
+      clock={
+        <PlayClock playback={playback} onPress={() => setTask('goToTime')} />
+      }
+      zoom={<ZoomButtons playback={playback} view={view} />}
+      timeline={
+        <Timeline
+          playback={playback}
+          view={view}
+          loader={loader}
+          lanes={lanes}
+          selected={selected}
+          clip={clip}
+        />
+      }
+      transport={
+        clip ? (
+          <ClipMarks playback={playback} clip={clip} />
+        ) : (
+          <Transport playback={playback} framesOf={selected.camera.id} />
+        )
+      }
+      options={
+        clip ? <ClipLengths clip={clip} /> : <Speeds playback={playback} />
+      }>
+      {clip ? <ClipFault clip={clip} /> : <RightsNote />}
+      {!sideways && buttons}
+    </ControlPanel>
+  );
+
   return (
-    <View style={styles.fill} onLayout={onLayout}>
-      {size && <Desk {...props} size={size} />}
-    </View>
+    <>
+      <AlwaysDark>
+        <Screen
+          {...(clip?.heading ?? periodHeading)}
+          dark
+          bars={
+            playing && !task && !clip && !underDialog ? 'fading' : 'overlay'
+          }
+          actions={actions}
+          pinned={<CornerClock playback={playback} />}
+          footer={footer}>
+          <Stage playback={playback} lanes={lanes} layout={layout} />
+        </Screen>
+      </AlwaysDark>
+      {task === 'goToTime' && (
+        <GoToTime period={period} onGo={goTo} onCancel={endTask} />
+      )}
+    </>
   );
 };

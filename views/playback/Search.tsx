@@ -1,135 +1,132 @@
-import {skipToken} from '@reduxjs/toolkit/query';
-import {type FC, useEffect, useMemo, useRef, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {Notice} from '../../components/Notice';
-import {ListProblems, Pending} from '../../components/LoadStatus';
+import {type FC, useEffect, useMemo, useState} from 'react';
+import {Screen} from '../../components/Screen';
 import {SECOND} from '../../core/clock';
-import type {Span} from '../../core/model';
-import {
-  draftOfSpan,
-  lastHour,
-  type RangeDraft,
-} from '../../core/playback/range';
+import type {Camera, Span} from '../../core/model';
+import {ListLoader} from '../../core/playback/listLoader';
+import {fieldsOfSpan, lastHour} from '../../core/playback/range';
 import {useServices} from '../../helpers/services';
 import {useText} from '../../helpers/text';
 import {useLatest} from '../../helpers/useLatest';
-import {useRetry} from '../../helpers/useRetry';
 import {useAppSelector} from '../../store/hooks';
 import {selectSiteCameras, selectVisibleCameras} from '../../store/selectors';
-import {problemOf, serverData} from '../../store/serverData';
 import {selectPlaybackRequest, selectZone} from '../../store/view';
-import {CameraChooser} from './CameraChooser';
+import {fetchRecordings} from '../../vms/catalog';
+import {SearchOutcome} from './ListStatus';
 import {messages} from './messages';
 import {Review} from './Review';
-import {SearchForm} from './SearchForm';
+import {CameraChooser} from './search/CameraChooser';
+import {PeriodDialog} from './search/PeriodDialog';
+import {SearchPage} from './search/SearchPage';
+import {namesOf, useLanes} from './useLanes';
 
-const styles = StyleSheet.create({
-  page: {width: '100%', maxWidth: 560, alignSelf: 'center'},
-  outcome: {minHeight: 120},
-});
+const OPEN_BEFORE_END_MS = 30 * SECOND;
 
-const OPEN_BEFORE_NOW_MS = 30 * SECOND;
+interface Query {
+  /** It counts the searches, so that each one starts afresh. */
+  serial: number;
+  loader: ListLoader;
+  startAt: number;
+}
 
-/** What to play, and how the search for it went. */
+/** The chosen cameras that the site still has, or else its first visible one. */
+function useChosenCameras(ids: string[] | undefined): Camera[] {
+  const siteCameras = useAppSelector(selectSiteCameras);
+  const first = useAppSelector(
+    state => selectVisibleCameras(state)[0] ?? siteCameras[0],
+  );
+  return useMemo(() => {
+    const chosen = (ids ?? []).flatMap(
+      id => siteCameras.find(camera => camera.id === id) ?? [],
+    );
+    return chosen.length || !first ? chosen : [first];
+  }, [ids, siteCameras, first]);
+}
+
+/** What to play: the form until a search finds footage, and then the footage. */
 export const Search: FC = () => {
   const say = useText(messages);
   const {session} = useServices();
   const zone = useAppSelector(selectZone);
   const siteCameras = useAppSelector(selectSiteCameras);
-  const firstId = useAppSelector(
-    state => (selectVisibleCameras(state)[0] ?? siteCameras[0])?.id,
-  );
   const request = useAppSelector(selectPlaybackRequest);
   const [chosenIds, setChosenIds] = useState<string[]>();
-  const [choosing, setChoosing] = useState(false);
-  const [draft, setDraft] = useState<RangeDraft>(() =>
-    draftOfSpan(lastHour(session.serverNow()), zone),
+  const [dialog, setDialog] = useState<'cameras' | 'period'>();
+  const [fields, setFields] = useState(() =>
+    fieldsOfSpan(lastHour(session.serverNow()), zone),
   );
-  const [range, setRange] = useState<Span>();
-  /** Outlives a change of cameras, so that the place and the speed do too. */
-  const bookmark = useRef(0);
-
-  const cameras = useMemo(() => {
-    const chosen = (chosenIds ?? []).flatMap(
-      id => siteCameras.find(camera => camera.id === id) ?? [],
-    );
-    return chosen.length
-      ? chosen
-      : siteCameras.filter(({id}) => id === firstId);
-  }, [chosenIds, siteCameras, firstId]);
+  const [query, setQuery] = useState<Query>();
+  const cameras = useChosenCameras(chosenIds);
   const cameraIds = cameras.map(({id}) => id);
-  const {
-    currentData: lanes,
-    error,
-    refetch,
-  } = serverData.useRecordingsQuery(range ? {cameraIds, range} : skipToken);
-  useRetry(error, refetch);
+  const lanes = useLanes(cameras, query?.loader);
 
-  const show = (next: Span, time = next.start): void => {
-    bookmark.current = time;
-    setChosenIds(ids => ids ?? cameraIds);
-    setDraft(draftOfSpan(next, zone));
-    setRange(next);
-    if (next.start === range?.start && next.end === range.end && !found) {
-      refetch();
-    }
+  const closeDialog = (): void => setDialog(undefined);
+
+  const show = (
+    period: Span,
+    startAt = period.start,
+    ids = cameraIds,
+  ): void => {
+    const loader = new ListLoader(period, {
+      now: session.serverNow,
+      fetch: (cameraId, range) => fetchRecordings(session, cameraId, range),
+    });
+    // The requests leave before the screen is drawn again.
+    ids.forEach(id => loader.cover(id, period));
+    setChosenIds(ids);
+    setQuery(last => ({serial: (last?.serial ?? 0) + 1, loader, startAt}));
+    closeDialog();
   };
 
-  const latestShow = useLatest(show);
+  const open = useLatest((cameraId: string, at = Infinity): void => {
+    const now = session.serverNow();
+    const shortcut = lastHour(Math.min(now, at + OPEN_BEFORE_END_MS));
+    setFields({...fieldsOfSpan(shortcut, zone), shortcut});
+    show(shortcut, at < now ? at : shortcut.end - OPEN_BEFORE_END_MS, [
+      cameraId,
+    ]);
+  });
   useEffect(() => {
     if (request) {
-      const hour = lastHour(session.serverNow());
-      setChosenIds([request.cameraId]);
-      latestShow.current(hour, hour.end - OPEN_BEFORE_NOW_MS);
+      open.current(request.cameraId, request.at);
     }
-  }, [request, session, latestShow]);
+  }, [request, open]);
 
-  const found = range && lanes?.some(({items}) => items.length > 0);
-  const skipped = lanes?.reduce((sum, lane) => sum + lane.skipped, 0) ?? 0;
-  const form = (
-    <SearchForm
-      cameras={cameras}
-      draft={draft}
-      onDraft={setDraft}
-      onChooseCameras={() => setChoosing(true)}
-      onShow={show}
-    />
-  );
-
+  const form = {fields, onChange: setFields, onShow: show};
   return (
     <>
-      <ListProblems problem={undefined} skipped={skipped} onRetry={refetch} />
-      {found && lanes ? (
+      {query?.loader.hasFootage ? (
         <Review
-          key={`${cameraIds} ${range.start} ${range.end}`}
-          cameras={cameras}
-          recordings={lanes}
-          range={range}
-          startAt={bookmark.current}>
-          {form}
-        </Review>
+          key={query.serial}
+          lanes={lanes}
+          loader={query.loader}
+          startAt={query.startAt}
+          underDialog={dialog !== undefined}
+          onChoosePeriod={() => setDialog('period')}
+          onChooseCameras={() => setDialog('cameras')}
+        />
       ) : (
-        <ScrollView contentContainerStyle={styles.page}>
-          {range && (
-            <View style={styles.outcome}>
-              {lanes && !error ? (
-                <Notice text={say('empty')} />
-              ) : (
-                <Pending problem={problemOf(error)} onRetry={refetch} />
-              )}
-            </View>
-          )}
-          {form}
-        </ScrollView>
+        <Screen title={say('title')}>
+          <SearchPage
+            {...form}
+            cameraNames={namesOf(lanes)}
+            outcome={
+              query && (
+                <SearchOutcome lanes={lanes} onRetry={query.loader.retry} />
+              )
+            }
+            onChooseCameras={() => setDialog('cameras')}
+          />
+        </Screen>
       )}
-      {choosing && (
+      {dialog === 'period' && <PeriodDialog {...form} onCancel={closeDialog} />}
+      {dialog === 'cameras' && (
         <CameraChooser
           cameras={siteCameras}
           initialIds={cameraIds}
-          onCancel={() => setChoosing(false)}
+          onCancel={closeDialog}
           onDone={ids => {
             setChosenIds(ids);
-            setChoosing(false);
+            closeDialog();
           }}
         />
       )}

@@ -1,59 +1,61 @@
 import {type FC, useState} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import {useBars} from '../../components/bars/barsContext';
 import {FlashIcon} from '../../components/video/FlashIcon';
-import type {Camera} from '../../core/model';
 import type {PlaybackSync} from '../../core/playback/playbackSync';
-import type {Frame, Size} from '../../core/tiling';
 import {timeText} from '../../helpers/format';
 import {useValue} from '../../helpers/services';
 import {useText} from '../../helpers/text';
 import {chrome} from '../../helpers/theme';
+import {useSideways} from '../../helpers/useSideways';
 import {useAppSelector} from '../../store/hooks';
 import {selectZone} from '../../store/view';
-import {PlaybackTile} from './PlaybackTile';
 import {messages} from './messages';
+import {PlaybackTile} from './PlaybackTile';
+import type {Lane} from './useLanes';
+import type {StageLayout} from './useStage';
 
 const styles = StyleSheet.create({
-  stage: {backgroundColor: chrome.black},
-  strip: {
+  stage: {flex: 1, overflow: 'hidden'},
+  notice: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
+    alignSelf: 'center',
     paddingVertical: 3,
     paddingHorizontal: 8,
     color: chrome.white,
     fontSize: 13,
-    backgroundColor: chrome.strip,
+    backgroundColor: chrome.toast,
     pointerEvents: 'none',
   },
 });
 
 interface Props {
   playback: PlaybackSync;
-  cameras: Camera[];
-  size: Size;
-  frames: Frame[];
-  selected: number;
-  onTap(index: number): void;
+  lanes: Lane[];
+  layout: StageLayout;
 }
 
-export const Stage: FC<Props> = ({
-  playback,
-  cameras,
-  size,
-  frames,
-  selected,
-  onTap,
-}) => {
+/** The pictures, which take all the room that the controls leave. */
+export const Stage: FC<Props> = ({playback, lanes, layout}) => {
   const say = useText(messages);
   const zone = useAppSelector(selectZone);
-  const {playing, skipped, atEnd: ended} = useValue(playback.state);
-  const lanes = useValue(playback.cameras);
-  const [hasPaused, setHasPaused] = useState(false);
-  if (!playing && !hasPaused) {
-    setHasPaused(true);
-  }
+  const bars = useBars();
+  const sideways = useSideways();
+  const players = useValue(playback.cameras);
+  const {skipped, atEnd} = useValue(playback.state);
+  const [flash, setFlash] = useState<{count: number; playing: boolean}>();
+
+  const tap = (cameraId: string): void => {
+    if (lanes.length > 1) {
+      layout.choose(cameraId);
+    } else if (sideways) {
+      bars.toggle();
+    } else {
+      playback.toggle();
+      const {playing} = playback.state.get();
+      setFlash(last => ({count: (last?.count ?? 0) + 1, playing}));
+    }
+  };
 
   const skipText =
     skipped &&
@@ -61,36 +63,40 @@ export const Stage: FC<Props> = ({
       from: timeText(skipped.start, zone),
       to: timeText(skipped.end, zone),
     });
-  const notice = ended ? say('ended') : skipText;
+  const notice = atEnd ? say('atEnd') : skipText;
 
   return (
-    <View style={[styles.stage, size]}>
+    <View style={styles.stage} onLayout={layout.onLayout}>
       {lanes.map((lane, index) => {
-        const [camera, frame] = [cameras[index], frames[index]];
+        const {id, name} = lane.camera;
+        const player = players.find(other => other.id === id);
+        const frame = layout.frames[index];
         return (
-          camera &&
+          player &&
           frame && (
             <PlaybackTile
-              key={camera.id}
-              camera={lane}
-              zoomable
-              nameTop={0}
-              name={camera.name}
+              key={id}
+              camera={player}
+              name={name}
               frame={frame}
-              marked={cameras.length > 1 && index === selected}
-              onPress={() => onTap(index)}
+              marked={lanes.length > 1 && lane === layout.selected}
+              zoomable={index === layout.large}
+              nameTop={Math.max(0, bars.covered.top - frame.top)}
+              onPress={() => tap(id)}
             />
           )
         );
       })}
-      {hasPaused && (
+      {flash && (
         <FlashIcon
-          key={String(playing)}
-          icon={playing ? 'caret-right' : 'pause'}
+          key={flash.count}
+          icon={flash.playing ? 'caret-right' : 'pause'}
         />
       )}
       {notice && (
-        <Text role="status" style={styles.strip}>
+        <Text
+          role="status"
+          style={[styles.notice, {bottom: bars.covered.bottom}]}>
           {notice}
         </Text>
       )}

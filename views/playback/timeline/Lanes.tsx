@@ -1,23 +1,26 @@
-import {memo} from 'react';
+import {type FC, memo} from 'react';
 import {Text, View} from 'react-native';
-import type {Camera, Listing, Span} from '../../../core/model';
+import type {Span} from '../../../core/model';
 import {barsOf, gapsOf, ticksOf, xOf} from '../../../core/playback/timeline';
-import type {Zone} from '../../../core/zonedTime';
 import {timeText} from '../../../helpers/format';
 import {useText} from '../../../helpers/text';
-import {themed} from '../../../helpers/theme';
+import {chrome, themed} from '../../../helpers/theme';
+import {useAppSelector} from '../../../store/hooks';
+import {selectZone} from '../../../store/view';
 import {messages} from '../messages';
+import type {Lane} from '../useLanes';
+import {LANE_GAP, RULER_HEIGHT} from './metrics';
 
-const TICK_WIDTH = 64;
-const ROOM_FOR_GAP_LABEL = 76;
+const TICK_WIDTH = 56;
+const ROOM_FOR_GAP_LABEL = {width: 76, height: 12};
 
 const useLook = themed(theme => ({
-  lanes: {pointerEvents: 'none', userSelect: 'none', gap: 2},
-  ruler: {height: 20, overflow: 'hidden'},
+  lanes: {pointerEvents: 'none', userSelect: 'none', gap: LANE_GAP},
+  ruler: {height: RULER_HEIGHT, overflow: 'hidden'},
   tick: {
     position: 'absolute',
     bottom: 0,
-    height: 18,
+    height: 16,
     width: TICK_WIDTH,
     paddingLeft: 3,
     borderLeftWidth: 1,
@@ -25,78 +28,100 @@ const useLook = themed(theme => ({
     color: theme.quietText,
     fontSize: 11,
   },
-  name: {color: theme.quietText, fontSize: 11},
-  track: {height: 16, backgroundColor: theme.gap},
-  alone: {height: 30},
+  lane: {backgroundColor: chrome.well},
   piece: {position: 'absolute', top: 0, bottom: 0, justifyContent: 'center'},
+  listed: {backgroundColor: theme.gap},
   recorded: {backgroundColor: theme.recorded},
   patchy: {top: '25%', bottom: '25%'},
-  gap: {color: theme.text, fontSize: 11, textAlign: 'center'},
+  gap: {color: theme.text, fontSize: 11, lineHeight: 13, textAlign: 'center'},
 }));
 
-interface Props {
-  cameras: Camera[];
-  recordings: Listing<Span>[];
+interface Scale {
   view: Span;
   width: number;
-  zone: Zone;
 }
 
-/** The ruler and a lane a camera. A thinner bar is a run of recordings with small gaps. */
-export const Lanes = memo(({cameras, recordings, view, width, zone}: Props) => {
+const Ruler: FC<Scale> = ({view, width}) => {
   const styles = useLook();
-  const say = useText(messages);
+  const zone = useAppSelector(selectZone);
   const {times, withSeconds} = ticksOf(view, width / TICK_WIDTH, zone);
-  const alone = cameras.length === 1;
-
+  const lastLeft = width - TICK_WIDTH * (withSeconds ? 0.9 : 0.6);
   return (
-    <View style={styles.lanes}>
-      <View style={styles.ruler}>
-        {times
-          .filter(at => xOf(at, view, width) < width - TICK_WIDTH / 2)
-          .map(at => (
-            <Text
-              key={at}
-              allowFontScaling={false}
-              style={[styles.tick, {left: xOf(at, view, width)}]}>
-              {timeText(at, zone).slice(0, withSeconds ? 8 : 5)}
-            </Text>
-          ))}
-      </View>
-      {cameras.map(({id, name}, lane) => {
-        const bars = barsOf(recordings[lane]?.items ?? [], view, width);
-        return (
-          <View key={id}>
-            {!alone && (
-              <Text numberOfLines={1} style={styles.name}>
-                {name}
-              </Text>
-            )}
-            <View style={[styles.track, alone && styles.alone]}>
-              {bars.map(({patchy, ...place}, index) => (
-                <View
-                  key={index}
-                  style={[
-                    styles.piece,
-                    styles.recorded,
-                    patchy && styles.patchy,
-                    place,
-                  ]}
-                />
-              ))}
-              {gapsOf(bars, width)
-                .filter(gap => gap.width >= ROOM_FOR_GAP_LABEL)
-                .map(place => (
-                  <View key={place.left} style={[styles.piece, place]}>
-                    <Text allowFontScaling={false} style={styles.gap}>
-                      {say('gap')}
-                    </Text>
-                  </View>
-                ))}
-            </View>
-          </View>
-        );
-      })}
+    <View style={styles.ruler}>
+      {times
+        .filter(at => xOf(at, view, width) < lastLeft)
+        .map(at => (
+          <Text
+            key={at}
+            allowFontScaling={false}
+            style={[styles.tick, {left: xOf(at, view, width)}]}>
+            {timeText(at, zone).slice(0, withSeconds ? 8 : 5)}
+          </Text>
+        ))}
     </View>
   );
-});
+};
+
+/** Only what the server has listed can be a gap. A thinner bar is a run of recordings with small gaps. */
+const LaneRow: FC<Scale & {lane: Lane; height: number}> = ({
+  lane,
+  view,
+  width,
+  height,
+}) => {
+  const styles = useLook();
+  const say = useText(messages);
+  const bars = barsOf(lane.recordings, view, width);
+  const listed = barsOf(lane.list.covered, view, width);
+  const labelled = listed
+    .flatMap(stretch => gapsOf(bars, stretch))
+    .filter(
+      gap =>
+        gap.width >= ROOM_FOR_GAP_LABEL.width &&
+        height >= ROOM_FOR_GAP_LABEL.height,
+    );
+  return (
+    <View style={[styles.lane, {height}]}>
+      {listed.map((bar, index) => (
+        <View
+          key={index}
+          style={[
+            styles.piece,
+            styles.listed,
+            {left: bar.left, width: bar.width},
+          ]}
+        />
+      ))}
+      {bars.map(({patchy, ...place}, index) => (
+        <View
+          key={index}
+          style={[
+            styles.piece,
+            styles.recorded,
+            patchy && styles.patchy,
+            place,
+          ]}
+        />
+      ))}
+      {labelled.map(place => (
+        <View key={place.left} style={[styles.piece, place]}>
+          <Text allowFontScaling={false} style={styles.gap}>
+            {say('gap')}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+/** The ruler, and a lane for each camera. */
+export const Lanes = memo(
+  ({lanes, height, ...scale}: Scale & {lanes: Lane[]; height: number}) => (
+    <View style={useLook().lanes}>
+      <Ruler {...scale} />
+      {lanes.map(lane => (
+        <LaneRow key={lane.camera.id} {...scale} lane={lane} height={height} />
+      ))}
+    </View>
+  ),
+);

@@ -1,110 +1,81 @@
-import {type FC, useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {IconButton} from '../../../components/icons/IconButton';
-import type {Camera, Listing, Span} from '../../../core/model';
-import type {PlaybackSync} from '../../../core/playback/playbackSync';
-import {lengthOf} from '../../../core/playback/spans';
-import {
-  canZoomIn,
-  centreView,
-  followView,
-  zoomView,
-} from '../../../core/playback/timeline';
-import {useText} from '../../../helpers/text';
-import {useTheme} from '../../../helpers/theme';
+import {type FC, useEffect, useMemo} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import type {ListLoader} from '../../../core/playback/listLoader';
+import {untilNow} from '../../../core/playback/range';
+import {useServices, useValue} from '../../../helpers/services';
+import {chrome} from '../../../helpers/theme';
+import {useSideways} from '../../../helpers/useSideways';
 import {useSize} from '../../../helpers/useSize';
-import {useAppSelector} from '../../../store/hooks';
-import {selectZone} from '../../../store/view';
-import {messages} from '../messages';
+import type {Lane} from '../useLanes';
 import {Lanes} from './Lanes';
-import {PlayClock} from './PlayClock';
+import {LANE_GAP, laneHeight, RULER_HEIGHT} from './metrics';
 import {Track} from './Track';
+import type {TrackProps} from './useTrackGesture';
+
+/** On a sideways screen lower than this, the lanes are thin and have no names. */
+const LOW_SCREEN = 500;
 
 const styles = StyleSheet.create({
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 16,
-    paddingRight: 4,
-  },
-  body: {minHeight: 1, marginHorizontal: 16},
+  timeline: {flexDirection: 'row', marginHorizontal: 16},
+  names: {maxWidth: '22%', marginTop: RULER_HEIGHT, marginRight: 10},
+  name: {marginTop: LANE_GAP, color: chrome.quiet, fontSize: 11},
+  selected: {color: chrome.white},
+  body: {flex: 1, minHeight: 1},
 });
 
-const ZOOM_STEP = 4;
-
-interface Props {
-  playback: PlaybackSync;
-  range: Span;
-  cameras: Camera[];
-  recordings: Listing<Span>[];
+interface Props extends Omit<TrackProps, 'width'> {
+  loader: ListLoader;
+  selected: Lane;
 }
 
-export const Timeline: FC<Props> = ({playback, range, cameras, recordings}) => {
-  const say = useText(messages);
-  const {text} = useTheme();
-  const zone = useAppSelector(selectZone);
-  const {time} = playback;
-  const [view, setView] = useState(range);
-  const [dragging, setDragging] = useState(false);
+/** The cameras' names stand beside the track, where the playhead cannot cover them. */
+export const Timeline: FC<Props> = ({loader, selected, ...track}) => {
+  const {lanes, view} = track;
+  const {serverNow} = useServices().session;
   const [size, onLayout] = useSize();
+  const screen = useSafeAreaFrame();
+  const low = useSideways() && screen.height < LOW_SCREEN;
+  const named = lanes.length > 1 && !low;
+  const height = laneHeight(lanes.length, named);
+  const shown = useValue(view);
 
-  // The view follows the playhead, but never moves under a finger.
+  const past = useMemo(() => untilNow(shown, serverNow()), [shown, serverNow]);
   useEffect(() => {
-    const follow = (): void => {
-      const next = followView(view, time.get(), range);
-      if (next !== view) {
-        setView(next);
-      }
-    };
-    return dragging ? undefined : time.subscribe(follow);
-  }, [view, dragging, time, range]);
-
-  const zoom = (factor: number, anchor: number): void =>
-    setView(last => zoomView(last, factor, anchor, range));
-  const zoomAtPlayhead = (factor: number): void =>
-    setView(last =>
-      centreView(zoomView(last, factor, time.get(), range), time.get(), range),
-    );
+    lanes.forEach(({camera}) => loader.cover(camera.id, past));
+  }, [lanes, loader, past]);
 
   return (
-    <>
-      <View style={styles.head}>
-        <PlayClock playback={playback} zone={zone} />
-        <IconButton
-          icon="zoom-out"
-          color={text}
-          label={say('zoomOut')}
-          disabled={lengthOf(view) >= lengthOf(range)}
-          onPress={() => zoomAtPlayhead(1 / ZOOM_STEP)}
-        />
-        <IconButton
-          icon="zoom-in"
-          color={text}
-          label={say('zoomIn')}
-          disabled={!canZoomIn(view)}
-          onPress={() => zoomAtPlayhead(ZOOM_STEP)}
-        />
-      </View>
+    <View style={styles.timeline}>
+      {named && (
+        <View style={styles.names} aria-hidden>
+          {lanes.map(lane => (
+            <Text
+              key={lane.camera.id}
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={[
+                styles.name,
+                {lineHeight: height},
+                lane === selected && styles.selected,
+              ]}>
+              {lane.camera.name}
+            </Text>
+          ))}
+        </View>
+      )}
       <View style={styles.body} onLayout={onLayout}>
         {size && (
-          <Track
-            range={range}
-            playback={playback}
-            view={view}
-            width={size.width}
-            zone={zone}
-            onZoom={zoom}
-            onDragging={setDragging}>
+          <Track {...track} width={size.width}>
             <Lanes
-              cameras={cameras}
-              recordings={recordings}
-              view={view}
+              lanes={lanes}
+              view={shown}
               width={size.width}
-              zone={zone}
+              height={height}
             />
           </Track>
         )}
       </View>
-    </>
+    </View>
   );
 };

@@ -1,162 +1,150 @@
-import {
-  type FC,
-  type PropsWithChildren,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import {type AccessibilityActionEvent, Text, View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {type Cancel, systemClock} from '../../../core/clock';
-import type {Span} from '../../../core/model';
-import type {PlaybackSync} from '../../../core/playback/playbackSync';
-import {wholeSecond} from '../../../core/playback/range';
+import type {FC, PropsWithChildren} from 'react';
+import {type AccessibilityActionEvent, StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {SECOND} from '../../../core/clock';
 import {clamp, lengthOf} from '../../../core/playback/spans';
-import {timeAt, xOf} from '../../../core/playback/timeline';
-import type {Zone} from '../../../core/zonedTime';
+import {xOf} from '../../../core/playback/timeline';
 import {timeText} from '../../../helpers/format';
+import {useValue} from '../../../helpers/services';
 import {useText} from '../../../helpers/text';
-import {themed, TOUCH} from '../../../helpers/theme';
-import {useLatest} from '../../../helpers/useLatest';
+import {chrome, TOUCH} from '../../../helpers/theme';
+import {useAppSelector} from '../../../store/hooks';
+import {selectZone} from '../../../store/view';
 import {messages} from '../messages';
-import {useSecond} from './useSecond';
+import {useSecond} from '../useSecond';
+import {KNOB, LANE_GAP, RULER_HEIGHT} from './metrics';
+import {type TrackProps, useTrackGesture} from './useTrackGesture';
 
-const BUBBLE_WIDTH = 76;
-/** A finger that rests this long while scrubbing is shown its picture. */
-const REST_MS = 120;
+const HANDLE_WIDTH = 12;
 /** A screen reader's swipe moves by this share of the view. */
-const READER_STEPS = 20;
+const READER_STEP = 1 / 20;
 const READER_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-const useLook = themed(theme => ({
-  track: {minHeight: TOUCH, paddingBottom: 14},
+const styles = StyleSheet.create({
+  track: {minHeight: TOUCH, paddingBottom: KNOB},
   playhead: {
     position: 'absolute',
-    top: 16,
+    top: RULER_HEIGHT,
     bottom: 0,
-    width: 12,
-    marginLeft: -6,
+    width: KNOB,
+    marginLeft: -KNOB / 2,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   line: {
     flex: 1,
     width: 4,
-    backgroundColor: theme.text,
+    backgroundColor: chrome.white,
     borderLeftWidth: 1,
     borderRightWidth: 1,
-    borderColor: theme.page,
+    borderColor: chrome.black,
   },
-  knob: {width: 12, height: 12, borderRadius: 6, backgroundColor: theme.text},
-  bubble: {
+  knob: {
+    width: KNOB,
+    height: KNOB,
+    borderRadius: KNOB / 2,
+    backgroundColor: chrome.white,
+  },
+  overLanes: {
     position: 'absolute',
-    top: 0,
-    width: BUBBLE_WIDTH,
-    paddingVertical: 1,
-    color: theme.page,
-    backgroundColor: theme.text,
-    fontSize: 14,
-    fontWeight: '600',
-    textAlign: 'center',
+    top: RULER_HEIGHT,
+    bottom: KNOB - LANE_GAP,
+    pointerEvents: 'none',
   },
-}));
+  outside: {backgroundColor: chrome.strip},
+  inside: {
+    borderTopWidth: LANE_GAP,
+    borderBottomWidth: LANE_GAP,
+    borderColor: chrome.gold,
+  },
+  handle: {
+    width: HANDLE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: chrome.gold,
+  },
+  grip: {width: 2, height: 14, backgroundColor: chrome.black},
+});
 
-interface Props {
-  playback: PlaybackSync;
-  range: Span;
-  view: Span;
-  width: number;
-  zone: Zone;
-  onZoom(factor: number, anchor: number): void;
-  /** A drag or a pinch has begun or ended. */
-  onDragging(dragging: boolean): void;
-}
+const Handle: FC<{left: number}> = ({left}) => (
+  <View style={[styles.overLanes, styles.handle, {left}]}>
+    <View style={styles.grip} />
+  </View>
+);
 
-/** The playhead over the lanes, and the touches that move it: tap, drag and pinch. */
-export const Track: FC<PropsWithChildren<Props>> = ({children, ...props}) => {
-  const {playback, view, width, zone} = props;
-  const styles = useLook();
+/** Frames a clip between two handles, and dims the rest. All three are in dp. */
+const ClipFrame: FC<{start: number; end: number; width: number}> = ({
+  start,
+  end,
+  width,
+}) => {
+  const [left, right] = [clamp(start, 0, width), clamp(end, 0, width)];
+  return (
+    <>
+      <View style={[styles.overLanes, styles.outside, {width: left}]} />
+      <View
+        style={[
+          styles.overLanes,
+          styles.outside,
+          {left: right, width: width - right},
+        ]}
+      />
+      <View
+        style={[styles.overLanes, styles.inside, {left, width: right - left}]}
+      />
+      {Math.abs(start - left) < HANDLE_WIDTH && (
+        <Handle left={left - HANDLE_WIDTH} />
+      )}
+      {Math.abs(end - right) < HANDLE_WIDTH && <Handle left={right} />}
+    </>
+  );
+};
+
+/** The playhead and a clip's marks, over the lanes. */
+export const Track: FC<PropsWithChildren<TrackProps>> = ({
+  children,
+  ...props
+}) => {
+  const {playback, view, width, clip} = props;
   const say = useText(messages);
-  const now = useSecond(playback);
-  const [scrubbed, setScrubbed] = useState<number>();
-  const latest = useLatest(props);
-  const cancelRest = useRef<Cancel>(undefined);
+  const zone = useAppSelector(selectZone);
+  const shown = useValue(view);
+  const time = useSecond(playback);
+  const gesture = useTrackGesture(props);
 
-  const gesture = useMemo(() => {
-    const under = (x: number): number =>
-      wholeSecond(timeAt(x, latest.current.view, latest.current.width));
-    const seek = (x: number): void => latest.current.playback.seek(under(x));
-    const tap = Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(8)
-      .onEnd(({x}, finished) => finished && seek(x));
-    const drag = Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .activeOffsetX([-8, 8])
-      .onStart(() => latest.current.onDragging(true))
-      .onUpdate(({x}) => {
-        setScrubbed(under(x));
-        cancelRest.current?.();
-        cancelRest.current = systemClock.after(REST_MS, () => seek(x));
-      })
-      .onEnd(({x}, finished) => {
-        cancelRest.current?.();
-        setScrubbed(undefined);
-        if (finished) {
-          seek(x);
-        }
-        latest.current.onDragging(false);
-      });
-    const pinch = Gesture.Pinch()
-      .runOnJS(true)
-      .onStart(() => latest.current.onDragging(true))
-      .onEnd(() => latest.current.onDragging(false))
-      .onChange(({scaleChange, focalX}) =>
-        latest.current.onZoom(scaleChange, under(focalX)),
-      );
-    return Gesture.Race(pinch, drag, tap);
-  }, [latest]);
+  const adjust = ({nativeEvent}: AccessibilityActionEvent): void => {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    playback.seek(time + direction * lengthOf(shown) * READER_STEP);
+  };
 
-  const adjust = ({
-    nativeEvent: {actionName},
-  }: AccessibilityActionEvent): void =>
-    playback.seek(
-      now +
-        ((actionName === 'increment' ? 1 : -1) * lengthOf(view)) / READER_STEPS,
-    );
-
-  const x = xOf(scrubbed ?? now, view, width);
-  const {range} = props;
+  const x = xOf(time, shown, width);
+  const seconds = Math.round((time - view.period.start) / SECOND);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
         role="slider"
         aria-label={say('timeline')}
-        aria-valuemin={0}
-        aria-valuemax={Math.round(lengthOf(range) / 1000)}
-        aria-valuenow={Math.max(0, Math.round((now - range.start) / 1000))}
-        aria-valuetext={timeText(now, zone)}
+        aria-valuemin={Math.min(0, seconds)}
+        aria-valuemax={Math.max(lengthOf(view.period) / SECOND, seconds)}
+        aria-valuenow={seconds}
+        aria-valuetext={timeText(time, zone)}
         accessibilityActions={READER_ACTIONS}
         onAccessibilityAction={adjust}
         style={styles.track}>
         {children}
-        {x >= 0 && x <= width && (
-          <View style={[styles.playhead, {left: x}]}>
+        {clip && (
+          <ClipFrame
+            start={xOf(clip.range.start, shown, width)}
+            end={xOf(clip.range.end, shown, width)}
+            width={width}
+          />
+        )}
+        {x > -KNOB && x <= width && (
+          <View style={[styles.playhead, {left: Math.max(0, x)}]}>
             <View style={styles.line} />
             <View style={styles.knob} />
           </View>
-        )}
-        {scrubbed !== undefined && (
-          <Text
-            allowFontScaling={false}
-            style={[
-              styles.bubble,
-              {left: clamp(x - BUBBLE_WIDTH / 2, 0, width - BUBBLE_WIDTH)},
-            ]}>
-            {timeText(scrubbed, zone)}
-          </Text>
         )}
       </View>
     </GestureDetector>

@@ -1,12 +1,12 @@
 import {type FC, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
-import {SwitchRow} from '../../components/forms/SwitchRow';
-import {SearchList} from '../../components/SearchList';
-import {limits} from '../../core/limits';
-import type {Camera} from '../../core/model';
-import {useText} from '../../helpers/text';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {SwitchRow} from '../../../components/forms/SwitchRow';
+import {SearchList} from '../../../components/SearchList';
+import {limits} from '../../../core/limits';
+import type {Camera} from '../../../core/model';
+import {useText} from '../../../helpers/text';
 import {messages} from './messages';
 
 const styles = StyleSheet.create({list: {height: 460, flexShrink: 1}});

@@ -1,0 +1,60 @@
+import type {FC, PropsWithChildren, ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+/** From this width, the clock and all the buttons share one row. */
+const WIDE = 600;
+/** With large text the panel scrolls, so that the picture keeps some of the screen. */
+const LARGEST_SHARE = 0.54;
+
+const styles = StyleSheet.create({
+  panel: {flexGrow: 0},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  buttons: {flexWrap: 'wrap', paddingHorizontal: 4},
+  fill: {flex: 1},
+  clock: {flexGrow: 1, flexBasis: 130, alignItems: 'flex-start'},
+  group: {flexGrow: 1, maxWidth: '100%'},
+  wholeRow: {width: '100%', paddingHorizontal: 12},
+});
+
+type Part =
+  'warnings' | 'clock' | 'zoom' | 'timeline' | 'transport' | 'options';
+
+/** Arranges the controls: in a column on an upright phone, and in two rows on a wide screen. */
+export const ControlPanel: FC<PropsWithChildren<Record<Part, ReactNode>>> = ({
+  warnings,
+  clock,
+  zoom,
+  timeline,
+  transport,
+  options,
+  children,
+}) => {
+  const {width, height} = useSafeAreaFrame();
+  const wide = width >= WIDE;
+  const groups = (
+    <>
+      <View style={wide ? styles.group : styles.wholeRow}>{transport}</View>
+      <View style={wide ? styles.group : styles.wholeRow}>{options}</View>
+    </>
+  );
+  return (
+    <>
+      {warnings}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={[styles.panel, {maxHeight: height * LARGEST_SHARE}]}>
+        <View style={[styles.row, styles.buttons]}>
+          <View style={styles.clock}>{clock}</View>
+          {wide ? groups : zoom}
+        </View>
+        <View style={styles.row}>
+          <View style={styles.fill}>{timeline}</View>
+          {wide && zoom}
+        </View>
+        {!wide && groups}
+        {children}
+      </ScrollView>
+    </>
+  );
+};
