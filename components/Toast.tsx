@@ -1,4 +1,4 @@
-import {type FC, type PropsWithChildren, useCallback, useEffect} from 'react';
+import {type FC, useCallback, useEffect} from 'react';
 import {
   AccessibilityInfo,
   Pressable,
@@ -19,33 +19,24 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     backgroundColor: chrome.toast,
   },
-  text: {
-    flex: 1,
-    paddingVertical: 4,
-    paddingHorizontal: 16,
-    color: chrome.white,
-    fontSize: 14,
-  },
+  words: {flex: 1, paddingVertical: 4, paddingHorizontal: 16},
+  text: {color: chrome.white, fontSize: 15},
+  detail: {color: chrome.white, fontSize: 13},
   action: {minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: 16},
   actionText: {color: chrome.link, fontSize: 15, fontWeight: '600'},
   pressed: {backgroundColor: chrome.pressed},
 });
 
+/** Larger text would leave the screen beneath no room. */
+const LARGEST_TEXT = 1.5;
 const SHOWN_MS = 5 * SECOND;
 const SHOWN_WITH_ACTIONS_MS = 10 * SECOND;
 
-type Action = NonNullable<Toast['actions']>[number];
-
 /** Gives the function that shows a toast, in place of any other. */
-export function useToast(): (toast: Toast & {action?: Action}) => void {
+export function useToast(): (toast: Toast) => void {
   const {toast} = useServices();
-  return useCallback(
-    ({action, ...next}) => toast.set({actions: action && [action], ...next}),
-    [toast],
-  );
+  return useCallback(next => toast.set(next), [toast]);
 }
-
-export const ToastHost: FC<PropsWithChildren> = ({children}) => children;
 
 /** Shows the toast while its screen is in front. It takes room of its own, so that it covers no control. */
 export const ToastBar: FC = () => {
@@ -57,7 +48,9 @@ export const ToastBar: FC = () => {
     if (!shown) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(shown.text);
+    AccessibilityInfo.announceForAccessibility(
+      [shown.text, shown.detail].join('. '),
+    );
     return clock.after(
       shown.actions?.length ? SHOWN_WITH_ACTIONS_MS : SHOWN_MS,
       () => toast.set(null),
@@ -67,9 +60,19 @@ export const ToastBar: FC = () => {
   return (
     shown && (
       <View style={styles.bar}>
-        <Text role="alert" style={styles.text}>
-          {shown.text}
-        </Text>
+        <View role="alert" style={styles.words}>
+          <Text
+            numberOfLines={2}
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            style={styles.text}>
+            {shown.text}
+          </Text>
+          {shown.detail !== undefined && (
+            <Text maxFontSizeMultiplier={LARGEST_TEXT} style={styles.detail}>
+              {shown.detail}
+            </Text>
+          )}
+        </View>
         {shown.actions?.map(({label, onPress}) => (
           <Pressable
             key={label}
@@ -80,7 +83,11 @@ export const ToastBar: FC = () => {
               onPress();
             }}
             style={({pressed}) => [styles.action, pressed && styles.pressed]}>
-            <Text style={styles.actionText}>{label}</Text>
+            <Text
+              maxFontSizeMultiplier={LARGEST_TEXT}
+              style={styles.actionText}>
+              {label}
+            </Text>
           </Pressable>
         ))}
       </View>

@@ -4,7 +4,7 @@ import {getFreeDiskStorage} from 'react-native-device-info';
 import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import Share from 'react-native-share';
 import type {Downloads} from '../core/media/files';
-import {draftPath, removeIfThere} from './drafts';
+import {removeIfThere, tempPath} from './tempFiles';
 
 const {fs, MediaCollection} = BlobUtil;
 const isAndroid = Platform.OS === 'android';
@@ -55,12 +55,12 @@ export const downloads: Downloads = {
     }
     return name;
   },
-  async fill(uri, draft) {
+  async fill(uri, tempName) {
     if (isAndroidFrom(29)) {
-      await MediaCollection.writeToMediafile(uri, draftPath(draft));
+      await MediaCollection.writeToMediafile(uri, tempPath(tempName));
     } else {
       // A move on iOS is all or nothing. Old Android's Downloads is another volume.
-      await (isAndroid ? fs.cp : fs.mv)(draftPath(draft), pathOf(uri));
+      await (isAndroid ? fs.cp : fs.mv)(tempPath(tempName), pathOf(uri));
     }
   },
   async locate(uri) {
@@ -71,9 +71,12 @@ export const downloads: Downloads = {
     return path === uri ? uri : fileUrl(path);
   },
   remove: uri => removeIfThere(pathOf(uri)),
-  async share(uri, _name, type) {
+  async share(files, type) {
     // The library would take a content address for a path.
-    const {path} = await fs.stat(pathOf(uri));
-    await Share.open({url: fileUrl(path), type, failOnCancel: false});
+    const found = await Promise.all(files.map(({uri}) => fs.stat(pathOf(uri))));
+    const urls = found.map(({path}) => fileUrl(path));
+    // Android's apps that take only one file are not offered a list, even of one.
+    const what = urls.length > 1 ? {urls} : {url: urls[0]};
+    await Share.open({...what, type, failOnCancel: false});
   },
 };

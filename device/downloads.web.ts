@@ -1,6 +1,6 @@
 import {del, get, set} from 'idb-keyval';
 import type {Downloads} from '../core/media/files';
-import {copies, draftBlob} from './drafts.web';
+import {copies, tempBlob} from './tempFiles.web';
 
 const addresses = new Map<string, string>();
 
@@ -27,8 +27,8 @@ export const downloads: Downloads = {
   },
   isNameTaken: async name => (await get(name, copies)) !== undefined,
   reserve: async name => name,
-  async fill(name, draft, mimeType) {
-    await set(name, draftBlob(draft, mimeType), copies);
+  async fill(name, tempName, mimeType) {
+    await set(name, tempBlob(tempName, mimeType), copies);
     await handToBrowser(name, name);
   },
   locate,
@@ -37,15 +37,18 @@ export const downloads: Downloads = {
     URL.revokeObjectURL(addresses.get(uri) ?? '');
     addresses.delete(uri);
   },
-  async share(uri, name, type) {
-    const files = [
-      new File([(await get<Blob>(uri, copies)) ?? ''], name, {type}),
-    ];
+  async share(saved, type) {
+    const files = await Promise.all(
+      saved.map(
+        async ({uri, name}) =>
+          new File([(await get<Blob>(uri, copies)) ?? ''], name, {type}),
+      ),
+    );
     if (navigator.canShare?.({files})) {
       // It rejects when the sheet is dismissed.
       await navigator.share({files}).catch(() => {});
     } else {
-      await handToBrowser(uri, name);
+      await Promise.all(saved.map(({uri, name}) => handToBrowser(uri, name)));
     }
   },
 };

@@ -1,29 +1,55 @@
-import type {Clock} from '../core/clock';
-import type {Downloads, Drafts} from '../core/media/files';
-import type {SavedMedia} from '../core/media/savedMedia';
-import type {Shot} from '../core/player';
-import type {Session} from './session';
-import type {Snapshots} from './snapshots';
+import {
+  EXTENSIONS,
+  type SavedMedia,
+  type SaveProgress,
+} from '../core/media/savedMedia';
+import {ProblemError} from '../core/problem';
 
-/** The player's own picture and its time, for a server with no snapshots. */
-export type Capture = () => Promise<Shot | null>;
-
-export interface SaveJob {
-  item: SavedMedia;
-  /** The name of its private file. */
-  draft: string;
-  signal: AbortSignal;
-  capture?: Capture;
-  /** Whether another item has that file name, even if its file has gone. */
-  isNameHeld(name: string): boolean;
-  report(fields: Partial<SavedMedia>): void;
+/** The stored list of saved media. */
+export interface MediaList {
+  all(): SavedMedia[];
+  /** Adds or replaces the items, in one write. */
+  put(items: SavedMedia[]): void;
+  remove(id: string): void;
 }
 
-export interface SaverParts {
-  clock: Clock;
-  drafts: Drafts;
-  downloads: Downloads;
-  session: Session;
-  snapshots: Snapshots;
-  countBytes(bytes: number): void;
+/** One attempt to save one item. */
+export class SaveJob {
+  readonly tempName: string;
+  progress: SaveProgress = {kind: 'pending'};
+  /** Only the user cancels. A sign-out interrupts. */
+  stopReason?: 'cancelled' | 'interrupted';
+  private readonly controller = new AbortController();
+  readonly signal = this.controller.signal;
+
+  constructor(
+    public item: SavedMedia,
+    private readonly list: MediaList,
+    private readonly onProgress: () => void,
+  ) {
+    this.tempName = `${item.id}.${EXTENSIONS[item.type]}`;
+  }
+
+  /** Stores a change to the item, together with any further parts. */
+  update(fields: Partial<SavedMedia>, ...parts: SavedMedia[]): void {
+    this.item = {...this.item, ...fields};
+    this.list.put([this.item, ...parts]);
+  }
+
+  reportBytes(bytes: number, total?: number): void {
+    const fraction = total && Math.min(bytes / total, 1);
+    this.progress = {kind: 'downloading', bytes, fraction};
+    this.onProgress();
+  }
+
+  stop(reason: SaveJob['stopReason']): void {
+    this.stopReason ??= reason;
+    this.controller.abort();
+  }
+
+  throwIfStopped(): void {
+    if (this.stopReason) {
+      throw new ProblemError(this.stopReason);
+    }
+  }
 }

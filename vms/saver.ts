@@ -1,93 +1,118 @@
-import {SECOND} from '../core/clock';
-import {fileNameOf} from '../core/media/fileName';
+import type {Log} from '../core/log';
+import type {SavedMedia, SaveProgress} from '../core/media/savedMedia';
+import {Observable, type Readable} from '../core/observable';
 import {
-  EXTENSIONS,
-  MIME_TYPES,
-  type SavedMedia,
-} from '../core/media/savedMedia';
-import {isProblem, ProblemError} from '../core/problem';
-import {draftClip} from './clipDraft';
-import type {SaveJob, SaverParts} from './saveJob';
-import {draftStill} from './stillDraft';
+  isProblem,
+  type Problem,
+  ProblemError,
+  toProblem,
+} from '../core/problem';
+import {type ClipDependencies, saveClip} from './saveClip';
+import {type FolderDependencies, SaveFolder} from './saveFolder';
+import {SaveJob} from './saveJob';
+import {saveStill, type StillDependencies, type StillSource} from './saveStill';
 
-/** A clip's size is unknown until it starts, so it is reckoned at 2 Mbit/s. */
-const CLIP_BYTES_PER_SECOND = 250_000;
-const SPARE_BYTES = 20_000_000;
+type Dependencies = ClipDependencies &
+  StillDependencies &
+  FolderDependencies & {log: Log};
 
-/** Saves evidence. Nothing reaches Downloads until it is known to be whole. */
+/**
+ * Owns the saves under way: their progress, their cancelling and the status that
+ * each leaves in the list. Progress stays out of the store, which is written to
+ * disk whole at each change.
+ */
 export class Saver {
-  /** One at a time, so that two files never pick the same free name. */
-  private publishing: Promise<unknown> = Promise.resolve();
+  private readonly deps: Dependencies;
+  private readonly jobs = new Map<string, SaveJob>();
+  private readonly changes = new Observable(0);
 
-  constructor(private readonly parts: SaverParts) {}
+  constructor(deps: Omit<Dependencies, 'folder'>) {
+    this.deps = {...deps, folder: new SaveFolder(deps)};
+  }
 
-  /** Resolves to what a finished item holds, or throws and leaves no file. */
-  async save(order: Omit<SaveJob, 'draft'>): Promise<Partial<SavedMedia>> {
-    const {drafts, downloads} = this.parts;
-    const {item} = order;
-    const job = {...order, draft: `${item.id}.${EXTENSIONS[item.type]}`};
-    let made: Partial<SavedMedia> = {};
-    if (!(await downloads.askAccess())) {
+  /** An item has progress only while it is being saved. */
+  progressOf(id: string): Readable<SaveProgress | undefined> {
+    return {
+      get: () => this.jobs.get(id)?.progress,
+      subscribe: this.changes.subscribe,
+    };
+  }
+
+  /**
+   * Saves a new item, or what a listed one lacks. Resolves to the item as it
+   * ended, or to nothing if it was stopped or is being saved already.
+   */
+  async save(
+    item: SavedMedia,
+    source?: StillSource,
+  ): Promise<SavedMedia | undefined> {
+    const {list, log, tempFiles} = this.deps;
+    if (this.jobs.has(item.id)) {
+      return undefined;
+    }
+    const job = new SaveJob(item, list, this.notify);
+    this.jobs.set(item.id, job);
+    this.notify();
+    try {
+      await this.run(job, source);
+    } catch (error) {
+      const problem = await this.causeOf(error, job);
+      log.add('save', `${item.type} ${problem.kind} ${problem.status ?? ''}`);
+      this.recordFailure(job, problem);
+    } finally {
+      // What cannot be removed now is removed at the next launch.
+      await tempFiles.remove(job.tempName).catch(() => {});
+      this.jobs.delete(item.id);
+      this.notify();
+    }
+    return job.stopReason ? undefined : job.item;
+  }
+
+  /** The item goes from the list, but parts that were finished stay. */
+  cancel(id: string): void {
+    this.jobs.get(id)?.stop('cancelled');
+  }
+
+  /** The items stay in the list, to be tried again. */
+  interruptAll(): void {
+    this.jobs.forEach(job => job.stop('interrupted'));
+  }
+
+  private readonly notify = (): void =>
+    this.changes.set(this.changes.get() + 1);
+
+  private async run(job: SaveJob, source?: StillSource): Promise<void> {
+    const {status, type} = job.item;
+    job.update({
+      status: status === 'done' ? status : 'downloading',
+      problem: undefined,
+    });
+    if (!(await this.deps.downloads.askAccess())) {
       throw new ProblemError('noFolderAccess');
     }
-    await this.expectRoom(
-      ((item.footageMs ?? 0) / SECOND) * CLIP_BYTES_PER_SECOND,
-    );
-    job.report({status: 'downloading'});
-    try {
-      made = await (item.type === 'image' ? draftStill : draftClip)(
-        this.parts,
-        job,
-      );
-      const published = this.publishing.then(() =>
-        this.publish({...job, item: {...item, ...made}}),
-      );
-      this.publishing = published.catch(() => {});
-      return {...made, ...(await published)};
-    } catch (error) {
-      if (made.thumbnailUri) {
-        await downloads.remove(made.thumbnailUri).catch(() => {});
-      }
-      // A full disk shows up as a short file or as the system's own error.
-      if (isProblem(error, 'brokenFile', 'unexpected', 'unreachable')) {
-        await this.expectRoom(0);
-      }
-      throw error;
-    } finally {
-      await drafts.drop(job.draft);
-    }
+    await (type === 'image'
+      ? saveStill(this.deps, job, source)
+      : saveClip(this.deps, job));
   }
 
-  /** Twice the size, because a draft is copied into Downloads. */
-  private async expectRoom(bytes: number): Promise<void> {
-    const free = await this.parts.downloads.freeBytes();
-    if (free !== undefined && free < 2 * bytes + SPARE_BYTES) {
-      throw new ProblemError('noSpace');
+  private async causeOf(error: unknown, job: SaveJob): Promise<Problem> {
+    if (job.stopReason) {
+      return {kind: job.stopReason};
     }
+    // A full disk shows up as a short file or as the system's own error.
+    const diskError =
+      isProblem(error, 'brokenFile', 'unexpected', 'unreachable') &&
+      (await this.deps.folder.expectRoom().catch((full: unknown) => full));
+    return toProblem(diskError || error);
   }
 
-  private async publish({
-    item,
-    draft,
-    isNameHeld,
-    report,
-  }: SaveJob): Promise<Partial<SavedMedia>> {
-    const {downloads} = this.parts;
-    const isTaken = async (name: string): Promise<boolean> =>
-      isNameHeld(name) || downloads.isNameTaken(name);
-    let copy = 1;
-    while (await isTaken(fileNameOf(item, copy))) {
-      copy++;
+  private recordFailure(job: SaveJob, problem: Problem): void {
+    if (job.item.status === 'done') {
+      job.update({problem});
+    } else if (job.stopReason === 'cancelled') {
+      this.deps.list.remove(job.item.id);
+    } else {
+      job.update({status: 'failed', problem});
     }
-    const fileName = fileNameOf(item, copy);
-    const fileUri = await downloads.reserve(fileName, MIME_TYPES[item.type]);
-    report({partialUri: fileUri});
-    try {
-      await downloads.fill(fileUri, draft, MIME_TYPES[item.type]);
-    } catch (error) {
-      await downloads.remove(fileUri);
-      throw error;
-    }
-    return {fileName, fileUri};
   }
 }

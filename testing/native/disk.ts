@@ -3,6 +3,8 @@ import {posix} from 'node:path';
 import {device, isAndroid} from './device';
 
 export const CACHE = '/app/cache';
+/** The folder in which the app checks a file before it saves it. */
+export const TEMP = `${CACHE}/saving`;
 export const DOCUMENTS = '/app/documents';
 /** The folder in which the user looks for saved files. */
 export const DOWNLOADS = isAndroid

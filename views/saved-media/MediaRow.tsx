@@ -1,18 +1,17 @@
-import type {FC} from 'react';
+import {type FC, memo, useMemo} from 'react';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {Icon} from '../../components/icons/Icon';
 import {IconButton} from '../../components/icons/IconButton';
 import {Picture} from '../../components/video/Picture';
-import type {SavedMedia} from '../../core/media/savedMedia';
-import {bytesText, lengthText, momentText} from '../../helpers/format';
-import {useProblemText} from '../../helpers/problemText';
+import {type SavedMedia, statusOf} from '../../core/media/savedMedia';
+import {momentText} from '../../helpers/format';
+import {useServices, useValue} from '../../helpers/services';
 import {useText} from '../../helpers/text';
 import {chrome, themed, useTheme} from '../../helpers/theme';
 import {useSavedFile} from '../../helpers/useSavedFile';
-import {useAppDispatch} from '../../store/hooks';
-import {cancelSave, runSave} from '../../store/mediaThunks';
 import {messages} from './messages';
 import {SwipeActions} from './SwipeActions';
+import {useStatusLines} from './useStatusLines';
 
 const useLook = themed(theme => ({
   row: {
@@ -49,54 +48,45 @@ const useLook = themed(theme => ({
 
 interface Props {
   item: SavedMedia;
-  onOpen(): void;
-  onShare(): void;
-  onDelete(): void;
+  actions: Record<
+    'open' | 'share' | 'retry' | 'delete',
+    (item: SavedMedia) => void
+  >;
 }
 
-export const MediaRow: FC<Props> = ({item, onOpen, onShare, onDelete}) => {
+const Row: FC<Props> = ({item, actions}) => {
   const styles = useLook();
   const {text} = useTheme();
   const say = useText(messages);
-  const explain = useProblemText();
-  const dispatch = useAppDispatch();
-  const {type, status, progress, capturedAt, footageMs = 0} = item;
+  const {saver} = useServices();
+  const {id, type} = item;
+  const progress = useValue(useMemo(() => saver.progressOf(id), [saver, id]));
+  const status = statusOf(item, progress);
   const file = useSavedFile(item.fileUri);
-  const thumbnail = useSavedFile(
-    type === 'image' ? item.fileUri : item.thumbnailUri,
-  );
-  const missing = file === null;
-  const whole = status === 'done' && !missing;
-  const busy = status === 'pending' || status === 'downloading';
+  const clipThumbnail = useSavedFile(item.thumbnailUri);
+  const thumbnail = type === 'image' ? file : clipThumbnail;
+  const hasFile = item.fileUri !== undefined && file !== null;
+  const lines = useStatusLines(item, status, file === null);
+  const moment = momentText(item.capturedAt, item.timeZone);
 
-  const size = bytesText(item.bytes);
-  const states = {
-    pending: () => say('pending'),
-    downloading: () =>
-      say('downloading', {
-        done: progress === null ? size : `${Math.floor(progress * 100)}%`,
-      }),
-    failed: () =>
-      say('failed', {reason: explain(item.problem ?? {kind: 'interrupted'})}),
-    done: () =>
-      missing
-        ? explain({kind: 'fileMissing'})
-        : say(type, {size, length: lengthText(footageMs)}),
-  };
-  const state = states[status]();
-  const moment = momentText(capturedAt, item.timeZone);
+  const onShare = (): void => actions.share(item);
+  const onDelete = (): void => actions.delete(item);
 
   return (
     <SwipeActions
-      itemId={item.id}
-      onDelete={busy ? undefined : onDelete}
-      onShare={whole ? onShare : undefined}>
+      itemId={id}
+      onDelete={progress ? undefined : onDelete}
+      onShare={hasFile ? onShare : undefined}>
       <View style={styles.row}>
         <Pressable
           role="button"
-          aria-label={`${item.cameraName}, ${moment}, ${state}`}
-          disabled={!whole}
-          onPress={onOpen}
+          aria-label={[
+            item.cameraName,
+            moment,
+            ...lines.map(line => line.text),
+          ].join(', ')}
+          disabled={!hasFile}
+          onPress={() => actions.open(item)}
           style={({pressed}) => [styles.main, pressed && styles.pressed]}>
           <View style={styles.thumbnail}>
             {thumbnail && <Picture uri={thumbnail} />}
@@ -111,19 +101,26 @@ export const MediaRow: FC<Props> = ({item, onOpen, onShare, onDelete}) => {
               {item.cameraName}
             </Text>
             <Text style={styles.detail}>{moment}</Text>
-            <Text style={[styles.detail, !whole && !busy && styles.wrong]}>
-              {state}
-            </Text>
-            {busy && progress !== null && (
+            {lines.map(line => (
+              <Text
+                key={line.text}
+                style={[styles.detail, line.wrong && styles.wrong]}>
+                {line.text}
+              </Text>
+            ))}
+            {status.kind === 'downloading' && status.fraction !== undefined && (
               <View style={styles.track}>
                 <View
-                  style={[styles.progress, {width: `${progress * 100}%`}]}
+                  style={[
+                    styles.progress,
+                    {width: `${status.fraction * 100}%`},
+                  ]}
                 />
               </View>
             )}
           </View>
         </Pressable>
-        {whole && (
+        {hasFile && (
           <IconButton
             icon="share-alt"
             color={text}
@@ -131,20 +128,20 @@ export const MediaRow: FC<Props> = ({item, onOpen, onShare, onDelete}) => {
             onPress={onShare}
           />
         )}
-        {status === 'failed' && (
+        {(status.kind === 'failed' || status.kind === 'incomplete') && (
           <IconButton
             icon="reload"
             color={text}
             label={say('retry')}
-            onPress={() => dispatch(runSave(item))}
+            onPress={() => actions.retry(item)}
           />
         )}
-        {busy ? (
+        {progress ? (
           <IconButton
             icon="close"
             color={text}
             label={say('cancel')}
-            onPress={() => dispatch(cancelSave(item.id))}
+            onPress={() => saver.cancel(id)}
           />
         ) : (
           <IconButton
@@ -158,3 +155,5 @@ export const MediaRow: FC<Props> = ({item, onOpen, onShare, onDelete}) => {
     </SwipeActions>
   );
 };
+
+export const MediaRow = memo(Row);

@@ -1,19 +1,22 @@
 import {FlashList} from '@shopify/flash-list';
-import {type FC, useState} from 'react';
+import {type FC, useMemo, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {Group, Paragraph} from '../../components/forms/Group';
 import {Notice} from '../../components/Notice';
+import {useShare} from '../../components/saving/useShare';
 import {Screen} from '../../components/Screen';
 import {STAY_AT_TOP} from '../../components/SearchList';
 import {useToast} from '../../components/Toast';
+import {useSave} from '../../components/useSave';
 import type {SavedMedia as Item} from '../../core/media/savedMedia';
 import {toProblem} from '../../core/problem';
 import {useNavigator} from '../../helpers/navigation';
 import {useProblemText} from '../../helpers/problemText';
 import {useText} from '../../helpers/text';
+import {useDeferredWhileHidden} from '../../helpers/useDeferredWhileHidden';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {deleteMedia, shareMedia} from '../../store/mediaThunks';
+import {deleteMedia} from '../../store/mediaThunks';
 import {selectOwnMedia} from '../../store/selectors';
 import {MediaRow} from './MediaRow';
 import {messages} from './messages';
@@ -24,14 +27,25 @@ export const SavedMedia: FC = () => {
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
   const toast = useToast();
-  const items = useAppSelector(selectOwnMedia);
-  const [doomed, setDoomed] = useState<Item>();
+  const share = useShare();
+  const {retry} = useSave();
+  const items = useDeferredWhileHidden(useAppSelector(selectOwnMedia));
+  const [toDelete, setToDelete] = useState<Item>();
 
-  const complain = (error: unknown): void =>
-    toast({text: explain(toProblem(error))});
+  const actions = useMemo(
+    () => ({
+      open: ({id}: Item) => navigator.open('MediaViewer', {mediaId: id}),
+      share: (item: Item) => share([item]),
+      retry,
+      delete: setToDelete,
+    }),
+    [navigator, retry, share],
+  );
   const remove = (item: Item): void => {
-    setDoomed(undefined);
-    dispatch(deleteMedia(item)).catch(complain);
+    setToDelete(undefined);
+    dispatch(deleteMedia(item)).catch(error =>
+      toast({text: explain(toProblem(error))}),
+    );
   };
 
   return (
@@ -42,34 +56,27 @@ export const SavedMedia: FC = () => {
             data={items}
             keyExtractor={({id}) => id}
             maintainVisibleContentPosition={STAY_AT_TOP}
-            renderItem={({item}) => (
-              <MediaRow
-                item={item}
-                onOpen={() => navigator.open('MediaViewer', {mediaId: item.id})}
-                onShare={() => dispatch(shareMedia(item)).catch(complain)}
-                onDelete={() => setDoomed(item)}
-              />
-            )}
+            renderItem={({item}) => <MediaRow item={item} actions={actions} />}
           />
         ) : (
           <Notice text={say('empty')} />
         )}
       </Screen>
-      {doomed && (
+      {toDelete && (
         <Dialog
-          title={say('deleteTitle', {type: doomed.type})}
-          onClose={() => setDoomed(undefined)}
+          title={say('deleteTitle', {type: toDelete.type})}
+          onClose={() => setToDelete(undefined)}
           actions={
             <Button
               kind="danger"
               label={say('delete')}
-              onPress={() => remove(doomed)}
+              onPress={() => remove(toDelete)}
             />
           }>
-          {doomed.fileName !== undefined && (
+          {toDelete.fileName !== undefined && (
             <Group>
               <Paragraph>
-                {say('deleteText', {name: doomed.fileName})}
+                {say('deleteText', {name: toDelete.fileName})}
               </Paragraph>
             </Group>
           )}

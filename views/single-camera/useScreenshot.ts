@@ -1,24 +1,27 @@
-import {useSaveFeedback} from '../../components/useSaveFeedback';
+import {useSave} from '../../components/useSave';
 import type {LiveFeed} from '../../components/video/useLiveFeed';
 import type {Camera} from '../../core/model';
-import {useAppDispatch} from '../../store/hooks';
-import {saveStill} from '../../store/mediaThunks';
+
+const NOT_LIVE = ['frozen', 'delayed', 'offline'];
 
 /** The state and the action of a live camera's Screenshot button. */
 export function useScreenshot(
   camera: Camera,
-  feed: LiveFeed,
+  {showsVideo, stream, still, status}: LiveFeed,
 ): {disabled: boolean; onPress(): void} {
-  const dispatch = useAppDispatch();
-  const announce = useSaveFeedback();
+  const save = useSave();
   const pictureAt = (): number | undefined =>
-    feed.showsVideo ? feed.stream.pictureAt : feed.still?.at;
+    showsVideo ? stream.pictureAt : still?.at;
   return {
     disabled: pictureAt() === undefined,
     onPress() {
       const at = pictureAt();
       if (at !== undefined) {
-        announce(dispatch(saveStill(camera, at, () => feed.stream.capture())));
+        save.still(camera, {
+          at,
+          capture: () => stream.capture(),
+          live: !NOT_LIVE.includes(status),
+        });
       }
     },
   };

@@ -4,10 +4,12 @@ import {read} from '../disk';
 
 /** The user always dismisses the sheet. A content address is taken for a path. */
 const share: Pick<typeof Library, 'open'> = {
-  async open({url = '', failOnCancel = true}) {
-    const path = decodeURI(url).replace(/^\w+:\/\/[^/]*/, '');
-    read(path);
-    device.shared.push(path);
+  async open({url = '', urls = [url], failOnCancel = true}) {
+    const paths = urls.map(each =>
+      decodeURI(each).replace(/^\w+:\/\/[^/]*/, ''),
+    );
+    paths.forEach(read);
+    device.shared.push(...paths);
     if (failOnCancel) {
       throw new Error('User did not share');
     }

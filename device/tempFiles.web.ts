@@ -1,13 +1,13 @@
 import {createStore, set} from 'idb-keyval';
-import type {Drafts} from '../core/media/files';
+import {type TempFiles, THUMBNAIL_BOX} from '../core/media/files';
 
 /** The copies that the Media tab shows: a page cannot read its own downloads. */
 export const copies = createStore('saved-media', 'files');
 
-const parts = new Map<string, Blob[]>();
+const chunks = new Map<string, Blob[]>();
 
-export const draftBlob = (draft: string, type?: string): Blob =>
-  new Blob(parts.get(draft), {type});
+export const tempBlob = (name: string, type?: string): Blob =>
+  new Blob(chunks.get(name), {type});
 
 async function firstFrame(clip: Blob): Promise<Blob> {
   const video = document.createElement('video');
@@ -17,17 +17,22 @@ async function firstFrame(clip: Blob): Promise<Blob> {
     video.onseeked = resolve;
     video.onerror = reject;
   }).finally(() => URL.revokeObjectURL(video.src));
-  const canvas = new OffscreenCanvas(320, 180);
-  canvas.getContext('2d')?.drawImage(video, 0, 0, 320, 180);
+  const {videoWidth, videoHeight} = video;
+  const scale = Math.min(
+    THUMBNAIL_BOX.width / videoWidth,
+    THUMBNAIL_BOX.height / videoHeight,
+  );
+  const canvas = new OffscreenCanvas(videoWidth * scale, videoHeight * scale);
+  canvas.getContext('2d')?.drawImage(video, 0, 0, canvas.width, canvas.height);
   return canvas.convertToBlob({type: 'image/jpeg'});
 }
 
-export const drafts: Drafts = {
-  download(url, headers, draft) {
+export const tempFiles: TempFiles = {
+  download(url, headers, name) {
     const stop = new AbortController();
     const received: Blob[] = [];
     let total: number | undefined;
-    parts.set(draft, received);
+    chunks.set(name, received);
     const run = async () => {
       const response = await fetch(url, {
         headers,
@@ -46,23 +51,24 @@ export const drafts: Drafts = {
     };
     return {finished: run(), total: () => total, cancel: () => stop.abort()};
   },
-  async write(draft, bytes) {
-    parts.set(draft, [new Blob([bytes.slice()])]);
+  async write(name, bytes) {
+    chunks.set(name, [new Blob([bytes.slice()])]);
   },
-  size: async draft => draftBlob(draft).size,
-  read: async (draft, offset, length) =>
+  size: async name => tempBlob(name).size,
+  read: async (name, offset, length) =>
     new Uint8Array(
-      await draftBlob(draft)
+      await tempBlob(name)
         .slice(offset, offset + length)
         .arrayBuffer(),
     ),
-  async thumbnail(draft) {
-    const uri = `thumbnails/${draft}`;
-    await set(uri, await firstFrame(draftBlob(draft, 'video/mp4')), copies);
+  readText: name => tempBlob(name).text(),
+  async thumbnail(name) {
+    const uri = `thumbnails/${crypto.randomUUID()}`;
+    await set(uri, await firstFrame(tempBlob(name, 'video/mp4')), copies);
     return uri;
   },
-  async drop(draft) {
-    parts.delete(draft);
+  async remove(name) {
+    chunks.delete(name);
   },
-  dropAll: async () => parts.clear(),
+  removeAll: async () => chunks.clear(),
 };

@@ -1,13 +1,14 @@
-import {fromByteArray, toByteArray} from 'base64-js';
+import {toByteArray} from 'base64-js';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {createThumbnail} from 'react-native-create-thumbnail';
-import type {Drafts} from '../core/media/files';
+import {toBase64} from '../core/base64';
+import {type TempFiles, THUMBNAIL_BOX} from '../core/media/files';
 
 const {fs} = BlobUtil;
-const folder = `${fs.dirs.CacheDir}/drafts`;
+const folder = `${fs.dirs.CacheDir}/saving`;
 
-export const draftPath = (draft: string): string => `${folder}/${draft}`;
+export const tempPath = (name: string): string => `${folder}/${name}`;
 
 /** `unlink` rejects on a missing file. */
 export async function removeIfThere(path: string): Promise<void> {
@@ -22,14 +23,14 @@ const headerOf = (headers: Record<string, string> | undefined, name: string) =>
     ([key]) => key.toLowerCase() === name,
   )?.[1];
 
-export const drafts: Drafts = {
-  download(url, headers, draft) {
+export const tempFiles: TempFiles = {
+  download(url, headers, name) {
     let total: number | undefined;
     // Only this very object can cancel; what `then` returns cannot.
     const task = BlobUtil.config({
-      path: draftPath(draft),
+      path: tempPath(name),
       followRedirect: false,
-      // iOS's idle limit. The shared watch on the file's growth gives up sooner.
+      // This is iOS's idle limit. The watch on the file's growth gives up sooner.
       timeout: 90_000,
     }).fetch('GET', url, {...headers, 'Cache-Control': 'no-store'});
     task.progress((_, length) => {
@@ -49,34 +50,35 @@ export const drafts: Drafts = {
       }),
     };
   },
-  async write(draft, bytes) {
-    await fs.writeFile(draftPath(draft), fromByteArray(bytes), 'base64');
+  async write(name, bytes) {
+    await fs.writeFile(tempPath(name), toBase64(bytes), 'base64');
   },
-  size: draft =>
-    fs.stat(draftPath(draft)).then(
+  size: name =>
+    fs.stat(tempPath(name)).then(
       ({size}) => Number(size),
       () => 0,
     ),
-  async read(draft, offset, length) {
+  async read(name, offset, length) {
     // The library reads a part of a file only by way of another file.
-    const part = draftPath(`${draft}.part`);
+    const part = tempPath(`${name}.part`);
     try {
-      await fs.slice(draftPath(draft), part, offset, offset + length);
+      await fs.slice(tempPath(name), part, offset, offset + length);
       return toByteArray(await fs.readFile(part, 'base64'));
     } finally {
       await removeIfThere(part);
     }
   },
-  async thumbnail(draft) {
+  readText: name => fs.readFile(tempPath(name), 'utf8'),
+  async thumbnail(name) {
     const scheme = Platform.OS === 'android' ? 'file://' : '';
     const {path} = await createThumbnail({
-      url: scheme + draftPath(draft),
-      maxWidth: 320,
-      maxHeight: 180,
+      url: scheme + tempPath(name),
+      maxWidth: THUMBNAIL_BOX.width,
+      maxHeight: THUMBNAIL_BOX.height,
     });
     // iOS moves the app's folders at each update, so only the name is kept.
     return `thumbnails/${path.split('/').pop()}`;
   },
-  drop: draft => removeIfThere(draftPath(draft)),
-  dropAll: () => removeIfThere(folder),
+  remove: name => removeIfThere(tempPath(name)),
+  removeAll: () => removeIfThere(folder),
 };

@@ -1,0 +1,126 @@
+import {SECOND} from '../core/clock';
+import {
+  type ClipRecording,
+  missingMs,
+  partFrom,
+  TOLERANCE_MS,
+  withPartSaved,
+} from '../core/media/clipParts';
+import {saveIdOf} from '../core/media/savedMedia';
+import type {Span} from '../core/model';
+import {isProblem, ProblemError} from '../core/problem';
+import {fetchRecordings} from './catalog';
+import {downloadClip, type DownloadDependencies} from './downloadClip';
+import type {SaveFolder} from './saveFolder';
+import type {SaveJob} from './saveJob';
+
+/** A clip's size is unknown until it starts, so it is reckoned at 2 Mbit/s. */
+const BYTES_PER_SECOND = 250_000;
+/** A server that lacks so many recordings in a row is not asked for hundreds more. */
+const MOST_ABSENT_IN_A_ROW = 3;
+
+export interface ClipDependencies extends DownloadDependencies {
+  folder: SaveFolder;
+  newId(): string;
+}
+
+async function listRecordings(
+  {session}: ClipDependencies,
+  {item, signal}: SaveJob,
+): Promise<ClipRecording[]> {
+  const {cameraId, capturedAt: start, endsAt: end = start} = item;
+  const {items} = await fetchRecordings(
+    session,
+    cameraId,
+    {start, end},
+    signal,
+  );
+  if (!items.length) {
+    throw new ProblemError('noRecording');
+  }
+  return items.map(span => ({...span, savedTo: span.start}));
+}
+
+/** Saves one file, unless it holds nothing new, and gives the recordings as they then stand. */
+async function savePart(
+  deps: ClipDependencies,
+  job: SaveJob,
+  before: ClipRecording[],
+  part: Span,
+): Promise<ClipRecording[]> {
+  const footageMs = await downloadClip(deps, job, part);
+  const after = withPartSaved(before, part, footageMs);
+  if (missingMs(after) < missingMs(before)) {
+    const file = {...(await deps.folder.add(job, part.start)), footageMs};
+    const recordings = missingMs(after) > TOLERANCE_MS ? after : undefined;
+    if (job.item.status === 'done') {
+      job.update(
+        {recordings, partialUri: undefined},
+        {
+          ...job.item,
+          ...file,
+          id: deps.newId(),
+          saveId: saveIdOf(job.item),
+          recordings: undefined,
+        },
+      );
+    } else {
+      job.update({...file, recordings});
+    }
+  }
+  return after;
+}
+
+/** Whether the failure concerns this recording alone. A very short one may hold no frame. */
+const isAbsent = (recording: ClipRecording, error: unknown): boolean =>
+  isProblem(error, 'notFound') ||
+  (isProblem(error, 'brokenFile', 'serverError') &&
+    recording.end - recording.start <= TOLERANCE_MS);
+
+async function saveParts(
+  deps: ClipDependencies,
+  job: SaveJob,
+  listed: ClipRecording[],
+): Promise<void> {
+  let recordings = listed;
+  let failures: unknown[] = [];
+  for (const index of listed.keys()) {
+    const recording = recordings[index] as ClipRecording;
+    if (recording.savedTo < recording.end) {
+      try {
+        const part = partFrom(recordings, recording);
+        recordings = await savePart(deps, job, recordings, part);
+        failures = [];
+      } catch (error) {
+        failures.push(error);
+        if (
+          !isAbsent(recording, error) ||
+          failures.length === MOST_ABSENT_IN_A_ROW
+        ) {
+          throw error;
+        }
+      }
+    }
+    if (job.item.status === 'done' && !job.item.recordings) {
+      return;
+    }
+  }
+  if (failures.length) {
+    throw failures[0];
+  }
+}
+
+/**
+ * Saves a clip, or what it still lacks. A server may end an export early, as at
+ * a gap, so each listed recording that is not yet saved is asked for, once.
+ */
+export async function saveClip(
+  deps: ClipDependencies,
+  job: SaveJob,
+): Promise<void> {
+  const recordings = job.item.recordings ?? (await listRecordings(deps, job));
+  await deps.folder.withRoom(
+    Math.round((missingMs(recordings) / SECOND) * BYTES_PER_SECOND),
+    () => saveParts(deps, job, recordings),
+  );
+}
