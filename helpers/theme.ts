@@ -49,6 +49,8 @@ export const chrome = {
   pressedAnywhere: '#88888855',
   strip: '#00000099',
   dim: '#000000b3',
+  /** Dark enough for quiet text over a white picture. */
+  overlayBar: '#000000cc',
   well: '#161616',
   toast: '#333333',
   link: '#add8e6',
