@@ -49,6 +49,10 @@ export const authorize: Authorize = async ({issuer, clientId, scopes}) => {
     }).toString();
     popup.location.href = page.href;
     const address = await returnOf(popup);
+    const reason = address?.searchParams.get('error_description');
+    if (reason) {
+      throw new Error(reason);
+    }
     if (!address || address.searchParams.get('error') === 'access_denied') {
       return null;
     }

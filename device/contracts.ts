@@ -28,7 +28,14 @@ export interface Vault {
   clear(): Promise<void>;
 }
 
-/** Resolves to null if the user gives up. */
+export interface About {
+  version(): string;
+  /** Names the model and its system. */
+  device(): string;
+  shareText(subject: string, text: string): Promise<void>;
+}
+
+/** Resolves to null if the user gives up, and rejects with the provider's reason if it has one. */
 export type Authorize = (config: SsoConfig) => Promise<SsoGrant | null>;
 
 /** `inactive`: still on screen, but under the notification shade or a call. */

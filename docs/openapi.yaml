@@ -1,13 +1,14 @@
 openapi: 3.1.0
 info:
   title: Camera server
-  version: 1.0.0
+  version: 1.1.0
   description: |
     What the app asks of a business's video management server. Paths are relative to the address
     typed at sign-in, which may have a port and a sub-path.
 
-    The app sends times in UTC and accepts any ISO 8601 offset and fraction. It ignores unknown
-    fields, and copes with an error body that is not JSON.
+    The app sends times in UTC and accepts any ISO 8601 offset and fraction, but no time without a
+    zone. It ignores unknown fields, and copes with an error body that is not JSON. A field that is
+    not required may also be null or blank.
 
     Time zones, snapshots, SSO, logout, sequence numbers and a small rendition are optional.
     Screenshots on iOS need snapshots.
@@ -53,11 +54,18 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [issuer, clientId, scopes]
+                required: [issuer, clientId]
                 properties:
                   issuer: {type: string, format: uri}
                   clientId: {type: string}
-                  scopes: {type: array, items: {type: string}}
+                  scopes:
+                    {type: array, items: {type: string}, default: [openid]}
+                  redirectUri:
+                    type: string
+                    pattern: '^com\.businesscameramonitoring:'
+                    default: 'com.businesscameramonitoring:/oauth'
+                    description: The address registered at the provider. It must be on the app's own scheme.
+                    examples: ['com.businesscameramonitoring://oauth/callback']
         '404':
           {$ref: '#/components/responses/Error', description: There is no SSO}
         default: {$ref: '#/components/responses/Error'}
@@ -94,14 +102,18 @@ paths:
   /auth/refresh:
     post:
       operationId: refresh
-      summary: Renew both tokens
+      summary: Renew the access token
       description: |
         400, 401 and 403 end the session; any other failure is tried again. Keep a rotated token
         usable for a few seconds, in case the reply is lost.
       security: []
       requestBody: {$ref: '#/components/requestBodies/RefreshToken'}
       responses:
-        '200': {$ref: '#/components/responses/Tokens'}
+        '200':
+          description: A new access token. Without a new refresh token, the old one stays in use.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Tokens'}
         default: {$ref: '#/components/responses/Error'}
   /auth/logout:
     post:
@@ -171,7 +183,7 @@ paths:
         - {
             name: at,
             in: query,
-            description: 'If absent, now',
+            description: 'If absent, now. A server may round it to a nearby frame or keyframe.',
             schema: {$ref: '#/components/schemas/Time'},
           }
         - {
@@ -364,13 +376,9 @@ components:
       content:
         application/json:
           schema:
-            type: object
-            required: [accessToken, refreshToken, accessExpiresAt, userId]
-            properties:
-              accessToken: {type: string}
-              refreshToken: {type: string}
-              accessExpiresAt: {$ref: '#/components/schemas/Time'}
-              userId: {type: string}
+            allOf:
+              - $ref: '#/components/schemas/Tokens'
+              - {type: object, required: [refreshToken]}
     Accepted:
       description: The command was received
       headers:
@@ -389,12 +397,28 @@ components:
           schema: {$ref: '#/components/schemas/Error'}
   schemas:
     Time: {type: string, format: date-time}
+    Tokens:
+      type: object
+      description: |
+        The access token's life is `expiresIn`, or else runs to `accessExpiresAt`, or else to the JWT's
+        `exp`. With none of them it is taken to be 5 minutes.
+      required: [accessToken]
+      properties:
+        accessToken: {type: string}
+        refreshToken: {type: string}
+        expiresIn: {type: number, description: Seconds}
+        accessExpiresAt: {$ref: '#/components/schemas/Time'}
+        userId:
+          {
+            type: string,
+            description: 'If absent, `/me` is asked before the audit.',
+          }
     Error:
       type: object
-      required: [code, message]
       properties:
         code: {type: string}
-        message: {type: string}
+        message:
+          {type: string, description: The user sees it when a call is refused.}
     Location:
       type: object
       description: The coordinates are null where the user refused or the reading timed out.
@@ -414,59 +438,64 @@ components:
             at: {$ref: '#/components/schemas/Time'}
     User:
       type: object
-      required:
-        [id, displayName, role, canPtz, canPlayback, canDownload, siteIds]
+      required: [id]
       properties:
         id: {type: string}
-        displayName: {type: string}
-        role: {enum: [employee, manager]}
-        canPtz: {type: boolean}
-        canPlayback: {type: boolean}
-        canDownload: {type: boolean}
+        displayName: {type: string, description: 'If absent, the id'}
+        role: {type: string, examples: [employee, manager]}
+        canPtz: {type: boolean, default: false}
+        canPlayback: {type: boolean, default: false}
+        canDownload: {type: boolean, default: false}
         siteIds: {type: array, items: {type: string}}
     Site:
       type: object
-      required: [id, name, cameraCount, onlineCount]
+      required: [id]
       properties:
         id: {type: string}
-        name: {type: string}
+        name: {type: string, description: 'If absent, the id'}
         cameraCount: {type: integer, minimum: 0}
         onlineCount: {type: integer, minimum: 0}
         timeZone:
           {
             type: string,
-            description: "An IANA name. If absent, the app uses the phone's zone.",
+            description: "An IANA name. If absent, the app uses the phone's zone. If unknown, it also warns.",
           }
     Camera:
       type: object
-      required: [id, siteId, name, online, ptz, liveUrl, order]
+      required: [id]
       properties:
         id: {type: string}
-        siteId: {type: string}
-        name: {type: string}
-        online: {type: boolean}
-        ptz: {type: boolean}
+        siteId:
+          {type: string, description: A camera of another site is left out.}
+        name: {type: string, description: 'If absent, the id'}
+        online: {type: boolean, default: true}
+        ptz: {type: boolean, default: false}
         liveUrl:
           type: string
           format: uri-reference
-          description: An HLS media or multivariant playlist, absolute or relative to the server's address
+          description: An HLS media or multivariant playlist, absolute or relative to the server's address. Without it the camera has no live video.
         subUrl:
           {
             type: string,
             format: uri-reference,
             description: A separate small stream,
           }
-        order: {type: integer}
+        order:
+          {
+            type: integer,
+            description: 'Cameras without one come last, as listed.',
+          }
     RecordingSegment:
       type: object
-      required: [cameraId, start, end]
+      required: [start, end]
       properties:
         cameraId: {type: string}
         start: {$ref: '#/components/schemas/Time'}
         end: {$ref: '#/components/schemas/Time'}
     Preset:
       type: object
-      required: [id, cameraId, name, index]
+      description: Presets without a name follow the named ones, and show their index.
+      required: [index]
       properties:
         id: {type: string}
         cameraId: {type: string}

@@ -1,10 +1,9 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
-import type {Camera, Listing, Preset, Site, Span, User} from '../core/model';
+import type {Camera, Listing, Preset, Site, User} from '../core/model';
 import {type Problem, toProblem} from '../core/problem';
 import {
   fetchCameras,
   fetchPresets,
-  fetchRecordings,
   fetchSites,
   fetchUser,
 } from '../vms/catalog';
@@ -35,16 +34,6 @@ export const serverData = createApi({
     }),
     cameras: build.query<Listing<Camera>, string>({queryFn: ask(fetchCameras)}),
     presets: build.query<Listing<Preset>, string>({queryFn: ask(fetchPresets)}),
-    recordings: build.query<
-      Listing<Span>[],
-      {cameraIds: string[]; range: Span}
-    >({
-      queryFn: ask((session, {cameraIds, range}) =>
-        Promise.all(cameraIds.map(id => fetchRecordings(session, id, range))),
-      ),
-      keepUnusedDataFor: 0,
-      structuralSharing: false,
-    }),
   }),
 });
 

@@ -8,6 +8,8 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {DoubleTapGuard} from '../components/DoubleTapGuard';
+import {ScreenBoundary} from '../components/ScreenBoundary';
 import type {Routes} from '../helpers/navigation';
 import {ServicesContext} from '../helpers/services';
 import {intl} from '../helpers/text';
@@ -43,6 +45,8 @@ const screens: {[Name in keyof Routes]: ComponentType<Routes[Name]>} = {
   Settings,
 };
 
+const PUSHED: unknown[] = [SingleCamera, MediaViewer];
+
 /** Each screen is a React root of its own, so each needs all of these. */
 const Surroundings: FC<PropsWithChildren<{app: App; screenId: string}>> = ({
   app,
@@ -54,7 +58,9 @@ const Surroundings: FC<PropsWithChildren<{app: App; screenId: string}>> = ({
       <RawIntlProvider value={intl}>
         <Provider store={app.store}>
           <ServicesContext value={app.services}>
-            <ScreenIdContext value={screenId}>{children}</ScreenIdContext>
+            <ScreenIdContext value={screenId}>
+              <DoubleTapGuard>{children}</DoubleTapGuard>
+            </ScreenIdContext>
           </ServicesContext>
         </Provider>
       </RawIntlProvider>
@@ -67,7 +73,11 @@ export function registerScreens(app: App): void {
     const Content = screen as ComponentType;
     const Registered: FC<{componentId: string}> = ({componentId, ...props}) => (
       <Surroundings app={app} screenId={componentId}>
-        <Content {...props} />
+        <ScreenBoundary
+          name={name}
+          pushed={PUSHED.includes(screen) || 'canGoBack' in props}>
+          <Content {...props} />
+        </ScreenBoundary>
       </Surroundings>
     );
     Navigation.registerComponent(name, () => Registered);

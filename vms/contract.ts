@@ -105,7 +105,9 @@ export const replies = {
     issuer: body.required('issuer', is.text),
     clientId: body.required('clientId', is.text),
     scopes: body.optional('scopes', is.words) ?? ['openid'],
-    redirectUri: body.optional('redirectUri', is.text),
+    redirectUri:
+      body.optional('redirectUri', is.text) &&
+      body.required('redirectUri', is.appAddress),
   }),
 
   user(body: Fields): User {

@@ -1,4 +1,5 @@
 import {type Mismatch, ProblemError, type ProblemKind} from '../core/problem';
+import {APP_SCHEME} from '../core/ssoRedirect';
 import {isKnownZone} from '../core/zonedTime';
 
 /**
@@ -142,6 +143,14 @@ export const zone: FieldType<string> = {
   read(value) {
     const name = text.read(value);
     return name && isKnownZone(name) ? name : undefined;
+  },
+};
+
+export const appAddress: FieldType<string> = {
+  needed: `an address that starts with ${APP_SCHEME}:`,
+  read(value) {
+    const address = text.read(value);
+    return address?.startsWith(`${APP_SCHEME}:`) ? address : undefined;
   },
 };
 

@@ -32,7 +32,8 @@ export type Transport = (request: HttpRequest) => Promise<HttpReply>;
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
 
 /** React Native puts the system's words for a failure in `responseText`. */
-const CERTIFICATE_WORDS = /certificat|trust anchor|not verified/i;
+const CERTIFICATE_WORDS =
+  /certificat|trust anchor|not verified|\b(SSL|TLS) error/i;
 
 const LONGEST_ERROR_BYTES = 4096;
 

@@ -42,6 +42,7 @@ export async function createProvider(origin: string) {
         id_token_signed_response_alg: 'ES256',
         redirect_uris: [
           'com.businesscameramonitoring:/oauth',
+          'com.businesscameramonitoring://oauth/callback',
           `${origin}/sso-return.html`,
           `${origin.replace('127.0.0.1', 'localhost')}/sso-return.html`,
         ],

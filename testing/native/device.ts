@@ -43,8 +43,6 @@ const factoryState = () => ({
   onDownload: (): unknown => undefined,
   /** The files that were handed to the share sheet. */
   shared: [] as string[],
-  /** The texts that were handed to it. */
-  sharedTexts: [] as string[],
   /** What would have ended the process. */
   crashes: [] as string[],
 });

@@ -2,11 +2,13 @@ import {useFormik} from 'formik';
 import {type FC, useRef, useState} from 'react';
 import {ScrollView, Text, type TextInput, View} from 'react-native';
 import {object, string} from 'yup';
+import {buildSettings} from '../../buildSettings';
 import {Button} from '../../components/Button';
 import {FormError} from '../../components/forms/Field';
 import {Group, Paragraph} from '../../components/forms/Group';
 import {TextField} from '../../components/forms/TextField';
 import {Screen} from '../../components/Screen';
+import {SupportContact} from '../../components/SupportContact';
 import {type Problem, toProblem} from '../../core/problem';
 import {readServerAddress} from '../../core/url';
 import type {Routes} from '../../helpers/navigation';
@@ -41,18 +43,26 @@ const schema = object({
   password: string().required('noPassword'),
 });
 
-export const SignIn: FC<Routes['SignIn']> = ({suggestedServer = ''}) => {
+type Attempt =
+  | {status: 'none' | 'running' | 'givenUp'}
+  | {status: 'failed'; problem: Problem};
+
+export const SignIn: FC<Routes['SignIn']> = ({
+  suggestedServer = buildSettings.serverAddress,
+}) => {
   const styles = useLook();
   const say = useText(messages);
   const explain = useProblemText();
   const dispatch = useAppDispatch();
   const remembered = useAppSelector(selectLastServerUrl);
   const expired = useAppSelector(selectExpired);
-  const [problem, setProblem] = useState<Problem | undefined>(
-    expired ? {kind: 'sessionExpired'} : undefined,
+  const [attempt, setAttempt] = useState<Attempt>(
+    expired
+      ? {status: 'failed', problem: {kind: 'sessionExpired'}}
+      : {status: 'none'},
   );
-  const [busy, setBusy] = useState(false);
-  const [gaveUp, setGaveUp] = useState(false);
+  const busy = attempt.status === 'running';
+  const problem = attempt.status === 'failed' ? attempt.problem : undefined;
   const usernameInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
 
@@ -61,17 +71,26 @@ export const SignIn: FC<Routes['SignIn']> = ({suggestedServer = ''}) => {
     password: string;
   }): Promise<void> => {
     const address = readServerAddress(form.values.server);
-    if (!('url' in address)) {
-      await form.setTouched({server: true});
-    } else if (!busy) {
-      setProblem(undefined);
-      setGaveUp(false);
-      setBusy(true);
+    if ('url' in address) {
+      setAttempt({status: 'running'});
       await dispatch(signIn(address.url, account)).then(
-        done => setGaveUp(!done),
-        error => setProblem(toProblem(error)),
+        done => setAttempt({status: done ? 'none' : 'givenUp'}),
+        error => setAttempt({status: 'failed', problem: toProblem(error)}),
       );
-      setBusy(false);
+    }
+  };
+
+  /** Single sign-on needs only the address, so the other fields show no error. */
+  const enterBySso = (): Promise<void> => {
+    form.setTouched({server: true});
+    return enter();
+  };
+
+  /** The last attempt's error goes even if this one gets no further than the form. */
+  const attemptWith = (submit: () => Promise<void>) => (): void => {
+    if (!busy) {
+      setAttempt({status: 'none'});
+      submit();
     }
   };
 
@@ -126,29 +145,32 @@ export const SignIn: FC<Routes['SignIn']> = ({suggestedServer = ''}) => {
             secureTextEntry
             autoComplete="current-password"
             returnKeyType="go"
-            onSubmitEditing={form.submitForm}
+            onSubmitEditing={attemptWith(form.submitForm)}
           />
           {problem && <FormError text={explain(problem)} />}
           {problem?.kind === 'unreachable' && (
             <Paragraph quiet>{say('unreachableHint')}</Paragraph>
           )}
-          {gaveUp && <Paragraph quiet>{say('ssoCancelled')}</Paragraph>}
+          {attempt.status === 'givenUp' && (
+            <Paragraph quiet>{say('ssoCancelled')}</Paragraph>
+          )}
           <View style={styles.buttons}>
             <Button
               kind="filled"
               label={say('submit')}
               text={say(busy ? 'submitting' : 'submit')}
               disabled={busy}
-              onPress={form.submitForm}
+              onPress={attemptWith(form.submitForm)}
             />
             <Button
               kind="outlined"
               label={say('sso')}
               disabled={busy}
-              onPress={enter}
+              onPress={attemptWith(enterBySso)}
             />
           </View>
           <Paragraph quiet>{say('note')}</Paragraph>
+          <SupportContact />
         </Group>
       </ScrollView>
     </Screen>

@@ -64,10 +64,20 @@ export const authorize: typeof Library.authorize = async config => {
   const start = `${JSON.parse(discovery.text).authorization_endpoint}?${query}`;
 
   return whileCovered(async () => {
-    const cookies = new Map<string, string>();
+    const ephemeral = isAndroid
+      ? config.androidPrefersEphemeralSession
+      : config.iosPrefersEphemeralSession;
+    const cookies = ephemeral
+      ? new Map<string, string>()
+      : device.browserCookies;
     const page = await browse(new URL(start), cookies);
     if (!device.ssoUser) {
       throw cancelled();
+    }
+    if (device.ssoRefusal !== null) {
+      // Both platforms give the provider's description, or else the bare code.
+      const code = 'access_denied';
+      throw Object.assign(new Error(device.ssoRefusal || code), {code});
     }
     const form = {username: device.ssoUser, password: 'demo'};
     const back = await browse(page, cookies, new URLSearchParams(form));

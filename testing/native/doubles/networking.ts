@@ -1,6 +1,8 @@
 import {Buffer} from 'node:buffer';
 import {EventEmitter} from 'node:events';
-import {send} from '../network';
+import {URL} from 'node:url';
+import {isAndroid} from '../device';
+import {type Outgoing, send} from '../network';
 import {nativeTimer} from '../timers';
 
 const events = new EventEmitter().setMaxListeners(0);
@@ -10,6 +12,17 @@ let lastId = 0;
 function abortRequest(id: number): void {
   aborts.get(id)?.();
   aborts.delete(id);
+}
+
+/** iOS drops every header on a redirect. OkHttp drops only the token, and only for another origin. */
+function redirected({url, headers = {}}: Outgoing, location: string): Outgoing {
+  const target = new URL(location, url);
+  const kept = Object.entries(headers).filter(
+    ([name]) =>
+      isAndroid &&
+      (target.origin === new URL(url).origin || !/^authorization$/i.test(name)),
+  );
+  return {url: target.href, headers: Object.fromEntries(kept)};
 }
 
 /** The native module beneath React Native's own XMLHttpRequest. */
@@ -40,16 +53,25 @@ export default {
     const cancelTimeout = timeoutMs
       ? nativeTimer(timeoutMs, () => complete('timeout', true))
       : undefined;
-    const abort = send(
-      {url, method, headers, body: body ?? undefined},
-      {
-        head: head =>
-          events.emit('didReceiveNetworkResponse', [
-            id,
-            head.status,
-            head.headers,
-            url,
-          ]),
+    const request = (outgoing: Outgoing): (() => void) =>
+      send(outgoing, {
+        head(head) {
+          if (
+            head.status >= 300 &&
+            head.status < 400 &&
+            head.headers.location
+          ) {
+            abort();
+            abort = request(redirected(outgoing, head.headers.location));
+          } else {
+            events.emit('didReceiveNetworkResponse', [
+              id,
+              head.status,
+              head.headers,
+              outgoing.url,
+            ]);
+          }
+        },
         data: chunk => chunks.push(chunk),
         end(error) {
           if (!error) {
@@ -59,8 +81,8 @@ export default {
           }
           complete(error);
         },
-      },
-    );
+      });
+    let abort = request({url, method, headers, body: body ?? undefined});
     aborts.set(id, () => {
       cancelTimeout?.();
       abort();
