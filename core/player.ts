@@ -10,6 +10,16 @@ export interface PlayerSource {
   startAt?: number;
   /** How far behind its newest picture to play a live stream. */
   liveOffsetMs?: number;
+  /** The device's clock less the date of that newest picture. */
+  edgeAgeMs?: number;
+}
+
+/** A private header of a source. It names the only origin that may get the token, and is never sent. */
+export const TOKEN_ORIGIN_HEADER = 'X-Token-Origin';
+
+export interface PlayerTraits {
+  /** The player honours `TOKEN_ORIGIN_HEADER`, so it may start on a playlist that has not been checked. */
+  keepsTokenOnOrigin: boolean;
 }
 
 export const PROGRESS_INTERVAL_MS = 200;
@@ -28,7 +38,10 @@ export interface PlayerProgress {
 export type PlayerFault = 'decoder' | 'format' | 'other';
 
 export interface PlayerEvents {
-  onLoad?(abilities: {canPlayFast: boolean}): void;
+  onLoad?(media: {
+    canPlayFast: boolean;
+    size?: {width: number; height: number};
+  }): void;
   /** The first picture is on screen. */
   onReady?(): void;
   onProgress(progress: PlayerProgress): void;

@@ -6,6 +6,7 @@ import Video, {
   type OnProgressData,
   type OnVideoErrorData,
   type ReactVideoSource,
+  type SelectedTrack,
   type VideoRef,
 } from 'react-native-video';
 import {captureRef} from 'react-native-view-shot';
@@ -20,6 +21,8 @@ import type {VideoPlayerProps} from './contracts';
 
 const isAndroid = Platform.OS === 'android';
 const HIDE_LIVE_BADGE = {hideLiveBadge: true};
+/** `muted` only sets the volume, and every tile would still decode its sound. */
+const NO_AUDIO = {type: 'disabled'} as SelectedTrack;
 
 /** Android's are "2" and a Media3 code; iOS's are AVFoundation's. */
 const FAULTS: Record<string, PlayerFault> = {
@@ -55,6 +58,13 @@ const seekTarget = (seconds: number, position: number): number =>
     ? seconds + HAIR_SECONDS
     : seconds;
 
+/**
+ * On a dated playlist Android counts this from the phone's clock, not from the
+ * playlist's end. The library drops a negative one, and the playlist then decides.
+ */
+const targetOffsetOf = ({liveOffsetMs = 0, edgeAgeMs = 0}: PlayerSource) =>
+  Math.round(liveOffsetMs + edgeAgeMs);
+
 const nativeSource = (source: PlayerSource): ReactVideoSource => ({
   uri: source.uri,
   type: 'm3u8',
@@ -67,7 +77,7 @@ const nativeSource = (source: PlayerSource): ReactVideoSource => ({
     bufferForPlaybackAfterRebufferMs: 1000,
     ...(source.liveOffsetMs && {
       live: {
-        targetOffsetMs: Math.round(source.liveOffsetMs),
+        targetOffsetMs: targetOffsetOf(source),
         maxPlaybackSpeed: CATCH_UP_RATE,
       },
     }),
@@ -114,6 +124,7 @@ export const VideoPlayer: FC<VideoPlayerProps> = ({
   const load = (data: OnLoadData & {canPlayFastForward?: boolean}): void =>
     events.onLoad?.({
       canPlayFast: isAndroid || Boolean(data.canPlayFastForward),
+      size: data.naturalSize,
     });
   const report = (news: PlayerProgress): void => {
     position.current = news.position;
@@ -138,6 +149,7 @@ export const VideoPlayer: FC<VideoPlayerProps> = ({
         rate={rate}
         resizeMode="contain"
         muted
+        selectedAudioTrack={NO_AUDIO}
         // Each Android player would take the audio focus and pause the others.
         disableFocus
         mixWithOthers="mix"

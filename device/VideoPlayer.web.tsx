@@ -5,7 +5,9 @@ import {
   type PlayerFault,
   type PlayerSource,
   PROGRESS_INTERVAL_MS,
+  TOKEN_ORIGIN_HEADER,
 } from '../core/player';
+import {originOf} from '../core/url';
 import type {VideoPlayerProps} from './contracts';
 
 const FILL = {position: 'absolute', width: '100%', height: '100%'} as const;
@@ -26,7 +28,12 @@ const configOf = (source: PlayerSource): Partial<HlsConfig> => ({
   }),
   xhrSetup: (xhr, url) => {
     xhr.open('GET', url);
-    for (const [name, value] of Object.entries(source.headers)) {
+    const {[TOKEN_ORIGIN_HEADER]: tokenOrigin, ...headers} = source.headers;
+    // This does what the interceptor does on Android.
+    if (!url.startsWith(`${tokenOrigin}/`) && originOf(url) !== tokenOrigin) {
+      delete headers.Authorization;
+    }
+    for (const [name, value] of Object.entries(headers)) {
       xhr.setRequestHeader(name, value);
     }
   },
@@ -88,7 +95,11 @@ export const VideoPlayer: FC<VideoPlayerProps> = ({
       }
     };
     const timer = setInterval(report, PROGRESS_INTERVAL_MS);
-    video.onloadedmetadata = () => events.onLoad?.({canPlayFast: true});
+    video.onloadedmetadata = () =>
+      events.onLoad?.({
+        canPlayFast: true,
+        size: {width: video.videoWidth, height: video.videoHeight},
+      });
     video.onloadeddata = () => {
       events.onReady?.();
       report();

@@ -10,6 +10,7 @@ export interface Variant {
   codec: string;
   peakRate: number;
   averageRate: number;
+  frameRate?: number;
 }
 
 export const PLAYLIST_TYPE = 'application/vnd.apple.mpegurl';
@@ -39,13 +40,14 @@ export const multivariantPlaylist = (
       version: 6,
       independentSegments: true,
       variants: offered(features).map(name => {
-        const {size, codec, peakRate, averageRate} = variants[name];
+        const {size, codec, peakRate, averageRate, frameRate} = variants[name];
         return new types.Variant({
           uri: `${folder}/${name}/index.m3u8`,
           bandwidth: peakRate,
           averageBandwidth: averageRate,
           resolution: size,
           codecs: codec,
+          frameRate,
         });
       }),
     }),

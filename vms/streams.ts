@@ -1,173 +1,207 @@
-import {SECOND} from '../core/clock';
+import {MINUTE} from '../core/clock';
 import type {Camera, Span} from '../core/model';
-import {isProblem, ProblemError} from '../core/problem';
+import {TOKEN_ORIGIN_HEADER} from '../core/player';
+import {ProblemError} from '../core/problem';
+import type {MediaList} from '../core/stream/mediaList';
 import type {OpenedStream} from '../core/stream/openedStream';
+import type {Rendition} from '../core/stream/playlist';
 import {
-  FULL_WIDTH,
-  type MediaList,
-  pickRendition,
-  readPlaylist,
-  type Rendition,
-} from '../core/stream/playlist';
-import {resolveUrl} from '../core/url';
-import {expectSuccess} from './replies';
-import type {Session} from './session';
+  bitrateOf,
+  type Candidate,
+  type ReadPlaylist,
+  Renditions,
+} from '../core/stream/renditions';
+import type {PlayerAddress, StreamSource} from '../core/stream/streamSource';
+import {originOf, resolveUrl} from '../core/url';
+import {type StreamParts, StreamRequests} from './streamRequests';
 
 /** What a small stream is taken to be where its playlist does not say. */
 const SUB_STREAM_WIDTH = 480;
-const ASSUMED_BITS_PER_SECOND = 2_000_000;
+const PREFETCH_LIFE_MS = 2 * MINUTE;
 
-interface Found extends Rendition {
-  list: MediaList;
-  listBytes: number;
+/** What has been learnt about one camera's streams. */
+interface CameraMemory {
+  requests: StreamRequests;
+  undecodable: Set<string>;
+  live?: {addresses: string; source: StreamSource};
+  prefetched?: {
+    url: string;
+    at: number;
+    reading: AbortController;
+    playlists: Map<string, ReturnType<ReadPlaylist>>;
+  };
 }
 
-/**
- * Opens HLS streams. Reading the playlist before the player does picks the
- * rendition, renews a dead token, and shows where the token would be sent.
- */
+/** The server's HLS streams, and where their players may send the token. */
 export class Streams {
-  private readonly bitrates = new Map<string, Promise<number>>();
-  /** Playlists that refused even a new token: renewing again would be a loop. */
-  private readonly refusing = new Set<string>();
+  private readonly cameras = new Map<string, CameraMemory>();
+  /** A player needs the timing of a low-latency playlist, so starting one early would be wasted. */
+  private servesLowLatency = false;
 
-  constructor(
-    private readonly session: Session,
-    private readonly countBytes: (bytes: number) => void,
-  ) {}
+  constructor(private readonly parts: StreamParts) {}
 
-  async live(
-    camera: Camera,
-    minWidth: number,
-    signal: AbortSignal,
-  ): Promise<OpenedStream> {
-    const find = async (address: string): Promise<Found> => {
-      const url = address && resolveUrl(address, `${this.session.serverUrl}/`);
-      if (!url) {
-        throw new ProblemError('badStream');
+  /** The source is kept, so that the next opening knows the renditions already. */
+  live({id, liveUrl, subUrl}: Camera): StreamSource {
+    const memory = this.memoryOf(id);
+    const addresses = `${liveUrl} ${subUrl}`;
+    if (memory.live?.addresses !== addresses) {
+      const candidates: Candidate[] = [{url: liveUrl, unread: true}];
+      if (subUrl) {
+        const width = SUB_STREAM_WIDTH;
+        candidates.unshift({url: subUrl, width, unread: true, optional: true});
       }
-      return this.find(url, minWidth, signal);
+      const read: ReadPlaylist = async (rendition, options) => {
+        const url = this.absolute(rendition);
+        const list = await memory.requests.read({...rendition, url}, options);
+        this.servesLowLatency ||= !Array.isArray(list) && list.lowLatency;
+        return list;
+      };
+      const source = this.sourceOf(id, true, candidates, read);
+      memory.live = {addresses, source};
+    }
+    return memory.live.source;
+  }
+
+  recording(cameraId: string, window: Span): StreamSource {
+    const {session} = this.parts;
+    const memory = this.memoryOf(cameraId);
+    const url = session.paths.playback(cameraId, window);
+    const early =
+      memory.prefetched?.url === url ? memory.prefetched : undefined;
+    const read: ReadPlaylist = (rendition, options) => {
+      const readNow = () => memory.requests.read(rendition, options);
+      const playlist = early?.playlists.get(rendition.url);
+      if (!early || !playlist || this.isOld(early.at)) {
+        return readNow();
+      }
+      early.playlists.delete(rendition.url);
+      options.signal.addEventListener('abort', () => early.reading.abort());
+      return playlist.catch(readNow);
     };
-    const small =
-      camera.subUrl && minWidth !== FULL_WIDTH
-        ? await find(camera.subUrl).catch(() => undefined)
-        : undefined;
-    const useSmall = small && (small.width ?? SUB_STREAM_WIDTH) >= minWidth;
-    const found = useSmall ? small : await find(camera.liveUrl);
-    const reloads = (found.listBytes * SECOND) / found.list.segmentMs;
-    return this.opened(
-      found,
-      `${camera.id} ${useSmall ? 'small' : 'main'}`,
-      reloads,
-      signal,
-    );
+    if (early) {
+      memory.prefetched = undefined;
+    }
+    return this.sourceOf(cameraId, false, [{url, unread: true}], read);
+  }
+
+  /** Reads a window's playlists ahead of its opening, in place of the camera's last such window. */
+  prefetch(cameraId: string, window: Span, minWidth: number): void {
+    const {session} = this.parts;
+    const memory = this.memoryOf(cameraId);
+    const url = session.paths.playback(cameraId, window);
+    if (memory.prefetched?.url === url && !this.isOld(memory.prefetched.at)) {
+      return;
+    }
+    memory.prefetched?.reading.abort();
+    const {reading, playlists} = (memory.prefetched = {
+      url,
+      at: session.serverNow(),
+      reading: new AbortController(),
+      playlists: new Map(),
+    });
+    const read: ReadPlaylist = (rendition, options) => {
+      const playlist = memory.requests.read(rendition, options);
+      playlists.set(rendition.url, playlist);
+      return playlist;
+    };
+    new Renditions([{url, unread: true}], read, memory.undecodable)
+      .open({minWidth, signal: reading.signal})
+      // The opening reads again, and reports what it finds.
+      .catch(() => {});
   }
 
   async recorded(
     cameraId: string,
-    reel: Span,
+    window: Span,
     minWidth: number,
     signal: AbortSignal,
   ): Promise<OpenedStream> {
-    const url = this.session.paths.playback(cameraId, reel);
-    const found = await this.find(url, minWidth, signal);
-    return this.opened(found, `${cameraId} recorded`, 0, signal);
-  }
-
-  clear(): void {
-    this.bitrates.clear();
-    this.refusing.clear();
-  }
-
-  private async find(
-    url: string,
-    minWidth: number,
-    signal: AbortSignal,
-  ): Promise<Found> {
-    let rendition: Rendition | undefined = {url};
-    let {playlist, ...reply} = await this.read(url, signal);
-    if (
-      Array.isArray(playlist) &&
-      (rendition = pickRendition(playlist, minWidth))
-    ) {
-      ({playlist, ...reply} = await this.read(rendition.url, signal));
-    }
-    if (Array.isArray(playlist)) {
-      throw new ProblemError('badStream');
-    }
-    return {...rendition, ...reply, list: playlist};
-  }
-
-  private async read(url: string, signal: AbortSignal) {
-    try {
-      const reply = this.refusing.has(url)
-        ? expectSuccess(await this.session.sendNow({url, signal}))
-        : await this.session.requestNow({url, signal});
-      this.refusing.delete(url);
-      this.countBytes(reply.text.length);
-      const playlist = readPlaylist(reply.text, reply.url);
-      return {playlist, url: reply.url, listBytes: reply.text.length};
-    } catch (error) {
-      if (isProblem(error, 'unauthorized')) {
-        this.refusing.add(url);
-      }
-      throw isProblem(error, 'unexpected')
-        ? new ProblemError('badStream')
-        : error;
-    }
-  }
-
-  private opened(
-    found: Found,
-    stream: string,
-    playlistBytesPerSecond: number,
-    signal: AbortSignal,
-  ): OpenedStream {
-    const {url, list, listBytes} = found;
-    let bitrate: Promise<number> | undefined;
+    const source = this.recording(cameraId, window);
+    const {rendition, list} = await source.renditions.open({minWidth, signal});
     return {
-      uri: url,
+      ...(source.address(rendition, list) as PlayerAddress),
       list,
-      headers: {
-        // With no header at all, Android would reuse the last player's.
-        Accept: '*/*',
-        // Android sends these to every host that the playlist names.
-        ...(list.selfContained && this.session.authorize(url)),
-      },
-      countSeconds: async seconds => {
-        if (!bitrate) {
-          this.countBytes(listBytes);
-          bitrate = this.bitrateOf(found, `${stream} ${found.width}`, signal);
-        }
-        this.countBytes(
-          seconds * ((await bitrate) / 8 + playlistBytesPerSecond),
-        );
-      },
+      countSeconds: seconds =>
+        this.parts.countBytes((seconds * bitrateOf(rendition)) / 8),
     };
   }
 
-  /** The playlist's average, or else that of one segment, weighed once. */
-  private async bitrateOf(
-    {bitsPerSecond, list: {sample}}: Found,
-    key: string,
-    signal: AbortSignal,
-  ): Promise<number> {
-    if (bitsPerSecond || !sample.url) {
-      return bitsPerSecond ?? ASSUMED_BITS_PER_SECOND;
+  clear(): void {
+    this.cameras.forEach(({prefetched}) => prefetched?.reading.abort());
+    this.cameras.clear();
+    this.servesLowLatency = false;
+  }
+
+  private isOld(prefetchedAt: number): boolean {
+    return this.parts.session.serverNow() - prefetchedAt > PREFETCH_LIFE_MS;
+  }
+
+  private memoryOf(cameraId: string): CameraMemory {
+    const memory = this.cameras.get(cameraId) ?? {
+      requests: new StreamRequests(this.parts),
+      undecodable: new Set<string>(),
+    };
+    this.cameras.set(cameraId, memory);
+    return memory;
+  }
+
+  /** A camera's own addresses may be relative to the server's, or missing. */
+  private absolute({url, parent}: Rendition): string {
+    const address = parent
+      ? url
+      : url && resolveUrl(url, `${this.parts.session.serverUrl}/`);
+    if (!address) {
+      throw new ProblemError('badStream');
     }
-    const weighed =
-      this.bitrates.get(key) ??
-      this.session.request({url: sample.url, binary: true, signal}).then(
-        ({bytes}) => {
-          this.countBytes(bytes?.length ?? 0);
-          return ((bytes?.length ?? 0) * 8) / sample.seconds;
-        },
-        () => {
-          this.bitrates.delete(key);
-          return ASSUMED_BITS_PER_SECOND;
-        },
-      );
-    this.bitrates.set(key, weighed);
-    return weighed;
+    return address;
+  }
+
+  private sourceOf(
+    cameraId: string,
+    live: boolean,
+    candidates: Candidate[],
+    read: ReadPlaylist,
+  ): StreamSource {
+    const {session, traits} = this.parts;
+    const {requests, undecodable} = this.memoryOf(cameraId);
+    const signedIn = (): boolean => session.credentials.get() !== null;
+    const startsEarly = (): boolean =>
+      traits.keepsTokenOnOrigin && !(live && this.servesLowLatency);
+    return {
+      name: `${live ? 'live' : 'recording'} ${cameraId}`,
+      live,
+      renditions: new Renditions(candidates, read, undecodable),
+      fetch: requests.fetch,
+      address: (rendition, list) =>
+        signedIn() && (list || startsEarly())
+          ? this.addressOf(rendition, list)
+          : undefined,
+      hasOldToken: ({uri, headers: {Authorization}}) =>
+        signedIn() &&
+        Authorization !== undefined &&
+        Authorization !== session.authorize(uri).Authorization,
+    };
+  }
+
+  private addressOf(rendition: Rendition, list?: MediaList): PlayerAddress {
+    const {session, traits} = this.parts;
+    const parentUrl = list?.needsParent ? rendition.parent?.url : undefined;
+    // With no header at all, Android would reuse the last player's.
+    const headers = {Accept: '*/*'};
+    if (list && !traits.keepsTokenOnOrigin) {
+      // This player sends its headers to every host. From a multivariant
+      // playlist it could also take renditions that have not been checked.
+      const checked = list.selfContained && !parentUrl;
+      return {
+        uri: parentUrl ?? list.url,
+        headers: {...headers, ...(checked && session.authorize(list.url))},
+      };
+    }
+    const uri = parentUrl ?? list?.url ?? this.absolute(rendition);
+    const token = session.isOwn(uri) && {
+      ...session.authorize(uri),
+      [TOKEN_ORIGIN_HEADER]: originOf(session.serverUrl) ?? '',
+    };
+    return {uri, headers: {...headers, ...token}};
   }
 }

@@ -6,12 +6,7 @@ import type {LiveFeed} from './useLiveFeed';
 /** The video, or the still that stands in for it. */
 export const LivePicture: FC<{feed: LiveFeed}> = ({feed}) => (
   <>
-    {feed.mount && (
-      <PlayerMount
-        mount={feed.mount}
-        paused={feed.frozenSince !== undefined || feed.problem !== undefined}
-      />
-    )}
+    {feed.mount && <PlayerMount mount={feed.mount} paused={feed.paused} />}
     {feed.still && !feed.showsVideo && <Picture uri={feed.still.uri} />}
   </>
 );

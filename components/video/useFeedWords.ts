@@ -1,3 +1,4 @@
+import {HOUR, MINUTE, SECOND} from '../../core/clock';
 import {recentText} from '../../helpers/format';
 import {useProblemText} from '../../helpers/problemText';
 import {useText} from '../../helpers/text';
@@ -10,11 +11,30 @@ export interface FeedWords {
   /** What the picture is, for the label of the control that holds it. */
   summary: string;
   still?: string;
+  /** What else a delay could mean, for a screen that has room to say it. */
+  caveat?: string;
+}
+
+const UNITS = [
+  ['day', 24 * HOUR],
+  ['hour', HOUR],
+  ['minute', MINUTE],
+] as const;
+
+/** An age in the largest unit of which it holds two. */
+function inUnits(ageMs: number): {count: number; unit: string} {
+  const [unit, ms] = UNITS.find(([, size]) => ageMs >= 2 * size) ?? [
+    'second',
+    SECOND,
+  ];
+  return {count: Math.round(ageMs / ms), unit};
 }
 
 export function useFeedWords({
   status,
   frozenSince = 0,
+  delayedMs = 0,
+  stream,
   problem,
   still,
   showsVideo,
@@ -27,6 +47,11 @@ export function useFeedWords({
       ? say('still', {time: recentText(still.at, zone)})
       : undefined;
   switch (status) {
+    case 'delayed':
+      return {
+        summary: say('delayed', inUnits(delayedMs)),
+        caveat: stream.delayMs === undefined ? undefined : say('wrongClock'),
+      };
     case 'frozen':
       return {
         summary: say('frozen', {time: recentText(frozenSince, zone)}),

@@ -1,36 +1,87 @@
-import {MINUTE, SECOND} from '../clock';
-import type {PlayerSource} from '../player';
-import type {OpenedStream} from './openedStream';
-import type {MediaList} from './playlist';
+import {type Clock, SECOND} from '../clock';
+import type {PlayerProgress} from '../player';
+import {NO_FOOTAGE, StreamError} from './failure';
+import type {MediaList} from './mediaList';
+import type {MountedPlayer} from './mountedPlayer';
+import {pause} from './pause';
+import type {PlayerSettings} from './streamState';
+
+/** A moving picture that is older than this is delayed, not live. */
+export const OLDEST_LIVE_MS = 15 * SECOND;
+/** The server's clock is known only this well. */
+const CLOCK_TOLERANCE_MS = 3 * SECOND;
+/** A player never has more to load than its distance from the live edge, so this is seldom reached. */
+const BUFFER_MS = 15 * SECOND;
+const LEAST_WATCHING_OFFSET_MS = 3 * SECOND;
+
+/** A player that has lost time skips ahead in its buffer, or is restarted if that holds too little. */
+export const CATCH_UP = {
+  watching: {skipAfterMs: 4 * SECOND, restartAfterMs: 8 * SECOND},
+  steering: {skipAfterMs: SECOND / 2, restartAfterMs: 3 * SECOND},
+};
+
+/** How far from the playlist's end a player started. */
+export function liveOffsetOf({mount, opened}: MountedPlayer): number {
+  const {holdBackMs = 0, seconds = 0} = opened?.list ?? {};
+  return Math.min(mount.source.liveOffsetMs ?? holdBackMs, seconds * SECOND);
+}
 
 /** A playlist that adds nothing for this long has stopped. */
 export const patienceFor = (list: MediaList): number =>
   2 * list.segmentMs + 3 * SECOND;
 
-/** Whether the playlist's own dates show that it is current. */
-export const isCurrent = (list: MediaList, serverNow: number): boolean =>
-  list.endsAt !== undefined &&
-  Math.abs(serverNow - list.endsAt) < patienceFor(list);
-
-/** How far behind the picture is; nothing if its date is absent or absurd. */
-export function delayOf(
-  pictureTime: number | undefined,
+/** How old a date is. One that is absent or in the future tells nothing. */
+export function ageOf(
+  date: number | undefined,
   serverNow: number,
 ): number | undefined {
-  const delay = serverNow - (pictureTime ?? 0);
-  return delay > -3 * SECOND && delay < 2 * MINUTE
-    ? Math.max(0, delay)
-    : undefined;
+  return date === undefined || date > serverNow + CLOCK_TOLERANCE_MS
+    ? undefined
+    : Math.max(0, serverNow - date);
 }
 
-/** Steering wants the newest picture; watching wants one that never stalls. */
-export function liveSource(
-  {uri, headers, list}: OpenedStream,
+export const bufferedMsOf = ({position, bufferedTo}: PlayerProgress): number =>
+  (bufferedTo - position) * SECOND;
+
+/**
+ * Steering wants the newest picture, which takes the playlist's timing.
+ * Watching wants one that never stalls, and players keep that distance by
+ * themselves on all but a low-latency playlist.
+ */
+export function liveSettings(
+  list: MediaList | undefined,
   nearEdge: boolean,
-): PlayerSource {
-  const liveOffsetMs = nearEdge
-    ? (list.holdBackMs ?? 2.5 * list.segmentMs)
-    : 3 * list.segmentMs;
-  const bufferMs = Math.max(liveOffsetMs, 3 * SECOND) + list.segmentMs;
-  return {uri, headers, liveOffsetMs, bufferMs};
+  deviceNow: number,
+): PlayerSettings | undefined {
+  if (!nearEdge && !list?.lowLatency) {
+    return {bufferMs: BUFFER_MS};
+  }
+  return (
+    list && {
+      bufferMs: BUFFER_MS,
+      liveOffsetMs: nearEdge
+        ? (list.leastHoldBackMs ?? 2.5 * list.segmentMs)
+        : Math.max(list.holdBackMs, LEAST_WATCHING_OFFSET_MS),
+      edgeAgeMs: deviceNow - (list.endsAt ?? deviceNow),
+    }
+  );
+}
+
+/** Resolves once the playlist has grown, which proves it live whatever its dates say. */
+export async function awaitGrowth(
+  clock: Clock,
+  first: MediaList,
+  reread: () => Promise<MediaList>,
+  signal: AbortSignal,
+): Promise<MediaList> {
+  const deadline = clock.now() + patienceFor(first);
+  let list = first;
+  while (!list.ended && list.edge === first.edge && clock.now() < deadline) {
+    await pause(clock, Math.max(first.segmentMs / 2, SECOND), signal);
+    list = await reread();
+  }
+  if (list.ended || list.edge === first.edge) {
+    throw new StreamError(NO_FOOTAGE);
+  }
+  return list;
 }

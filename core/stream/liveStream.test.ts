@@ -1,115 +1,205 @@
-import {FakeClock} from '../../testing/fakeClock';
-import {every} from '../clock';
-import {ProblemError} from '../problem';
-import {Handover} from './handover';
-import {LiveStream} from './liveStream';
-import {RestartQueue} from './restartQueue';
+import {FULL_WIDTH} from './playlist';
+import {StreamRig} from './rig.test.kit';
 
-/** A camera, and a player that shows the playlist's last 3 s even if they are old. */
-function watching({dated = true, frozenFor} = {}) {
-  const clock = new FakeClock();
-  const began = clock.now();
-  const camera = {
-    frozenAt: frozenFor && began - frozenFor,
-    away: false,
-    stalled: false,
-    opens: [],
-    stills: 0,
-  };
-  const edge = () => camera.frozenAt ?? clock.now();
-  const handover = new Handover(clock);
-  const stream = new LiveStream({
-    clock,
-    serverNow: clock.now,
-    nearEdge: false,
-    restarts: new RestartQueue(clock),
-    handover,
-    onNewToken: () => () => {},
-    renewStill: async () => ++camera.stills > 0,
-    async open() {
-      camera.opens.push((clock.now() - began) / 1000);
-      if (camera.away) {
-        throw new ProblemError('unreachable');
-      }
-      const list = {
-        edge: Math.floor(edge() / 1000),
-        segmentMs: 1000,
-        endsAt: dated ? edge() : undefined,
-      };
-      return {uri: '', headers: {}, list, countSeconds() {}};
-    },
-  });
-  stream.start();
-  const statuses = new Set();
-  stream.view.subscribe(() => statuses.add(stream.view.get().status));
-  const pictures = new Map();
-  const stopPlayer = every(clock, 200, () => {
-    const {mount} = stream.view.get();
-    if (mount && !camera.stalled) {
-      const picture = Math.min(
-        (pictures.get(mount) ?? edge() - 3000) + 200,
-        edge(),
-      );
-      pictures.set(mount, picture);
-      mount.events.onProgress({
-        position: picture / 1000,
-        bufferedTo: 0,
-        pictureTime: dated ? picture : undefined,
-      });
-    }
-  });
-  return {
-    clock,
-    camera,
-    stream,
-    handover,
-    statuses,
-    stopPlayer,
-    view: () => stream.view.get(),
-  };
+function watching({frozenFor, parts, ...options} = {}) {
+  const rig = new StreamRig(options);
+  rig.server.frozenAt = frozenFor && rig.clock.now() - frozenFor;
+  return {...rig, rig, ...rig.watch('c1', parts)};
 }
 
 describe.each([true, false])('with dates: %s', dated => {
   test('a playlist that stops is frozen within 10 s, stays so, and recovers', async () => {
-    const {clock, camera, statuses, view} = watching({dated});
+    const {clock, server, statuses, view} = watching({dated});
     await clock.advance(3000);
     expect(view().status).toBe('live');
-    camera.frozenAt = clock.now();
+    server.frozenAt = clock.now();
     await clock.advance(10_000);
     expect(view()).toMatchObject({status: 'frozen', showsVideo: true});
-    expect(Math.abs(view().frozenSince - camera.frozenAt)).toBeLessThan(1000);
+    expect(Math.abs(view().frozenSince - server.frozenAt)).toBeLessThan(1000);
 
     statuses.clear();
     await clock.advance(120_000);
-    expect(statuses.has('live')).toBe(false);
-    camera.frozenAt = undefined;
-    await clock.advance(31_000);
+    expect([...statuses]).toEqual(['frozen']);
+    server.frozenAt = undefined;
+    await clock.advance(33_000);
     expect(view().status).toBe('live');
   });
 
   test('a playlist that grew between two tries and stopped again is not live', async () => {
-    const {clock, camera, statuses} = watching({dated, frozenFor: 3_600_000});
+    const {clock, server, statuses} = watching({dated, frozenFor: 3_600_000});
+    await clock.advance(50_000);
+    server.frozenAt += 5000;
     await clock.advance(60_000);
-    camera.frozenAt += 5000;
-    await clock.advance(60_000);
-    expect(statuses.has('live')).toBe(false);
+    expect([...statuses]).toEqual(['connecting', 'frozen']);
   });
 
-  test('a playlist that had stopped before is never live', async () => {
-    const {clock, statuses, view} = watching({dated, frozenFor: 3_600_000});
+  test('a playlist that ended just before the tile opened is frozen, and never replayed', async () => {
+    const {clock, statuses, view} = watching({
+      dated,
+      ended: true,
+      frozenFor: 1,
+    });
     await clock.advance(60_000);
-    expect([statuses.has('live'), view().status]).toEqual([false, 'frozen']);
+    expect([...statuses]).toEqual(['connecting', 'frozen']);
+    expect(view().showsVideo).toBe(false);
+  });
+
+  test('10 s segments are delayed, with their age', async () => {
+    const {clock, statuses, view} = watching({dated, segmentSeconds: 10});
+    await clock.advance(60_000);
+    expect([...statuses]).toEqual(['connecting', 'delayed']);
+    expect(view().delayedMs).toBeCloseTo(31_000, -3.7);
+  });
+
+  test.each([600, 3000])(
+    'stalls of %d ms cannot leave a picture far behind',
+    async ms => {
+      const {clock, device, screen} = watching({dated});
+      for (let stall = 0; stall < 40; stall++) {
+        device.stalled = false;
+        await clock.advance(1000);
+        expect(clock.now() - screen.player.takenAt).toBeLessThan(12_000);
+        device.stalled = true;
+        await clock.advance(ms);
+      }
+    },
+  );
+
+  test.each([3000, 3500, 4000])(
+    'when steering, the delay is back within 3 s of a freeze of %d ms',
+    async ms => {
+      const {clock, server, screen} = watching({
+        dated,
+        segmentSeconds: 0.5,
+        parts: {nearEdge: true},
+      });
+      const delay = () => clock.now() - screen.player.takenAt;
+      await clock.advance(5000);
+      const before = delay();
+      server.frozenAt = clock.now();
+      await clock.advance(ms);
+      server.frozenAt = undefined;
+      await clock.advance(3000);
+      expect(delay()).toBeLessThan(before + 500);
+    },
+  );
+});
+
+test.each([60_000, 600_000])(
+  'a playlist that advances but is dated %d ms back is delayed, and its date is in doubt',
+  async dateLagMs => {
+    const {clock, stream, statuses, view} = watching({dateLagMs});
+    await clock.advance(30_000);
+    expect([...statuses]).toEqual(['connecting', 'delayed']);
+    expect(view().delayedMs - dateLagMs).toBeCloseTo(3500, -3.7);
+    expect(stream.dateTrusted).toBe(false);
+  },
+);
+
+test('the label follows the age for as long as the picture plays', async () => {
+  const {clock, server, stream, view} = watching();
+  await clock.advance(5000);
+  expect([view().status, stream.dateTrusted]).toEqual(['live', true]);
+  server.dateLagMs = 20_000;
+  await clock.advance(500);
+  expect(view().status).toBe('delayed');
+  server.dateLagMs = 0;
+  await clock.advance(500);
+  expect(view().status).toBe('live');
+});
+
+test('dates in the future are ignored', async () => {
+  const {clock, stream, view} = watching({dateLagMs: -600_000});
+  await clock.advance(5000);
+  expect([view().status, stream.dateTrusted]).toEqual(['live', false]);
+  expect(stream.pictureAt).toBeLessThan(clock.now());
+});
+
+test('the stills of a camera that froze 35 s before are dated then, from the first reply', async () => {
+  const {clock, server, view} = watching({frozenFor: 35_000});
+  await clock.advance(200);
+  expect(view().stoppedAt).toBe(server.frozenAt);
+  await clock.advance(9000);
+  expect(view()).toMatchObject({
+    status: 'frozen',
+    frozenSince: server.frozenAt,
   });
 });
 
-test('a stream that cannot be opened says why, and is tried after 2, 4, 8 and then 30 s', async () => {
-  const {clock, camera, view} = watching();
-  camera.away = true;
+describe('a server that opens a session for each multivariant playlist', () => {
+  test('is live on one session', async () => {
+    const {clock, server, view} = watching({hasSessions: true, dated: false});
+    await clock.advance(60_000);
+    expect(view().status).toBe('live');
+    expect(server.calls('multivariant')).toHaveLength(1);
+  });
+
+  test('gets a new session for one that has ended, without a failure or a new token', async () => {
+    const {clock, server, stream, statuses, view} = watching({
+      hasSessions: true,
+      dated: false,
+    });
+    await clock.advance(5000);
+    stream.stop();
+    await clock.advance(20_000);
+    stream.start();
+    await clock.advance(3000);
+    expect(view().status).toBe('live');
+    expect([...statuses]).toEqual(['connecting', 'live']);
+    expect(server.calls('refresh')).toEqual([]);
+  });
+});
+
+describe('the token', () => {
+  test.each([4, 16])(
+    'is renewed before any of %d tiles says Frozen, when the server rejects it early',
+    async count => {
+      const rig = new StreamRig();
+      const tiles = Array.from({length: count}, (_, n) => rig.watch(`c${n}`));
+      await rig.clock.advance(5000);
+      rig.server.tokens.clear();
+      await rig.clock.advance(10_000);
+      for (const {statuses, view} of tiles) {
+        expect([...statuses]).toEqual(['connecting', 'live']);
+        expect(view().status).toBe('live');
+      }
+      expect(rig.server.calls('refresh')).toHaveLength(1);
+    },
+  );
+
+  test('is renewed behind the last picture, on undated video without snapshots', async () => {
+    const {clock, session, stills, view} = watching({
+      dated: false,
+      parts: {fetchStill: async () => false},
+    });
+    await clock.advance(5000);
+    const old = view().mount;
+    session.renew();
+    await clock.advance(600);
+    expect(stills.shots).toMatchObject([{jpeg: Uint8Array.of(old.key)}]);
+    expect(view().status).toBe('live');
+    expect(view().mount.source.headers.Authorization).toBe('Bearer a1');
+  });
+
+  test('is not renewed in a loop for segments that refuse every token', async () => {
+    const fault = ({call}) => (call === 'segment' ? 401 : undefined);
+    const {clock, server, view} = watching({fault});
+    await clock.advance(120_000);
+    expect(view().problem.kind).toBe('unauthorized');
+    expect(server.calls('refresh')).toHaveLength(1);
+  });
+});
+
+test("a dead stream is named as the camera's, and tried after 2, 4, 8 and then 30 s", async () => {
+  const {clock, server, view} = watching({fault: () => 'drop'});
+  const began = clock.now();
   await clock.advance(80_000);
-  expect(camera.opens).toEqual([0, 2, 6, 14, 44, 74]);
+  expect(server.asked.map(({at}) => Math.round((at - began) / 1000))).toEqual([
+    0, 2, 6, 14, 44, 74,
+  ]);
   expect(view()).toMatchObject({
     status: 'unplayable',
-    problem: {kind: 'unreachable'},
+    problem: {kind: 'noStream'},
     mount: null,
   });
 });
@@ -120,49 +210,73 @@ test('an error is ignored while the picture moves', async () => {
   const {mount} = view();
   mount.events.onFault('other');
   await clock.advance(10_000);
-  expect(view()).toMatchObject({status: 'live', mount});
+  expect(view().status).toBe('live');
+  expect(view().mount).toBe(mount);
 });
 
-test('with no decoder left, stills renew and video is tried only once more', async () => {
-  const {clock, camera, view} = watching();
-  camera.stalled = true;
-  await clock.advance(100);
-  view().mount.events.onFault('decoder');
-  await clock.advance(35_000);
-  view().mount.events.onFault('decoder');
-  await clock.advance(120_000);
-  expect([view().status, view().mount, camera.opens.length]).toEqual([
+describe('a format that the device cannot decode', () => {
+  test('gives way to one that it can', async () => {
+    const {clock, device, statuses, view} = watching({
+      parts: {minWidth: () => FULL_WIDTH},
+    });
+    device.faultAt = url => (url.includes('/main/') ? 'format' : undefined);
+    await clock.advance(3000);
+    expect([...statuses]).toEqual(['connecting', 'live']);
+    expect(view().mount.source.uri).toContain('/small/');
+  });
+
+  test('is told once, and not retried, where there is no other', async () => {
+    const {clock, device, server, stream, view} = watching();
+    device.faultAt = () => 'format';
+    await clock.advance(5000);
+    const asked = server.asked.length;
+    stream.retry();
+    await clock.advance(120_000);
+    expect(view()).toMatchObject({
+      status: 'unplayable',
+      problem: {kind: 'unsupportedVideo'},
+      retrying: false,
+    });
+    expect(server.asked).toHaveLength(asked);
+  });
+});
+
+test('each of two decoder faults, ten minutes apart, gives stills and then video again', async () => {
+  const {clock, device, stills, view} = watching();
+  for (let fault = 0; fault < 2; fault++) {
+    await clock.advance(600_000);
+    stills.fetched = 0;
+    device.faultAt = () => 'decoder';
+    device.stalled = true;
+    await clock.advance(20_000);
+    expect(view()).toMatchObject({status: 'stills', mount: null});
+    expect(stills.fetched).toBeGreaterThan(2);
+    device.faultAt = device.stalled = undefined;
+    await clock.advance(20_000);
+    expect(view().status).toBe('live');
+  }
+});
+
+test('a tile of stills asks for one every 5 s, and for no video', async () => {
+  const {clock, server, stills, view} = watching({parts: {stillsOnly: true}});
+  await clock.advance(21_000);
+  expect([view().status, stills.fetched, server.asked]).toEqual([
     'stills',
-    null,
-    2,
+    5,
+    [],
   ]);
-  expect(camera.stills).toBeGreaterThan(8);
 });
-
-test.each([600, 3000])(
-  'stalls of %d ms cannot leave a live picture far behind',
-  async ms => {
-    const {clock, camera, stream} = watching();
-    for (let stall = 0; stall < 40; stall++) {
-      camera.stalled = false;
-      await clock.advance(1000);
-      expect(stream.delayMs).toBeLessThan(15_000);
-      camera.stalled = true;
-      await clock.advance(ms);
-    }
-  },
-);
 
 test('in a handover, the old player stays and no new one starts until it ends', async () => {
-  const {clock, stream, handover, view} = watching();
+  const {clock, stream, services, view} = watching();
   await clock.advance(1000);
-  handover.begin();
+  services.handover.begin();
   stream.stop();
   expect(view().mount).not.toBeNull();
   await clock.advance(100);
   expect(view().mount).toBeNull();
 
-  handover.begin();
+  services.handover.begin();
   stream.start();
   await clock.advance(99);
   expect(view().mount).toBeNull();
@@ -171,20 +285,12 @@ test('in a handover, the old player stays and no new one starts until it ends', 
 });
 
 test('a stream that starts again within a handover drops its released player', async () => {
-  const {clock, stream, handover, view} = watching();
+  const {clock, stream, services, view} = watching();
   await clock.advance(1000);
-  handover.begin();
+  services.handover.begin();
   stream.stop();
   stream.start();
   expect(view()).toMatchObject({status: 'connecting', mount: null});
   await clock.advance(1000);
   expect(view().status).toBe('live');
-});
-
-test('stopping leaves no timer', async () => {
-  const {clock, stream, stopPlayer} = watching({dated: false});
-  await clock.advance(500);
-  stream.stop();
-  stopPlayer();
-  expect(clock.pending).toBe(0);
 });

@@ -1,88 +1,121 @@
-import {backoffDelay} from '../backoff';
-import {type Cancel, SECOND, wait} from '../clock';
+import {type Cancel, every, SECOND} from '../clock';
 import {Observable} from '../observable';
-import {type Mount, shoot, type Shot} from '../player';
-import {type Problem, toProblem} from '../problem';
-import type {Handover} from './handover';
-import {LivePlayer, type PlayerParts} from './livePlayer';
-import {isCurrent} from './liveRules';
-import type {LiveWatch} from './liveWatch';
-import type {OpenedStream} from './openedStream';
-import type {MediaList} from './playlist';
-import type {RestartQueue} from './restartQueue';
+import {type PlayerProgress, shoot, type Shot} from '../player';
+import type {Failure} from './failure';
+import {bufferedMsOf, CATCH_UP, liveOffsetOf, liveSettings} from './liveRules';
+import {
+  callsForStills,
+  IDLE_VIEW,
+  liveViewOf,
+  VIEW_PERIOD_MS,
+} from './liveView';
+import {pause} from './pause';
+import {PictureAge} from './pictureAge';
+import {StreamPlayer} from './streamPlayer';
+import type {PlayerServices, StreamUse} from './streamState';
 
-export interface LiveView {
-  /** `stills`: the device has no decoder left, so snapshots stand in. */
-  status: 'connecting' | 'live' | 'frozen' | 'unplayable' | 'stills';
-  frozenSince?: number;
-  problem?: Problem;
-  mount: Mount | null;
-  /** The player has a picture, so no still needs to cover it. */
-  showsVideo: boolean;
-}
-
-export interface LiveParts extends PlayerParts {
+export interface LiveParts extends Pick<StreamUse, 'source' | 'minWidth'> {
+  serverNow(): number;
+  /** Plays as close to the live edge as the stream allows, for steering. */
+  nearEdge: boolean;
+  stillsOnly: boolean;
   /** Fetches a new still, and tells whether the server gave one. */
-  renewStill(signal: AbortSignal): Promise<boolean>;
-  onNewToken(listener: () => void): Cancel;
-  restarts: RestartQueue;
-  handover: Handover;
+  fetchStill(signal: AbortSignal): Promise<boolean>;
+  keepAsStill(shot: Shot): void;
 }
 
-const IDLE_VIEW: LiveView = {
-  status: 'connecting',
-  mount: null,
-  showsVideo: false,
-};
+/** What is known from one `start` to the next `stop`. */
+interface Run {
+  life: AbortController;
+  age: PictureAge;
+  failure?: Failure;
+  still: {askedAt: number; pending: boolean};
+  hasSnapshots: boolean;
+}
 
+const STILL_PERIOD_MS = 5 * SECOND;
 /** A restart waits this long for a fresh still to hide behind. */
 const STILL_PATIENCE_MS = SECOND / 2;
-const STILL_PERIOD_MS = 3 * SECOND;
-const STILLS_BEFORE_RETRY = 10;
 
-/**
- * One camera's live picture. It is `live` only while the picture moves and its
- * playlist is known to be current, and it recovers by itself.
- */
+/** One camera's live picture: a `StreamPlayer`, the age of what it shows, and the stills that stand in for it. */
 export class LiveStream {
   readonly view = new Observable(IDLE_VIEW);
-  /** How far the picture is behind, where the playlist tells. */
-  delayMs?: number;
+  private readonly stream: StreamPlayer;
+  private run?: Run;
+  private cancelTimer?: Cancel;
+
+  constructor(
+    private readonly services: PlayerServices,
+    private readonly parts: LiveParts,
+  ) {
+    this.stream = new StreamPlayer(services, {
+      source: parts.source,
+      minWidth: parts.minWidth,
+      mayWait: true,
+      settings: list =>
+        liveSettings(list, parts.nearEdge, services.clock.now()),
+      verify: async (...args) => {
+        const verified = this.run?.age.verify(...args);
+        this.refresh();
+        return verified;
+      },
+      beforeSwitch: signal => this.cover(signal),
+      events: {
+        onReady: () => this.onPicture(),
+        onProgress: progress => this.onPicture(progress),
+      },
+    });
+    this.stream.state.subscribe(() => this.onState());
+  }
+
   /** The time on the picture that was last shown. */
-  pictureAt?: number;
-  private attempt = new AbortController();
-  private cancelNext?: Cancel;
-  private player?: LivePlayer;
-  private failures = 0;
-  private decoderFaults = 0;
-  /** The playlist's end at the last try that found it standing still. */
-  private stoppedEdge?: number;
-  private leaveQueue?: Cancel;
-  private endTurn?: () => void;
-  private unsubscribe?: Cancel;
+  get pictureAt(): number | undefined {
+    return this.run?.age.picture?.at;
+  }
 
-  constructor(private readonly parts: LiveParts) {}
+  /** How far the picture is behind, where the stream's dates tell. */
+  get delayMs(): number | undefined {
+    return this.run?.age.picture?.delayMs;
+  }
 
-  start(): void {
-    if (!this.unsubscribe) {
-      this.abandon();
-      this.view.set(IDLE_VIEW);
-      this.unsubscribe = this.parts.onNewToken(() => this.queueRestart());
-      // After the tile has been drawn with the still that it has.
-      this.cancelNext = this.parts.clock.after(0, () => this.connect());
+  /** Whether `pictureAt` comes from the stream's own dates, and those are believable. */
+  get dateTrusted(): boolean {
+    return Boolean(this.run?.age.dateTrusted);
+  }
+
+  async start(): Promise<void> {
+    if (this.run) {
+      return;
+    }
+    const {clock} = this.services;
+    const run: Run = (this.run = {
+      life: new AbortController(),
+      age: new PictureAge(clock, this.parts.serverNow),
+      still: {askedAt: clock.now(), pending: true},
+      hasSnapshots: true,
+    });
+    const {signal} = run.life;
+    this.cancelTimer?.();
+    this.cancelTimer = every(clock, VIEW_PERIOD_MS, () => this.refresh());
+    this.refresh();
+    // The tile is first drawn with the still that it has.
+    await pause(clock, 0, signal);
+    this.fetchStill(run);
+    // Every tile asks for its still before any asks for a playlist.
+    await pause(clock, 0, signal);
+    if (!signal.aborted && !this.parts.stillsOnly) {
+      this.stream.start();
     }
   }
 
   /** Ends all requests now. The next `start` knows nothing of this run. */
   stop(): void {
-    if (this.unsubscribe) {
-      this.unsubscribe();
-      this.abandon();
-      this.leaveQueue?.();
-      this.unsubscribe = this.stoppedEdge = undefined;
-      this.pictureAt = this.delayMs = undefined;
-      this.failures = this.decoderFaults = 0;
-      this.cancelNext = this.parts.handover.afterwards(() =>
+    if (this.run) {
+      this.run.life.abort();
+      this.run = undefined;
+      this.stream.stop();
+      this.cancelTimer?.();
+      this.cancelTimer = this.services.handover.afterwards(() =>
         this.view.set(IDLE_VIEW),
       );
     }
@@ -90,17 +123,21 @@ export class LiveStream {
 
   /** Cuts a wait for the next try short. */
   retry(): void {
-    const failed = ['frozen', 'unplayable'].includes(this.view.get().status);
-    if (failed && this.unsubscribe) {
-      this.failures = 0;
-      this.connect();
+    if (this.stream.state.get().status === 'waiting') {
+      this.stream.retry();
     }
   }
 
-  /** Goes back to the live edge, if stalls have put the player behind it. */
-  catchUp(): void {
-    if ((this.player?.watch.stalledMs ?? 0) > SECOND / 2) {
-      this.connect();
+  /** Follows a change of `minWidth`. */
+  reconsider(): void {
+    this.stream.reconsider();
+  }
+
+  /** Restarts a player that stalls have put further behind than that. */
+  catchUp(toleratedMs = SECOND): void {
+    const stalls = this.stream.state.get().player?.stalls;
+    if (stalls && stalls.stalledMs - stalls.slowStartMs > toleratedMs) {
+      this.stream.restart();
     }
   }
 
@@ -109,145 +146,79 @@ export class LiveStream {
     return showsVideo ? shoot(mount, this.pictureAt) : null;
   }
 
-  /** Opens the stream anew. A picture that is playing plays on meanwhile. */
-  private async connect(): Promise<void> {
-    const playing = this.view.get().status === 'live';
-    if (playing) {
-      this.attempt.abort();
-      this.attempt = new AbortController();
-    } else {
-      this.abandon();
-    }
-    const {signal} = this.attempt;
-    const still = this.parts.renewStill(signal);
-    // Lets every tile ask for its still before any asks for a playlist.
-    await wait(this.parts.clock, 0);
-    try {
-      const stream = await this.parts.open(signal);
-      if (playing) {
-        await Promise.race([still, wait(this.parts.clock, STILL_PATIENCE_MS)]);
-      }
-      this.parts.handover.afterwards(
-        () => signal.aborted || this.consider(stream),
-      );
-    } catch (error) {
-      if (!signal.aborted) {
-        this.fail(toProblem(error));
-      }
-    }
-  }
-
-  /** A stopped playlist still has seconds of old video, which must not pass. */
-  private consider(stream: OpenedStream): void {
-    const {list} = stream;
-    const current = isCurrent(list, this.parts.serverNow());
-    // It has grown since the last try, but may have stopped again since.
-    const grew = list.edge !== (this.stoppedEdge ?? list.edge);
-    if (current || grew || this.view.get().status !== 'frozen') {
-      this.play(stream);
-    } else {
-      this.freezeAt(list);
-    }
-  }
-
-  private play(stream: OpenedStream): void {
-    this.player?.stop();
-    this.stoppedEdge = undefined;
-    this.player = new LivePlayer(stream, this.parts, {
-      ready: pictureAt => {
-        this.pictureAt = pictureAt;
-        this.view.update({showsVideo: true});
-      },
-      moved: (pictureAt, delayMs) => this.moved(pictureAt, delayMs),
-      fellBehind: () => this.connect(),
-      playlistStopped: () => this.freezeAt(stream.list),
-      died: watch => this.explainDeath(watch),
-    });
-    const {mount} = this.player;
-    this.view.set({status: 'connecting', mount, showsVideo: false});
-  }
-
-  private moved(pictureAt: number, delayMs: number | undefined): void {
-    this.pictureAt = pictureAt;
-    this.delayMs = delayMs;
-    if (this.view.get().status !== 'live') {
-      this.failures = 0;
-      this.view.update({status: 'live', showsVideo: true});
-      this.endTurn?.();
-    }
-  }
-
-  private explainDeath({fault, hasMoved}: LiveWatch): void {
-    if (fault === 'decoder') {
-      // The first may be a passing fault. After a second, trying again would be a loop.
-      this.showStills(this.decoderFaults++ ? Infinity : STILLS_BEFORE_RETRY);
-    } else if (hasMoved) {
-      this.pictureAt ??= this.parts.serverNow();
-      this.fail();
-    } else {
-      this.fail({kind: fault === 'format' ? 'unsupportedVideo' : 'badStream'});
-    }
-  }
-
-  private freezeAt(list: MediaList): void {
-    const now = this.parts.serverNow();
-    this.pictureAt ??= Math.min(list.endsAt ?? now, now);
-    this.fail();
-    this.stoppedEdge = list.edge;
-  }
-
-  private fail(problem?: Problem): void {
-    this.abandon();
-    const {mount, showsVideo} = this.view.get();
-    this.view.set({
-      status: this.pictureAt === undefined ? 'unplayable' : 'frozen',
-      frozenSince: this.pictureAt,
-      problem,
-      // The last picture stays up, paused, until there is a newer one.
-      mount: showsVideo ? mount : null,
-      showsVideo,
-    });
-    const delay = backoffDelay(this.failures++);
-    this.cancelNext = this.parts.clock.after(delay, () => this.connect());
-  }
-
-  private async showStills(count: number): Promise<void> {
-    this.abandon();
-    const {signal} = this.attempt;
-    this.view.set({...IDLE_VIEW, status: 'stills'});
-    const renewed = await this.parts.renewStill(signal);
-    if (signal.aborted) {
+  private onState(): void {
+    const {run} = this;
+    const state = this.stream.state.get();
+    if (!run) {
       return;
     }
-    if (renewed) {
-      this.cancelNext = this.parts.clock.after(STILL_PERIOD_MS, () =>
-        count > 1 ? this.showStills(count - 1) : this.connect(),
-      );
-    } else {
-      this.fail({kind: 'unsupportedVideo'});
+    if ('failure' in state) {
+      // An old token is replaced at once, so the user need not hear of it.
+      run.failure = state.failure.kind === 'token' ? undefined : state.failure;
+    } else if (state.player?.opened) {
+      run.failure = undefined;
+    } else if (run.failure && !state.mount) {
+      this.fetchStill(run);
+    }
+    this.refresh();
+  }
+
+  private onPicture(progress?: PlayerProgress): void {
+    const {player} = this.stream.state.get();
+    const moved = player && this.run?.age.onPicture(player, progress);
+    this.refresh();
+    if (moved && progress) {
+      const {skipAfterMs, restartAfterMs} =
+        CATCH_UP[this.parts.nearEdge ? 'steering' : 'watching'];
+      const {stalledMs} = player.stalls;
+      const spareMs = bufferedMsOf(progress) - liveOffsetOf(player) / 2;
+      if (stalledMs > skipAfterMs && spareMs >= stalledMs) {
+        this.stream.seek(progress.position + stalledMs / SECOND);
+      } else {
+        this.catchUp(restartAfterMs);
+      }
     }
   }
 
-  private queueRestart(): void {
-    const {player} = this;
-    if (player?.mount.source.headers.Authorization) {
-      this.leaveQueue?.();
-      this.leaveQueue = this.parts.restarts.add(done => {
-        if (player === this.player) {
-          this.endTurn = done;
-          this.connect();
-        } else {
-          done();
-        }
-      });
+  private refresh(): void {
+    const {run} = this;
+    if (!run) {
+      return;
     }
+    const {stillsOnly, serverNow} = this.parts;
+    const view = liveViewOf({
+      ...run,
+      stillsOnly,
+      state: this.stream.state.get(),
+      serverNow: serverNow(),
+      last: this.view.get(),
+    });
+    const stillDue =
+      !run.still.pending &&
+      this.services.clock.now() - run.still.askedAt >= STILL_PERIOD_MS;
+    if (stillDue && (stillsOnly || callsForStills(run.failure))) {
+      this.fetchStill(run);
+    }
+    this.view.update(view);
   }
 
-  private abandon(): void {
-    this.cancelNext?.();
-    this.player?.stop();
-    this.player = undefined;
-    this.attempt.abort();
-    this.attempt = new AbortController();
+  private async fetchStill(run: Run): Promise<boolean> {
+    const askedAt = this.services.clock.now();
+    run.still = {askedAt, pending: true};
+    run.hasSnapshots = await this.parts.fetchStill(run.life.signal);
+    run.still = {askedAt, pending: false};
+    return run.hasSnapshots;
+  }
+
+  /** Gets a still to show between two players: the server's, or else the old player's own picture. */
+  private async cover(signal: AbortSignal): Promise<void> {
+    const fetched = await Promise.race([
+      this.run && this.fetchStill(this.run),
+      pause(this.services.clock, STILL_PATIENCE_MS, signal),
+    ]);
+    const shot = !fetched && (await this.capture().catch(() => null));
+    if (shot && !signal.aborted) {
+      this.parts.keepAsStill(shot);
+    }
   }
 }

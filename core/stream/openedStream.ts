@@ -1,4 +1,4 @@
-import type {MediaList} from './playlist';
+import type {MediaList} from './mediaList';
 
 /** One rendition whose playlist has just been read, ready for a player. */
 export interface OpenedStream {

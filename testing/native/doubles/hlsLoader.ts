@@ -1,9 +1,10 @@
 import {URL} from 'node:url';
+import {isAndroid} from '../device';
 import {load} from '../network';
 
 const RELOAD_MS = 500;
 
-/** Reads a media playlist and its segments, with the same headers for every host. */
+/** Reads a media playlist and its segments. */
 export class HlsLoader {
   live = true;
   seconds = 0;
@@ -42,8 +43,17 @@ export class HlsLoader {
     );
   }
 
+  /** Both players send the same headers to every host, but Android's pass the app's interceptor. */
+  private headersFor(url: string): Record<string, string> {
+    const {'X-Token-Origin': tokenOrigin, ...headers} = this.headers;
+    if (tokenOrigin !== undefined && tokenOrigin !== new URL(url).origin) {
+      delete headers.Authorization;
+    }
+    return isAndroid ? headers : this.headers;
+  }
+
   private async get(url: string): Promise<string> {
-    const {status, text} = await load({url, headers: this.headers});
+    const {status, text} = await load({url, headers: this.headersFor(url)});
     if (status !== 200) {
       throw new Error(`Response code: ${status}`);
     }

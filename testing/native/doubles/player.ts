@@ -43,6 +43,19 @@ export class Player {
     return this.loaded && this.hasFocus && !paused && !tooFast;
   }
 
+  /** `muted` only sets the volume. */
+  get decodesAudio(): boolean {
+    return this.props.selectedAudioTrack?.type !== 'disabled';
+  }
+
+  /** How far from the end Android plays a live playlist that ends at that date, if it was told. */
+  distanceFromEnd(endsAt: number): number | undefined {
+    const {targetOffsetMs = -1} = this.source?.bufferConfig?.live ?? {};
+    return targetOffsetMs < 0
+      ? undefined
+      : Math.max(0, targetOffsetMs - (Date.now() - endsAt));
+  }
+
   /** Android ignores a change of headers, and iOS reloads for any change. */
   update(props: ReactVideoProps): void {
     const [before, source] = [this.source, props.source];

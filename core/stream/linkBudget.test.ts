@@ -1,0 +1,72 @@
+import {FULL_WIDTH} from './playlist';
+import {StreamRig} from './rig.test.kit';
+
+const GOOD = {bitsPerSecond: 20e6, roundTripMs: 60};
+const renditionOf = ({screen}) => screen.player?.mount.source.uri.split('/')[5];
+
+function onLink(bitsPerSecond) {
+  const rig = new StreamRig();
+  Object.assign(rig.server.link, {bitsPerSecond, roundTripMs: 300});
+  return rig;
+}
+
+describe.each([
+  ['live', rig => rig.watch('c1', {minWidth: () => FULL_WIDTH})],
+  ['recorded', rig => rig.review('c1', FULL_WIDTH)],
+])('one %s camera', (_, open) => {
+  test.each([400e3, 1.5e6])(
+    'steps down on %d bit/s, stays there, and steps up within 30 s of the link’s return',
+    async bits => {
+      const rig = onLink(bits);
+      const tile = open(rig);
+      await rig.clock.advance(12_000);
+      expect(renditionOf(tile)).toBe('small');
+      await rig.clock.advance(120_000);
+      expect(tile.screen.mounts).toBe(2);
+
+      Object.assign(rig.server.link, GOOD);
+      await rig.clock.advance(30_000);
+      expect(renditionOf(tile)).toBe('main');
+    },
+  );
+});
+
+describe('sixteen tiles', () => {
+  const watchAll = rig =>
+    Array.from({length: 16}, (_, n) => rig.watch(`c${n}`));
+  const having = (tiles, status) =>
+    tiles.filter(({view}) => view().status === status);
+
+  test('on 1.5 Mbit/s play as many as fit, show stills in the rest, and return to video', async () => {
+    const rig = onLink(1.5e6);
+    const tiles = watchAll(rig);
+    await rig.clock.advance(20_000);
+    for (let second = 0; second < 100; second++) {
+      await rig.clock.advance(1000);
+      expect(having(tiles, 'live').length).toBeGreaterThanOrEqual(6);
+      expect(
+        having(tiles, 'live').length + having(tiles, 'stills').length,
+      ).toBe(16);
+    }
+    expect(having(tiles, 'stills')[0].stills.fetched).toBeGreaterThan(15);
+
+    Object.assign(rig.server.link, GOOD);
+    await rig.clock.advance(30_000);
+    expect(having(tiles, 'live')).toHaveLength(16);
+  });
+
+  test('all play on beside two cameras whose segments hang', async () => {
+    const rig = new StreamRig({
+      fault: ({call, cameraId}) =>
+        call === 'segment' && ['c1', 'c2'].includes(cameraId)
+          ? 'hang'
+          : undefined,
+    });
+    const tiles = watchAll(rig);
+    await rig.clock.advance(60_000);
+    expect(having(tiles, 'live')).toHaveLength(14);
+    expect(tiles.filter(({statuses}) => statuses.has('stills'))).toHaveLength(
+      0,
+    );
+  });
+});

@@ -1,0 +1,93 @@
+import {ProblemError} from '../problem';
+import {NO_ROOM, StreamError} from './failure';
+import type {LinkUser, Probe} from './linkBudget';
+import type {MountedPlayer} from './mountedPlayer';
+import type {Rendition} from './playlist';
+import {bitrateOf, type Opened} from './renditions';
+import {trySegments} from './segmentTrial';
+import type {StreamSource} from './streamSource';
+import type {PlayerServices, StreamUse} from './streamState';
+
+interface Stream {
+  rate(): number;
+  player(): MountedPlayer | undefined;
+  reconsider(): void;
+}
+
+/** Picks one stream's rendition: the one that is wanted, or the best that the link has room for. */
+export class RenditionChoice implements LinkUser {
+  private source?: StreamSource;
+
+  constructor(
+    private readonly services: PlayerServices,
+    private readonly use: StreamUse,
+    private readonly stream: Stream,
+  ) {}
+
+  open(
+    source: StreamSource,
+    signal: AbortSignal,
+    onChosen: (rendition: Rendition) => void,
+  ): Promise<Opened> {
+    this.source = source;
+    const choose = (offered: Rendition[]): Rendition => {
+      if (signal.aborted) {
+        throw new ProblemError('cancelled');
+      }
+      const chosen = this.claim(offered);
+      if (!chosen) {
+        throw new StreamError(NO_ROOM);
+      }
+      return chosen;
+    };
+    const minWidth = this.use.minWidth();
+    return source.renditions.open({minWidth, signal, choose, onChosen});
+  }
+
+  /** What should play now. There is none while the link has no room. */
+  best(): Rendition | undefined {
+    return this.claim(this.source?.renditions.upTo(this.use.minWidth()) ?? []);
+  }
+
+  starved(): void {
+    this.services.budget.starved(this);
+  }
+
+  release(): void {
+    this.services.budget.release(this);
+  }
+
+  reconsider(): void {
+    this.stream.reconsider();
+  }
+
+  async probe(signal: AbortSignal): Promise<Probe> {
+    const {clock} = this.services;
+    const source = this.source ?? this.use.source();
+    const player = this.stream.player();
+    const playing = player?.opened?.rendition.url;
+    let sentAt = 0;
+    const {rendition, list} = await source.renditions.open({
+      minWidth: this.use.minWidth(),
+      signal,
+      choose(offered) {
+        sentAt = clock.now();
+        return offered[offered.findIndex(({url}) => url === playing) + 1];
+      },
+    });
+    const roundTripMs = clock.now() - sentAt;
+    const rate = this.stream.rate();
+    const position = player?.loadedTo ?? 0;
+    return {
+      ...(await trySegments({clock, source, list, position, rate, signal})),
+      bitsPerSecond: bitrateOf(rendition) * rate,
+      roundTripMs,
+    };
+  }
+
+  private claim(offered: Rendition[]): Rendition | undefined {
+    const bitrates = offered.map(one => bitrateOf(one) * this.stream.rate());
+    const mayWait = Boolean(this.use.mayWait);
+    return offered[this.services.budget.claim(this, bitrates, mayWait)];
+  }
+}

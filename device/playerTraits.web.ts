@@ -1,0 +1,5 @@
+import type {PlayerTraits} from '../core/player';
+
+export const playerTraits: PlayerTraits = {
+  keepsTokenOnOrigin: true,
+};
