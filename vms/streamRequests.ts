@@ -24,11 +24,17 @@ export class StreamRequests {
   /** When each kind of file was refused even with a new token. Renewing again soon would be a loop. */
   private readonly refusedAt = new Map<string, number>();
 
-  constructor(private readonly parts: StreamParts) {}
+  constructor(
+    private readonly parts: StreamParts,
+    private readonly onRoundTrip: (ms: number) => void,
+  ) {}
 
   read: ReadPlaylist = async ({url, parent}, {signal, remembered}) => {
     const kind = parent ? 'media playlist' : 'first playlist';
+    const {serverNow} = this.parts.session;
+    const sentAt = serverNow();
     const reply = await this.send(kind, {url, signal}, !remembered);
+    this.onRoundTrip(serverNow() - sentAt);
     try {
       return readPlaylist(reply.text, reply.url, parent?.variables);
     } catch {

@@ -24,6 +24,7 @@ interface CameraMemory {
   requests: StreamRequests;
   undecodable: Set<string>;
   live?: {addresses: string; source: StreamSource};
+  recording?: {url: string; source: StreamSource};
   prefetched?: {
     url: string;
     at: number;
@@ -37,6 +38,7 @@ export class Streams {
   private readonly cameras = new Map<string, CameraMemory>();
   /** A player needs the timing of a low-latency playlist, so starting one early would be wasted. */
   private servesLowLatency = false;
+  private roundTrips: number[] = [];
 
   constructor(private readonly parts: StreamParts) {}
 
@@ -68,6 +70,9 @@ export class Streams {
     const url = session.paths.playback(cameraId, window);
     const early =
       memory.prefetched?.url === url ? memory.prefetched : undefined;
+    if (!early && memory.recording?.url === url) {
+      return memory.recording.source;
+    }
     const read: ReadPlaylist = (rendition, options) => {
       const readNow = () => memory.requests.read(rendition, options);
       const playlist = early?.playlists.get(rendition.url);
@@ -81,7 +86,9 @@ export class Streams {
     if (early) {
       memory.prefetched = undefined;
     }
-    return this.sourceOf(cameraId, false, [{url, unread: true}], read);
+    const source = this.sourceOf(cameraId, false, [{url, unread: true}], read);
+    memory.recording = {url, source};
+    return source;
   }
 
   /** Reads a window's playlists ahead of its opening, in place of the camera's last such window. */
@@ -138,7 +145,9 @@ export class Streams {
 
   private memoryOf(cameraId: string): CameraMemory {
     const memory = this.cameras.get(cameraId) ?? {
-      requests: new StreamRequests(this.parts),
+      requests: new StreamRequests(this.parts, ms => {
+        this.roundTrips = [...this.roundTrips.slice(-3), ms];
+      }),
       undecodable: new Set<string>(),
     };
     this.cameras.set(cameraId, memory);
@@ -171,6 +180,7 @@ export class Streams {
       name: `${live ? 'live' : 'recording'} ${cameraId}`,
       live,
       renditions: new Renditions(candidates, read, undecodable),
+      roundTripMs: () => Math.min(...this.roundTrips),
       fetch: requests.fetch,
       address: (rendition, list) =>
         signedIn() && (list || startsEarly())

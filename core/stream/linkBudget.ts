@@ -17,6 +17,13 @@ export interface LinkUser {
   probe(signal: AbortSignal): Promise<Probe>;
 }
 
+interface Terms {
+  /** The user can do without video while there is no room. */
+  mayWait?: boolean;
+  /** It takes its lowest bitrate until the link has been measured. */
+  startsLow: boolean;
+}
+
 interface Claim {
   /** The bitrates that the user could play, lowest first. */
   bitrates: number[];
@@ -49,6 +56,7 @@ export class LinkBudget {
   private readonly claims = new Map<LinkUser, Claim>();
   private readonly timer: Timer;
   private capacity = Infinity;
+  private measured = false;
   private cutAt = -Infinity;
   /** When players were last given more, and what they had until then. */
   private raised = NEVER_RAISED;
@@ -63,11 +71,16 @@ export class LinkBudget {
     this.timer = new Timer(clock);
   }
 
-  /** Gives the index of the highest bitrate that fits, or -1 if a user that `mayWait` must. */
-  claim(user: LinkUser, bitrates: number[], mayWait: boolean): number {
+  /** Gives the index of the highest bitrate that fits, or -1 if the user must wait. */
+  claim(
+    user: LinkUser,
+    bitrates: number[],
+    {mayWait, startsLow}: Terms,
+  ): number {
     const mine = this.claims.get(user);
     const others = this.playing().filter(claim => claim !== mine);
-    const room = this.capacity - demandOf(others);
+    const room =
+      startsLow && !this.measured ? 0 : this.capacity - demandOf(others);
     const least = sum([...others, {bitrates}].map(c => c.bitrates[0] ?? 0));
     const index =
       mayWait && others.length && least > this.capacity
@@ -126,6 +139,7 @@ export class LinkBudget {
   /** Those that starved last give way first, so that the ones that play well go on. */
   private resize(capacity: number): void {
     this.capacity = capacity;
+    this.measured = true;
     this.log.add('link', `${Math.round(capacity / 1000)} kbit/s for video`);
     [...this.claims]
       .sort(([, a], [, b]) => (b.starvedAt ?? 0) - (a.starvedAt ?? 0))

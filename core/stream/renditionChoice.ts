@@ -14,6 +14,9 @@ interface Stream {
   reconsider(): void;
 }
 
+/** A link with this much delay is often thin too, and a failed start costs seconds. */
+const SLOW_ROUND_TRIP_MS = 200;
+
 /** Picks one stream's rendition: the one that is wanted, or the best that the link has room for. */
 export class RenditionChoice implements LinkUser {
   private source?: StreamSource;
@@ -87,7 +90,13 @@ export class RenditionChoice implements LinkUser {
 
   private claim(offered: Rendition[]): Rendition | undefined {
     const bitrates = offered.map(one => bitrateOf(one) * this.stream.rate());
-    const mayWait = Boolean(this.use.mayWait);
-    return offered[this.services.budget.claim(this, bitrates, mayWait)];
+    const playing = this.stream.player()?.opened?.rendition ?? offered[0];
+    const startsLow =
+      playing?.url === offered[0]?.url &&
+      (this.source?.roundTripMs() ?? 0) > SLOW_ROUND_TRIP_MS;
+    const {mayWait} = this.use;
+    return offered[
+      this.services.budget.claim(this, bitrates, {mayWait, startsLow})
+    ];
   }
 }

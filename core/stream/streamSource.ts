@@ -17,6 +17,8 @@ export interface StreamSource {
   name: string;
   live: boolean;
   renditions: Renditions;
+  /** How long the quickest of the latest playlists took, of any stream. */
+  roundTripMs(): number;
   fetch(
     list: MediaList,
     resource: Resource,
