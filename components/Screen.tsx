@@ -36,6 +36,8 @@ interface Props extends TopBarProps {
   footer?: ReactNode;
   /** What stays in the corner while the bars are hidden. */
   pinned?: ReactNode;
+  /** The screen's own banners. */
+  warnings?: ReactNode;
   /** How the top bar and the footer behave in landscape. Upright they are `fixed`. */
   bars?: BarsMode;
   /** A drawer leaves warnings and notices to the screen beside it. */
@@ -51,6 +53,7 @@ export const Screen: FC<PropsWithChildren<Props>> = ({
   actions,
   footer,
   pinned,
+  warnings,
   bars = 'fixed',
   drawer,
   dark,
@@ -96,6 +99,7 @@ export const Screen: FC<PropsWithChildren<Props>> = ({
           {!overlay && topBar}
           {!drawer && !online && <Banner text={say('offline')} />}
           {!drawer && <PtzWarning steers={steers} />}
+          {warnings}
           <View
             style={[
               dark ? styles.frame : styles.page,

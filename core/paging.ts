@@ -9,3 +9,11 @@ export const pageOf = <T>(cameras: T[], size: GridSize, page: number): T[] =>
 
 export const asGridSize = (value: unknown): GridSize | undefined =>
   GRID_SIZES.find(size => size === value);
+
+/** The page that holds the camera at `index`. */
+export const pageAt = (index: number, size: GridSize): number =>
+  Math.floor(index / size) + 1;
+
+/** The smallest layout that holds so many tiles. */
+export const layoutFor = (tiles: number): GridSize =>
+  GRID_SIZES.find(size => size >= tiles) ?? 16;

@@ -10,19 +10,29 @@ export interface Frame extends Size {
 
 export const CAMERA_ASPECT = 16 / 9;
 
-/** Camera-shaped frames for `count` tiles, as large as `area` allows, centred. */
-export function arrangeTiles(count: number, area: Size): Frame[] {
-  let columns = 1;
-  let width = 0;
-  for (let candidate = 1; candidate <= count; candidate++) {
-    const fitting = Math.min(
-      area.width / candidate,
-      (area.height / Math.ceil(count / candidate)) * CAMERA_ASPECT,
-    );
-    if (fitting > width) {
-      [columns, width] = [candidate, fitting];
-    }
+const tileWidth = (count: number, columns: number, area: Size): number =>
+  Math.min(
+    area.width / columns,
+    (area.height / Math.ceil(count / columns)) * CAMERA_ASPECT,
+  );
+
+/** The number of columns that gives `count` tiles their greatest width, and that width. */
+export function bestFit(count: number, area: Size) {
+  let best = {columns: 1, width: 0};
+  for (let columns = 1; columns <= count; columns++) {
+    const width = tileWidth(count, columns, area);
+    best = width > best.width ? {columns, width} : best;
   }
+  return best;
+}
+
+/** Camera-shaped frames for `count` tiles, as large as `area` allows, centred. */
+export function arrangeTiles(
+  count: number,
+  area: Size,
+  columns = bestFit(count, area).columns,
+): Frame[] {
+  const width = tileWidth(count, columns, area);
   const height = width / CAMERA_ASPECT;
   const left = (area.width - columns * width) / 2;
   const top = (area.height - Math.ceil(count / columns) * height) / 2;

@@ -1,21 +1,37 @@
 import {wait} from '../core/clock';
-import type {Site} from '../core/model';
+import type {Camera, Site} from '../core/model';
+import {pageAt, pageOf} from '../core/paging';
 import {firstStillWidth} from '../core/stream/widths';
 import {selectOwner} from './account';
 import {hiddenChanged} from './preferences';
 import type {Thunk} from './rootReducer';
-import {selectGrid, selectSiteCameras} from './selectors';
+import {selectGrid, selectSiteCameras, selectVisibleCameras} from './selectors';
 import {serverData} from './serverData';
 import {pageChosen, siteChosen} from './view';
 
-const prefetchStills =
-  (): Thunk =>
-  (_, getState, {stills, foreground}) => {
-    const {cameras, size} = selectGrid(getState());
+export const prefetchStills =
+  (
+    cameras: Camera[],
+    width: number,
+    _signal?: AbortSignal,
+  ): Thunk<Promise<void>> =>
+  async (_dispatch, _getState, {stills, foreground}) => {
     if (foreground.get()) {
       const ids = cameras.filter(({online}) => online).map(({id}) => id);
-      stills.prefetch(ids, firstStillWidth(size));
+      await stills.prefetch(ids, width);
     }
+  };
+
+/** Without a `page`, it is the one that shows. */
+export const prefetchPage =
+  (page?: number, signal?: AbortSignal): Thunk<Promise<void>> =>
+  (dispatch, getState) => {
+    const grid = selectGrid(getState());
+    const visible = selectVisibleCameras(getState());
+    const cameras = pageOf(visible, grid.size, page ?? grid.page);
+    return dispatch(
+      prefetchStills(cameras, firstStillWidth(grid.size), signal),
+    );
   };
 
 export const chooseSite =
@@ -30,17 +46,29 @@ export const chooseSite =
     // Lets the request leave before the screens change.
     await wait(clock, 0);
     dispatch(siteChosen(site));
-    cameras.then(() => dispatch(prefetchStills()));
+    cameras.then(() => dispatch(prefetchPage()));
   };
 
-export const turnPage =
-  (by: number): Thunk =>
+export const showPage =
+  (wanted: number): Thunk =>
   (dispatch, getState, {handover}) => {
     const {page, pages} = selectGrid(getState());
-    if (page + by >= 1 && page + by <= pages) {
+    if (wanted !== page && wanted >= 1 && wanted <= pages) {
       handover.begin();
-      dispatch(pageChosen(page + by));
-      dispatch(prefetchStills());
+      dispatch(pageChosen(wanted));
+      dispatch(prefetchPage());
+    }
+  };
+
+/** Moves the grid, while another screen covers it, to the page of a visible camera. */
+export const followCamera =
+  (cameraId: string): Thunk =>
+  (dispatch, getState) => {
+    const index = selectVisibleCameras(getState()).findIndex(
+      ({id}) => id === cameraId,
+    );
+    if (index >= 0) {
+      dispatch(pageChosen(pageAt(index, selectGrid(getState()).size)));
     }
   };
 

@@ -3,8 +3,8 @@ import type {ViewProps} from 'react-native';
 import {SECOND} from '../../core/clock';
 import {screenReader} from '../../device/screenReader';
 import {useNavigator} from '../../helpers/navigation';
-import {useValue} from '../../helpers/services';
-import {useIdleTimer, useTouches} from '../../helpers/useIdleTimer';
+import {useServices, useValue} from '../../helpers/services';
+import {useTouches, useWhileUntouched} from '../../helpers/touches';
 import {useVisibility} from '../../helpers/visibility';
 
 export const BARS_SHOWN_MS = 4 * SECOND;
@@ -21,6 +21,7 @@ interface FadingBars {
 /** Hides the bars, the navigator's too, but never under a screen reader. */
 export function useFadingBars(mode: BarsMode): FadingBars {
   const {showSystemBars} = useNavigator();
+  const {clock} = useServices();
   const visibility = useVisibility();
   const touches = useTouches();
   const mayHide = !useValue(screenReader) && mode !== 'fixed';
@@ -32,12 +33,16 @@ export function useFadingBars(mode: BarsMode): FadingBars {
     setHiddenIn(undefined);
   }
 
-  const hide = useCallback(
-    () => setHiddenIn(visibility.get() ? 'fading' : undefined),
-    [visibility],
+  const hideLater = useCallback(
+    () =>
+      clock.after(
+        BARS_SHOWN_MS,
+        () => visibility.get() && setHiddenIn('fading'),
+      ),
+    [clock, visibility],
   );
   const fades = mayHide && mode === 'fading' && !hidden;
-  useIdleTimer(touches, BARS_SHOWN_MS, fades ? hide : undefined);
+  useWhileUntouched(touches, fades ? hideLater : undefined);
 
   useEffect(() => {
     everHidden.current ||= hidden;

@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
   },
   captioned: {flex: 1, paddingVertical: 8, gap: 4},
   pressed: {backgroundColor: chrome.pressedAnywhere},
+  selected: {padding: 4},
   disabled: {opacity: 0.4},
   caption: {fontSize: 12, textAlign: 'center'},
   count: {
@@ -54,8 +55,8 @@ interface Props extends Pick<
   count?: number;
   disabled?: boolean;
   expanded?: boolean;
-  /** Makes it a switch. */
-  checked?: boolean;
+  /** Makes it a toggle button. */
+  selected?: boolean;
 }
 
 export const IconButton: FC<Props> = ({
@@ -67,12 +68,14 @@ export const IconButton: FC<Props> = ({
   count,
   disabled,
   expanded,
-  checked,
+  selected,
   ...handlers
 }) => (
   <Pressable
-    role={checked === undefined ? 'button' : 'switch'}
-    aria-checked={checked}
+    role="button"
+    // Browsers read the first of these, and phones the second.
+    aria-pressed={selected}
+    accessibilityState={{selected}}
     aria-label={label}
     aria-expanded={expanded}
     disabled={disabled}
@@ -80,11 +83,10 @@ export const IconButton: FC<Props> = ({
     style={({pressed}) => [
       styles.button,
       captioned && styles.captioned,
-      checked && {backgroundColor: color},
       (pressed || expanded) && styles.pressed,
       disabled && styles.disabled,
     ]}>
-    <Icon name={icon} color={checked ? chrome.black : color} size={size} />
+    <View style={selected && [styles.selected, {backgroundColor: color}]}><Icon name={icon} color={selected ? chrome.black : color} size={size} /></View>
     {captioned && (
       <Text style={[styles.caption, {color}]} maxFontSizeMultiplier={1.4}>
         {label}

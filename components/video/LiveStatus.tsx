@@ -1,40 +1,62 @@
 import type {FC} from 'react';
 import {useText} from '../../helpers/text';
 import {messages} from './messages';
-import {Chip, Chips, StatusOverlay} from './Overlays';
+import {Chip, Chips, isSmallTile, LiveMark, StatusOverlay} from './Overlays';
 import type {FeedWords} from './useFeedWords';
 import type {LiveFeed} from './useLiveFeed';
 
-interface StatusProps {
+interface Props {
   status: LiveFeed['status'];
   words: FeedWords;
-  width: number;
+  /** A tile's width. A picture that fills the screen gives none. */
+  width?: number;
   ptz?: boolean;
+  /** Since when an offline camera has no footage. */
+  outage?: string;
 }
 
 /** Says what the picture is, so that an old one never passes for live. */
-export const LiveStatus: FC<StatusProps> = ({status, words, width, ptz}) => {
+export const LiveStatus: FC<Props> = ({
+  status,
+  words,
+  width = Infinity,
+  ptz,
+  outage,
+}) => {
   const say = useText(messages);
   const failed = status === 'frozen' || status === 'unplayable';
+  const dated = words.still !== undefined;
+  // Where the row is short of room, the still's date keeps its words and the others keep their icons.
+  const crowded = dated && isSmallTile(width);
+  const worded = (key: 'offline' | 'reconnecting'): string | undefined =>
+    crowded ? undefined : say(key);
   return (
     <>
-      {(failed || status === 'offline') && (
-        <StatusOverlay
-          text={failed ? words.summary : undefined}
-          width={width}
-        />
+      {failed && <StatusOverlay text={words.summary} width={width} />}
+      {status === 'offline' && (
+        <StatusOverlay icon="disconnect" text={outage} width={width} />
       )}
-      <Chips>
-        {status === 'live' && <Chip tone="green" text={say('live')} />}
+      <Chips width={width}>
+        {status === 'live' && <LiveMark text={say('live')} />}
         {status === 'offline' && (
-          <Chip tone="grey" text={say('offline')} icon="disconnect" />
+          <Chip tone="grey" text={worded('offline')} icon="disconnect" />
         )}
-        {status === 'connecting' && !words.still && (
+        {status === 'connecting' && !dated && (
           <Chip tone="grey" text={say('connecting')} />
         )}
-        {failed && <Chip tone="gold" text={say('reconnecting')} />}
-        {words.still !== undefined && <Chip tone="grey" text={words.still} />}
-        {ptz && <Chip tone="blue" text={say('ptz')} icon="drag" />}
+        {failed && (
+          <Chip tone="gold" text={worded('reconnecting')} icon="sync" />
+        )}
+        {dated && <Chip tone="grey" text={words.still} />}
+        {ptz && (
+          <Chip
+            tone="blue"
+            text={
+              isSmallTile(width) ? undefined : say('ptz')
+            }
+            icon="drag"
+          />
+        )}
       </Chips>
     </>
   );

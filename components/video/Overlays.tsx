@@ -1,4 +1,4 @@
-import {type FC, memo, type PropsWithChildren} from 'react';
+import {createContext, type FC, memo, type PropsWithChildren, useContext} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {chrome} from '../../helpers/theme';
 import {Icon, type IconName} from '../icons/Icon';
@@ -12,7 +12,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 1,
     color: chrome.white,
-    fontWeight: '300',
     backgroundColor: chrome.strip,
   },
   chips: {
@@ -21,7 +20,6 @@ const styles = StyleSheet.create({
     right: 2,
     bottom: 2,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: 2,
     pointerEvents: 'none',
   },
@@ -32,16 +30,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     paddingVertical: 1,
   },
-  chipText: {fontSize: 10, fontWeight: '600'},
-  veil: {
+  chipText: {fontWeight: '600'},
+  dot: {width: 6, height: 6, borderRadius: 3, backgroundColor: chrome.green},
+  liveText: {color: chrome.white},
+  overlay: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 6,
+    gap: 8,
+    paddingHorizontal: 4,
+    // The name strip is above, and the chips are beneath.
+    paddingVertical: 16,
     backgroundColor: chrome.dim,
     pointerEvents: 'none',
   },
-  veilText: {color: chrome.white, textAlign: 'center'},
+  reason: {color: chrome.white, textAlign: 'center'},
 });
 
 /** Words on a picture may grow only a little before they would hide it. */
@@ -62,41 +65,70 @@ export const NameStrip = memo(
   ),
 );
 
-/** Dims a picture that is not what it seems, and says why. */
-export const StatusOverlay: FC<{text?: string; width: number}> = ({
-  text,
-  width,
-}) => (
-  <View style={styles.veil}>
-    <Text
-      numberOfLines={3}
-      maxFontSizeMultiplier={MOST_GROWTH}
-      style={[styles.veilText, {fontSize: fontSizeFor(width)}]}>
-      {text}
-    </Text>
-  </View>
-);
+/** Narrower than this, a tile has room for two lines and one worded chip. */
+export const isSmallTile = (width: number): boolean => width < 170;
 
-export const Chips: FC<PropsWithChildren> = ({children}) => (
-  <View style={styles.chips}>{children}</View>
+interface OverlayProps {
+  text?: string;
+  icon?: IconName;
+  width: number;
+}
+
+/** Dims a picture that is not current, and says why. */
+export const StatusOverlay: FC<OverlayProps> = ({text, icon, width}) => {
+  const small = isSmallTile(width);
+  return (
+    <View style={styles.overlay}>
+      {icon && !(small && text) && <Icon name={icon} color={chrome.quiet} />}
+      {text !== undefined && (
+        <Text
+          numberOfLines={small ? 2 : 3}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={small ? 1 : MOST_GROWTH}
+          style={[styles.reason, {fontSize: fontSizeFor(width)}]}>
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const ChipSizeContext = createContext(10);
+
+/** One row that never wraps, so that it cannot cover the reason above it. */
+export const Chips: FC<PropsWithChildren<{width?: number}>> = ({width = Infinity, children}) => (
+  <ChipSizeContext value={Math.max(10, fontSizeFor(width) - 4)}><View style={styles.chips}>{children}</View></ChipSizeContext>
 );
 
 interface ChipProps {
-  text: string;
-  tone: 'blue' | 'grey' | 'gold' | 'green';
+  text?: string;
+  tone: 'blue' | 'grey' | 'gold';
   icon?: IconName;
 }
 
 export const Chip: FC<ChipProps> = ({text, tone, icon}) => {
+  const fontSize = useContext(ChipSizeContext);
   const color = tone === 'gold' ? chrome.black : chrome.white;
   return (
     <View style={[styles.chip, {backgroundColor: chrome[tone]}]}>
-      {icon && <Icon name={icon} size={10} color={color} />}
-      <Text
-        maxFontSizeMultiplier={MOST_GROWTH}
-        style={[styles.chipText, {color}]}>
-        {text}
-      </Text>
+      {icon && <Icon name={icon} size={fontSize} color={color} />}
+      {text !== undefined && (
+        <Text
+          maxFontSizeMultiplier={MOST_GROWTH}
+          style={[styles.chipText, {color, fontSize}]}>
+          {text}
+        </Text>
+      )}
     </View>
   );
 };
+
+/** The quietest mark, so that any other stands out among sixteen. */
+export const LiveMark: FC<{text: string}> = ({text}) => (
+  <View style={[styles.chip, {backgroundColor: chrome.strip}]}>
+    <View style={styles.dot} />
+    <Text maxFontSizeMultiplier={MOST_GROWTH} style={[styles.liveText, {fontSize: useContext(ChipSizeContext)}]}>
+      {text}
+    </Text>
+  </View>
+);

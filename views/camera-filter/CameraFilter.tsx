@@ -5,10 +5,12 @@ import {Button} from '../../components/Button';
 import {Paragraph} from '../../components/forms/Group';
 import {SwitchRow} from '../../components/forms/SwitchRow';
 import {IconButton} from '../../components/icons/IconButton';
+import {Pending} from '../../components/LoadStatus';
 import {Screen} from '../../components/Screen';
 import {showFilter} from '../../helpers/navigation';
 import {useText} from '../../helpers/text';
 import {useDeferredWhileHidden} from '../../helpers/useDeferredWhileHidden';
+import {useSiteCameras} from '../../helpers/useSiteCameras';
 import {setHidden, showAllCameras} from '../../store/cameraThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
@@ -30,24 +32,14 @@ const styles = StyleSheet.create({
   },
 });
 
-export const CameraFilter: FC = () => {
+const CameraSwitches: FC = () => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
   const cameras = useDeferredWhileHidden(useAppSelector(selectSiteCameras));
   const hidden = useAppSelector(selectHiddenIds);
   const hiddenCount = useAppSelector(selectHiddenCount);
-
   return (
-    <Screen
-      drawer
-      title={say('title')}
-      actions={
-        <IconButton
-          icon="close"
-          label={say('close')}
-          onPress={() => showFilter(false)}
-        />
-      }>
+    <>
       <View style={styles.heading}>
         <Paragraph quiet>
           {say('shown', {
@@ -74,6 +66,30 @@ export const CameraFilter: FC = () => {
           />
         )}
       />
+    </>
+  );
+};
+
+export const CameraFilter: FC = () => {
+  const say = useText(messages);
+  const {loaded, problem, retry} = useSiteCameras();
+  const drawn = useDeferredWhileHidden(loaded);
+  return (
+    <Screen
+      drawer
+      title={say('title')}
+      actions={
+        <IconButton
+          icon="close"
+          label={say('close')}
+          onPress={() => showFilter(false)}
+        />
+      }>
+      {loaded && drawn ? (
+        <CameraSwitches />
+      ) : (
+        <Pending problem={problem} onRetry={retry} />
+      )}
     </Screen>
   );
 };

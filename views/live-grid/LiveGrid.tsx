@@ -1,30 +1,33 @@
 import {type FC, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
 import {IconButton} from '../../components/icons/IconButton';
-import {Notice} from '../../components/Notice';
 import {ListProblems, Pending} from '../../components/LoadStatus';
+import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
-import {useToast} from '../../components/Toast';
 import type {Camera} from '../../core/model';
 import {showFilter, useNavigator} from '../../helpers/navigation';
-import {useOnline} from '../../helpers/services';
+import {useOnline, useServices, useValue} from '../../helpers/services';
 import {useText} from '../../helpers/text';
 import {TOUCH} from '../../helpers/theme';
+import {useSideways} from '../../helpers/useSideways';
 import {useSiteCameras} from '../../helpers/useSiteCameras';
-import {useSize} from '../../helpers/useSize';
-import {setHidden, showAllCameras, turnPage} from '../../store/cameraThunks';
+import {showAllCameras, showPage} from '../../store/cameraThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectSavesMobileData} from '../../store/preferences';
 import {selectGrid, selectHiddenCount} from '../../store/selectors';
 import {gridSizeChosen, pageChosen, selectSite} from '../../store/view';
+import {HideDialog} from './HideDialog';
 import {messages} from './messages';
+import {OfflineButton} from './OfflineButton';
 import {Pager} from './Pager';
 import {TileArea} from './TileArea';
+import {useOfflineCameras} from './useOfflineCameras';
+import {usePageCycle} from './usePageCycle';
 
 const styles = StyleSheet.create({
-  area: {flex: 1},
-  // Held open while the cameras load, so that the tiles are laid out once.
+  fill: {flex: 1},
+  // It is held open while the cameras load, so that the tiles are laid out once.
   pager: {minHeight: TOUCH},
 });
 
@@ -32,17 +35,19 @@ export const LiveGrid: FC = () => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
-  const toast = useToast();
   const online = useOnline();
+  const sideways = useSideways();
   const site = useAppSelector(state => selectSite(state)?.name ?? '');
   const {loaded, skipped, problem, retry} = useSiteCameras();
   const {size, page, pages, cameras} = useAppSelector(selectGrid);
   const hiddenCount = useAppSelector(selectHiddenCount);
-  const [area, onLayout] = useSize();
-  const [screen, onScreenLayout] = useSize();
+  const cellular = useValue(useServices().cellular);
+  const stillsOnly = useAppSelector(selectSavesMobileData) && cellular;
+  const offline = useOfflineCameras();
   const [held, setHeld] = useState<Camera>();
-  const wide =
-    screen !== undefined && screen.width > Math.max(screen.height, 600);
+  const [cycleWanted, setCycleWanted] = useState(false);
+  const cycling = cycleWanted && pages > 1;
+  const touchHandlers = usePageCycle(cycling && !held);
 
   // A page past the last becomes the last for good, not only for the moment.
   useEffect(() => {
@@ -51,19 +56,7 @@ export const LiveGrid: FC = () => {
     }
   }, [dispatch, loaded, page]);
 
-  const turn = (by: number): void => {
-    dispatch(turnPage(by));
-  };
-  const hide = ({id, name}: Camera): void => {
-    setHeld(undefined);
-    dispatch(setHidden([id], true));
-    toast({
-      text: say('hidden', {name}),
-      actions: [
-        {label: say('undo'), onPress: () => dispatch(setHidden([id], false))},
-      ],
-    });
-  };
+  const turn = (by: number): void => dispatch(showPage(page + by));
 
   const pager = cameras.length > 0 && (
     <Pager
@@ -74,37 +67,70 @@ export const LiveGrid: FC = () => {
       onSize={chosen => dispatch(gridSizeChosen(chosen))}
     />
   );
+  const actions = (
+    <>
+      <OfflineButton count={offline.count} onPress={offline.showNext} />
+      {sideways && pager}
+      <IconButton
+        icon="retweet"
+        label={say('cycle')}
+        selected={cycling}
+        disabled={pages === 1}
+        onPress={() => setCycleWanted(!cycling)}
+      />
+      <IconButton
+        icon="filter"
+        label={say('filter')}
+        count={hiddenCount}
+        onPress={() => showFilter(true)}
+      />
+    </>
+  );
 
   return (
-    <View style={styles.area} onLayout={onScreenLayout}>
+    <View style={styles.fill} {...touchHandlers}>
       <Screen
         dark
+        bars={cameras.length > 0 ? 'fading' : 'overlay'}
         title={site}
+        subtitle={stillsOnly ? say('stillsOnly') : undefined}
         titleAction={{
           label: say('switchSite', {site}),
           onPress: () => navigator.open('SitePicker', {canGoBack: true}),
         }}
-        actions={
-          <>
-            {wide && pager}
-            <IconButton
-              icon="filter"
-              label={say('filter')}
-              count={hiddenCount}
-              onPress={() => showFilter(true)}
-            />
-          </>
-        }>
-        {loaded && (
-          <ListProblems
-            problem={online ? problem : undefined}
-            skipped={skipped}
-            onRetry={retry}
+        actions={actions}
+        pinned={
+          <OfflineButton
+            short
+            count={offline.count}
+            onPress={offline.showNext}
           />
-        )}
-        <View style={styles.area} onLayout={onLayout}>
-          {!loaded && <Pending problem={problem} onRetry={retry} />}
-          {loaded && cameras.length === 0 && (
+        }
+        warnings={
+          loaded && (
+            <ListProblems
+              problem={online ? problem : undefined}
+              skipped={skipped}
+              onRetry={retry}
+            />
+          )
+        }
+        footer={
+          !sideways &&
+          (pager || !loaded) && <View style={styles.pager}>{pager}</View>
+        }>
+        <TileArea
+          page={page}
+          cameras={cameras}
+          // Cameras that all fit on one page share the whole of it.
+          slots={pages === 1 ? cameras.length : size}
+          cycling={cycling}
+          markedId={offline.markedId}
+          stillsOnly={stillsOnly}
+          onTurn={turn}
+          onHold={setHeld}
+          onOpen={({id}) => navigator.open('SingleCamera', {cameraId: id})}>
+          {loaded ? (
             <Notice text={say(hiddenCount ? 'allHidden' : 'noCameras')}>
               {hiddenCount > 0 && (
                 <Button
@@ -113,30 +139,12 @@ export const LiveGrid: FC = () => {
                 />
               )}
             </Notice>
+          ) : (
+            <Pending problem={problem} onRetry={retry} />
           )}
-          {area && cameras.length > 0 && (
-            <TileArea
-              page={page}
-              cameras={cameras}
-              size={size}
-              area={area}
-              onTurn={turn}
-              onHold={setHeld}
-              onOpen={({id}) => navigator.open('SingleCamera', {cameraId: id})}
-            />
-          )}
-        </View>
-        {!wide && (pager || !loaded) && (
-          <View style={styles.pager}>{pager}</View>
-        )}
+        </TileArea>
       </Screen>
-      {held && (
-        <Dialog
-          title={held.name}
-          onClose={() => setHeld(undefined)}
-          actions={<Button label={say('hide')} onPress={() => hide(held)} />}
-        />
-      )}
+      {held && <HideDialog camera={held} onClose={() => setHeld(undefined)} />}
     </View>
   );
 };

@@ -1,104 +1,95 @@
-import {type FC, useCallback, useEffect, useMemo, useRef} from 'react';
+import {
+  type FC,
+  type PropsWithChildren,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import {useBars} from '../../components/bars/barsContext';
+import {useSwipe} from '../../components/video/useSwipe';
 import type {Camera} from '../../core/model';
-import type {GridSize} from '../../core/paging';
-import {arrangeTiles, type Size} from '../../core/tiling';
 import {useServices, useValue} from '../../helpers/services';
 import {useLatest} from '../../helpers/useLatest';
+import {useSize} from '../../helpers/useSize';
+import type {TileOptions} from './Tile';
 import {TilePage} from './TilePage';
 
 const styles = StyleSheet.create({
-  area: {...StyleSheet.absoluteFill, overflow: 'hidden'},
+  area: {flex: 1, overflow: 'hidden'},
 });
 
-const SWIPE_DISTANCE = 48;
-/** The page follows the finger only part of the way: no neighbour is mounted. */
-const FOLLOW = 0.35;
-
-interface Props {
+interface Props extends TileOptions {
   page: number;
   cameras: Camera[];
-  size: GridSize;
-  area: Size;
+  slots: number;
+  cycling: boolean;
+  markedId?: string;
   onTurn(pages: number): void;
-  onOpen(camera: Camera): void;
-  onHold(camera: Camera): void;
 }
 
-/** One page of tiles, which a swipe turns. */
-export const TileArea: FC<Props> = ({
+/** One page of tiles, which a swipe turns. Without cameras it shows its `children`. */
+export const TileArea: FC<PropsWithChildren<Props>> = ({
   page,
   cameras,
-  size,
-  area,
+  slots,
+  cycling,
+  markedId,
+  stillsOnly,
+  onTurn,
+  children,
   ...handlers
 }) => {
   const latest = useLatest(handlers);
-  const frames = useMemo(() => arrangeTiles(size, area), [size, area]);
-  // A page that is turned away stays beneath the new one until the handover ends.
+  const [area, onLayout] = useSize();
+  const {covered} = useBars();
+  const {gesture, following, swiping} = useSwipe(onTurn);
+
   const turning = useValue(useServices().handover.active);
-  const current = {page, cameras, size, frames};
+  const current = {page, cameras, slots};
   const settled = useRef(current);
   useEffect(() => {
     settled.current = turning ? settled.current : current;
   });
-  const pages =
-    turning && settled.current.page !== page
-      ? [settled.current, current]
-      : [current];
-  const shift = useSharedValue(0);
-  // A mouse's swipe ends in a click, which is no tap.
-  const swiped = useRef(false);
+  const old = turning && settled.current.page !== page ? [settled.current] : [];
+  // The old page stays until the handover ends. Nobody waits for a page that turns
+  // by itself, so there the old one stays on top while the new stills are decoded.
+  const pages = cycling ? [current, ...old] : [...old, current];
 
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-12, 12])
-        .onBegin(() => (swiped.current = false))
-        .onStart(() => (swiped.current = true))
-        .onUpdate(({translationX}) => shift.set(translationX * FOLLOW))
-        .onEnd(({translationX}, finished) => {
-          if (finished && Math.abs(translationX) >= SWIPE_DISTANCE) {
-            latest.current.onTurn(-Math.sign(translationX));
-          }
-        })
-        .onFinalize(() => {
-          shift.set(0);
-          setTimeout(() => (swiped.current = false), 0);
-        }),
-    [latest, shift],
-  );
   const open = useCallback(
-    (camera: Camera) => swiped.current || latest.current.onOpen(camera),
-    [latest],
+    (camera: Camera) => swiping.current || latest.current.onOpen(camera),
+    [latest, swiping],
   );
   const hold = useCallback(
-    (camera: Camera) => swiped.current || latest.current.onHold(camera),
-    [latest],
+    (camera: Camera) => swiping.current || latest.current.onHold(camera),
+    [latest, swiping],
   );
-  const shifted = useAnimatedStyle(() => ({
-    transform: [{translateX: shift.get()}],
-  }));
 
   return (
-    <GestureDetector gesture={swipe}>
-      <View style={styles.area} collapsable={false}>
-        <Animated.View style={[StyleSheet.absoluteFill, shifted]}>
-          {pages.map(({page: key, ...shown}) => (
-            <TilePage
-              key={key}
-              {...shown}
-              covered={key !== page}
-              onOpen={open}
-              onHold={hold}
-            />
-          ))}
+    <GestureDetector gesture={gesture}>
+      <View
+        style={[styles.area, {marginTop: covered.top}]}
+        onLayout={onLayout}
+        collapsable={false}>
+        <Animated.View style={[StyleSheet.absoluteFill, following]}>
+          {cameras.length === 0
+            ? children
+            : area &&
+              pages.map(({page: key, ...shown}) => (
+                <TilePage
+                  key={key}
+                  {...shown}
+                  area={area}
+                  
+                  leaving={key !== page}
+                  markedId={markedId}
+                  stillsOnly={stillsOnly}
+                  onOpen={open}
+                  onHold={hold}
+                />
+              ))}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -1,48 +1,56 @@
-import type {FC} from 'react';
+import {type FC, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Camera} from '../../core/model';
-import type {GridSize} from '../../core/paging';
+import {layoutFor} from '../../core/paging';
 import {tileMinWidth} from '../../core/stream/widths';
-import type {Frame} from '../../core/tiling';
+import {arrangeTiles, bestFit, type Size} from '../../core/tiling';
 import {chrome} from '../../helpers/theme';
-import {Tile} from './Tile';
+import {Tile, type TileOptions} from './Tile';
+import {useSteadyArea} from './useSteadyArea';
 
 const styles = StyleSheet.create({
   page: {...StyleSheet.absoluteFill, backgroundColor: chrome.black},
 });
 
-interface Props {
+interface Props extends TileOptions {
   cameras: Camera[];
-  size: GridSize;
-  frames: Frame[];
-  /** The next page lies over it. */
-  covered: boolean;
-  onOpen(camera: Camera): void;
-  onHold(camera: Camera): void;
+  /** How many tiles the page is laid out for. */
+  slots: number;
+  area: Size;
+  /** The page has been turned away, and goes when the handover ends. */
+  leaving: boolean;
+  markedId?: string;
 }
 
 export const TilePage: FC<Props> = ({
   cameras,
-  size,
-  frames,
-  covered,
-  ...handlers
-}) => (
-  // Never flattened: a change of parent would remount the native players.
-  <View style={styles.page} aria-hidden={covered} collapsable={false}>
-    {frames.map((frame, index) => {
-      const camera = cameras[index];
-      return (
-        camera && (
-          <Tile
-            key={camera.id}
-            camera={camera}
-            frame={frame}
-            minWidth={tileMinWidth(size, frame.width)}
-            {...handlers}
-          />
-        )
-      );
-    })}
-  </View>
-);
+  slots,
+  area,
+  leaving,
+  markedId,
+  ...options
+}) => {
+  const {columns, width} = bestFit(slots, useSteadyArea(area));
+  const frames = useMemo(() => arrangeTiles(slots, area, columns), [slots, area, columns]);
+  const minWidth = tileMinWidth(layoutFor(slots), width);
+  return (
+    // It is never flattened, because a change of parent would remount the native players.
+    <View style={styles.page} aria-hidden={leaving} collapsable={false}>
+      {frames.map((frame, index) => {
+        const camera = cameras[index];
+        return (
+          camera && (
+            <Tile
+              key={camera.id}
+              camera={camera}
+              frame={frame}
+              minWidth={minWidth}
+              marked={camera.id === markedId}
+              {...options}
+            />
+          )
+        );
+      })}
+    </View>
+  );
+};

@@ -2,115 +2,152 @@ import {type FC, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/icons/IconButton';
 import {Screen} from '../../components/Screen';
-import {LivePicture} from '../../components/video/LivePicture';
-import {LiveStatus} from '../../components/video/LiveStatus';
-import {PinchZoom} from '../../components/video/PinchZoom';
-import {useFeedWords} from '../../components/video/useFeedWords';
 import {useLiveFeed} from '../../components/video/useLiveFeed';
 import type {Camera} from '../../core/model';
 import {FULL_WIDTH} from '../../core/stream/playlist';
 import {BRIDGE_STILL_WIDTH} from '../../core/stream/widths';
 import {showTab, useNavigator} from '../../helpers/navigation';
 import {useText} from '../../helpers/text';
-import {useSize} from '../../helpers/useSize';
+import {useSideways} from '../../helpers/useSideways';
 import {selectUser} from '../../store/account';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {playbackRequested} from '../../store/view';
+import {CameraPicture} from './CameraPicture';
 import {messages} from './messages';
 import {PtzStage} from './ptz/PtzStage';
+import type {CameraRow} from './useCameraRow';
 import {useScreenshot} from './useScreenshot';
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
-  row: {flexDirection: 'row'},
+  footer: {
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    paddingHorizontal: 4,
+  },
 });
 
-export const CameraWatch: FC<{camera: Camera}> = ({camera}) => {
+export const CameraWatch: FC<{camera: Camera; row: CameraRow}> = ({
+  camera,
+  row,
+}) => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
-  const steerable = useAppSelector(
-    state => camera.ptz && Boolean(selectUser(state)?.canPtz),
-  );
+  const sideways = useSideways();
+  const user = useAppSelector(selectUser);
+  const steerable = camera.ptz && Boolean(user?.canPtz);
   const feed = useLiveFeed(camera, {
     minWidth: FULL_WIDTH,
     stillWidth: BRIDGE_STILL_WIDTH,
     nearEdge: steerable,
   });
-  const words = useFeedWords(feed);
   const screenshot = useScreenshot(camera, feed);
-  const [size, onLayout] = useSize();
   const [panelWanted, setPanelWanted] = useState(false);
-  const panelOpen = panelWanted && steerable;
-  const wide = size !== undefined && size.width > size.height;
+  const [zoomed, setZoomed] = useState(false);
+  const steering = panelWanted && steerable;
+  // The PTZ panel needs the footer's room.
+  const inFooter = !sideways && !steering;
+  const {position, count, previous, next, step} = row;
 
   const togglePanel = (): void => {
-    if (!panelOpen) {
+    if (!steering) {
       feed.stream.catchUp();
     }
-    setPanelWanted(!panelOpen);
+    setPanelWanted(!steering);
   };
-  const openPlayback = (): void => {
-    dispatch(playbackRequested({cameraId: camera.id}));
+  const openPlayback = (at?: number): void => {
+    dispatch(playbackRequested({cameraId: camera.id, at}));
     showTab('playback');
   };
 
   const buttons = (
     <>
       <IconButton
-        captioned={!wide}
+        captioned={inFooter}
         icon="camera"
         label={say('screenshot')}
         {...screenshot}
       />
       {steerable && (
         <IconButton
-          captioned={!wide}
+          captioned={inFooter}
           icon="drag"
           label={say('ptz')}
-          expanded={panelOpen}
+          expanded={steering}
           onPress={togglePanel}
         />
       )}
-      <IconButton
-        captioned={!wide}
-        icon="history"
-        label={say('playback')}
-        onPress={openPlayback}
-      />
+      {user?.canPlayback && (
+        <IconButton
+          captioned={inFooter}
+          icon="history"
+          label={say('playback')}
+          onPress={() => openPlayback()}
+        />
+      )}
     </>
+  );
+  const toPrevious = (
+    <IconButton
+      icon="left"
+      label={say('previous')}
+      disabled={!previous || zoomed}
+      onPress={() => step(-1)}
+    />
+  );
+  const toNext = (
+    <IconButton
+      icon="right"
+      label={say('next')}
+      disabled={!next || zoomed}
+      onPress={() => step(1)}
+    />
   );
 
   return (
-    <View style={styles.fill} onLayout={onLayout}>
-      <Screen
-        dark
-        steers={camera.id}
-        title={camera.name}
-        onBack={navigator.back}
-        actions={wide && buttons}>
-        <PtzStage
+    <Screen
+      dark
+      bars={steering ? 'fixed' : camera.online ? 'fading' : 'overlay'}
+      steers={camera.id}
+      title={camera.name}
+      subtitle={position > 0 ? say('position', {position, count}) : undefined}
+      onBack={navigator.back}
+      actions={
+        !inFooter && (
+          <>
+            {!steering && toPrevious}
+            {!steering && toNext}
+            {buttons}
+          </>
+        )
+      }
+      footer={
+        inFooter && (
+          <View style={styles.footer}>
+            {toPrevious}
+            {buttons}
+            {toNext}
+          </View>
+        )
+      }>
+      <PtzStage
+        camera={camera}
+        feed={feed}
+        open={steering}
+        wide={sideways}
+        onClose={togglePanel}>
+        <CameraPicture
           camera={camera}
           feed={feed}
-          open={panelOpen}
-          wide={wide}
-          onClose={togglePanel}>
-          <View
-            role="img"
-            aria-label={`${camera.name}, ${words.summary}`}
-            style={styles.fill}>
-            <PinchZoom>
-              <LivePicture feed={feed} />
-            </PinchZoom>
-            <LiveStatus
-              status={feed.status}
-              words={words}
-              width={size?.width ?? 0}
-            />
-          </View>
-        </PtzStage>
-        {!wide && <View style={styles.row}>{buttons}</View>}
-      </Screen>
-    </View>
+          steering={steering}
+          zoomed={zoomed}
+          onZoomedChange={setZoomed}
+          onSwipe={step}
+          onPlay={openPlayback}
+        />
+      </PtzStage>
+    </Screen>
   );
 };

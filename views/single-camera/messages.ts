@@ -6,5 +6,9 @@ export const messages = {
     screenshot: 'Screenshot',
     ptz: 'PTZ',
     playback: 'Open playback',
+    previous: 'Previous camera',
+    next: 'Next camera',
+    position: '{position, number} of {count, number}',
+    lastRecording: 'Play last recording',
   },
 };

@@ -1,8 +1,7 @@
 import {useEffect, useMemo} from 'react';
 import type {GestureResponderEvent, ViewProps} from 'react-native';
+import type {Cancel} from '../core/clock';
 import {Observable} from '../core/observable';
-import {Timer} from '../core/timer';
-import {useServices} from './services';
 
 interface Touches {
   /** Changes at each touch, and says whether a finger is still down. */
@@ -32,25 +31,22 @@ export function useTouches(): Touches {
   }, []);
 }
 
-/** Calls `onIdle` once nothing has been touched for `delayMs`. A new `onIdle` starts the wait again. */
-export function useIdleTimer(
+/** Starts a wait, cancels it at each touch, and starts it again when the last finger lifts. */
+export function useWhileUntouched(
   {state}: Touches,
-  delayMs: number,
-  onIdle: (() => void) | undefined,
+  startWait: (() => Cancel) | undefined,
 ): void {
-  const {clock} = useServices();
   useEffect(() => {
-    if (!onIdle) {
-      return undefined;
-    }
-    const timer = new Timer(clock);
-    const restart = (): void =>
-      state.get().down ? timer.clear() : timer.set(delayMs, onIdle);
+    let cancel: Cancel | undefined;
+    const restart = (): void => {
+      cancel?.();
+      cancel = state.get().down ? undefined : startWait?.();
+    };
     const unsubscribe = state.subscribe(restart);
     restart();
     return () => {
       unsubscribe();
-      timer.clear();
+      cancel?.();
     };
-  }, [clock, state, delayMs, onIdle]);
+  }, [state, startWait]);
 }

@@ -1,0 +1,72 @@
+import {useEffect, useMemo, useState} from 'react';
+import {type Neighbours, neighboursOf} from '../../core/cameraOrder';
+import type {Camera} from '../../core/model';
+import {BRIDGE_STILL_WIDTH} from '../../core/stream/widths';
+import {useServices} from '../../helpers/services';
+import {useLatest} from '../../helpers/useLatest';
+import {useIsVisible} from '../../helpers/visibility';
+import {followCamera, prefetchStills} from '../../store/cameraThunks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {
+  selectHiddenIds,
+  selectSiteCameras,
+  selectVisibleCameras,
+} from '../../store/selectors';
+
+export interface CameraRow extends Neighbours {
+  /** The camera's place among the `count` visible ones, from 1. It is 0 for a hidden camera. */
+  position: number;
+  count: number;
+  /** Moves to the next (1) or the previous (-1) camera, if there is one. */
+  step(by: number): void;
+}
+
+/** The camera that shows, which is at first the one that was opened, and the way to its neighbours. */
+export function useCameraRow(
+  openedId: string,
+): [Camera | undefined, CameraRow] {
+  const dispatch = useAppDispatch();
+  const {handover} = useServices();
+  const onScreen = useIsVisible();
+  const all = useAppSelector(selectSiteCameras);
+  const visible = useAppSelector(selectVisibleCameras);
+  const hidden = useAppSelector(selectHiddenIds);
+  const [cameraId, setCameraId] = useState(openedId);
+  const neighbours = useMemo(
+    () => neighboursOf(cameraId, all, hidden),
+    [cameraId, all, hidden],
+  );
+
+  // One still of each neighbour is fetched for each camera, so that a swipe lands on a picture.
+  const latest = useLatest(neighbours);
+  useEffect(() => {
+    if (!onScreen) {
+      return undefined;
+    }
+    const request = new AbortController();
+    const {next, previous} = latest.current;
+    const cameras = [next, previous].filter(camera => camera !== undefined);
+    dispatch(prefetchStills(cameras, BRIDGE_STILL_WIDTH, request.signal));
+    return () => request.abort();
+  }, [cameraId, onScreen, latest, dispatch]);
+
+  const step = (by: number): void => {
+    const target = by > 0 ? neighbours.next : neighbours.previous;
+    if (target) {
+      handover.begin();
+      setCameraId(target.id);
+      // The grid behind draws its new page only after the picture is up.
+      handover.afterwards(() => dispatch(followCamera(target.id)));
+    }
+  };
+  const isShown = ({id}: Camera): boolean => id === cameraId;
+  return [
+    all.find(isShown),
+    {
+      ...neighbours,
+      position: visible.findIndex(isShown) + 1,
+      count: visible.length,
+      step,
+    },
+  ];
+}
