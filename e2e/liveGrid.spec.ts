@@ -241,6 +241,16 @@ test('a site switch goes to page 1 and asks only for that site', async ({
   expect([...asked].sort()).toEqual(['c21', 'c22', 'c23', 'c24']);
 });
 
+test('cameras that fit on one page share the whole of it', async ({phone}) => {
+  await phone.signIn('manager');
+  await phone.named('North Warehouse').tap();
+  await phone.tap('16 tiles');
+  await expect(tiles(phone)).toHaveCount(5);
+  await until(
+    async () => (await tiles(phone).last().boundingBox()).width,
+  ).toBeGreaterThan(240);
+});
+
 test('the list is reloaded every 30 s, and a malformed camera is reported', async ({
   phone,
   page,

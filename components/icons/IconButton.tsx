@@ -86,7 +86,9 @@ export const IconButton: FC<Props> = ({
       (pressed || expanded) && styles.pressed,
       disabled && styles.disabled,
     ]}>
-    <View style={selected && [styles.selected, {backgroundColor: color}]}><Icon name={icon} color={selected ? chrome.black : color} size={size} /></View>
+    <View style={selected && [styles.selected, {backgroundColor: color}]}>
+      <Icon name={icon} color={selected ? chrome.black : color} size={size} />
+    </View>
     {captioned && (
       <Text style={[styles.caption, {color}]} maxFontSizeMultiplier={1.4}>
         {label}

@@ -51,9 +51,7 @@ export const LiveStatus: FC<Props> = ({
         {ptz && (
           <Chip
             tone="blue"
-            text={
-              isSmallTile(width) ? undefined : say('ptz')
-            }
+            text={isSmallTile(width) ? undefined : say('ptz')}
             icon="drag"
           />
         )}

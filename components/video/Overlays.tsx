@@ -1,4 +1,10 @@
-import {createContext, type FC, memo, type PropsWithChildren, useContext} from 'react';
+import {
+  createContext,
+  type FC,
+  memo,
+  type PropsWithChildren,
+  useContext,
+} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {chrome} from '../../helpers/theme';
 import {Icon, type IconName} from '../icons/Icon';
@@ -96,8 +102,13 @@ export const StatusOverlay: FC<OverlayProps> = ({text, icon, width}) => {
 const ChipSizeContext = createContext(10);
 
 /** One row that never wraps, so that it cannot cover the reason above it. */
-export const Chips: FC<PropsWithChildren<{width?: number}>> = ({width = Infinity, children}) => (
-  <ChipSizeContext value={Math.max(10, fontSizeFor(width) - 4)}><View style={styles.chips}>{children}</View></ChipSizeContext>
+export const Chips: FC<PropsWithChildren<{width?: number}>> = ({
+  width = Infinity,
+  children,
+}) => (
+  <ChipSizeContext value={Math.max(10, fontSizeFor(width) - 4)}>
+    <View style={styles.chips}>{children}</View>
+  </ChipSizeContext>
 );
 
 interface ChipProps {
@@ -127,7 +138,9 @@ export const Chip: FC<ChipProps> = ({text, tone, icon}) => {
 export const LiveMark: FC<{text: string}> = ({text}) => (
   <View style={[styles.chip, {backgroundColor: chrome.strip}]}>
     <View style={styles.dot} />
-    <Text maxFontSizeMultiplier={MOST_GROWTH} style={[styles.liveText, {fontSize: useContext(ChipSizeContext)}]}>
+    <Text
+      maxFontSizeMultiplier={MOST_GROWTH}
+      style={[styles.liveText, {fontSize: useContext(ChipSizeContext)}]}>
       {text}
     </Text>
   </View>

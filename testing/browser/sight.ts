@@ -15,8 +15,9 @@ export interface Sight {
 // A string, so that the TypeScript loader adds no helpers that the page lacks.
 const LOOK = `(async () => {
   await new Promise(requestAnimationFrame);
+  // Bars that have faded still tell which screen this is, though their controls are out of reach.
   const shown = selector =>
-    [...document.querySelectorAll(selector)].filter(element => !element.closest('[hidden], [aria-hidden=true]'));
+    [...document.querySelectorAll(selector)].filter(element => !element.closest('[hidden]'));
   const has = label => shown('[aria-label="' + label + '"]').length > 0;
   const controls = shown('[role=button], [role=tab], [role=radio], [role=switch], [role=slider]').flatMap(element => {
     const {left, top, width, height} = element.getBoundingClientRect();

@@ -3,6 +3,7 @@ import {nat, noBias, sample} from 'fast-check';
 import {ensureProgram} from '../../scripts/programs';
 import {type StandIn, startStandIn} from '../../stand-in/server';
 import {PHONE} from './chromium';
+import {browse, cycleOnce, swipe, toggleCycle} from './liveMoves';
 import {Phone} from './phone';
 import {lookAround, type Sight} from './sight';
 
@@ -94,12 +95,9 @@ export async function randomWalk({
   ][] = [
     ['tap', 150, tap],
     ['hold', 16, hold],
-    [
-      'swipe',
-      12,
-      (_, roll) =>
-        fingers.drag({x: 200, y: 250}, {x: roll % 2 ? 330 : 70, y: 250}),
-    ],
+    ['swipe', 12, (_, roll) => swipe(phone, roll % 2 ? -1 : 1)],
+    ['browse', 8, (sight, roll) => browse(phone, sight, roll)],
+    ['cycle', 4, (sight, roll) => toggleCycle(phone, sight, roll)],
     ['wait', 8, () => page.waitForTimeout(200)],
     [
       'rotate',
@@ -180,6 +178,13 @@ export async function randomWalk({
 
   try {
     await signIn();
+    // Even a short walk begins with a page that turns by itself and a swipe between cameras.
+    await phone.named('High Street Store').tap();
+    await cycleOnce(phone);
+    await phone.named('Car park').tap();
+    await phone.control('Next camera').waitFor();
+    await swipe(phone, 1);
+    await phone.named('Loading dock').waitFor();
     let sight = await lookAround(page);
     let recentSites = [[sight.siteId]];
     for (let step = 0; step < steps && violations.length < 10; step++) {

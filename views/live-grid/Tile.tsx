@@ -62,7 +62,11 @@ export const Tile: FC<Props> = memo(
         onLongPress={() => onHold(camera)}
         style={[styles.tile, frame]}>
         {({pressed}) => (
-          <View style={[styles.picture, feed.status === 'offline' && styles.offline]}>
+          <View
+            style={[
+              styles.picture,
+              feed.status === 'offline' && styles.offline,
+            ]}>
             <LivePicture feed={feed} />
             <LiveStatus
               status={feed.status}

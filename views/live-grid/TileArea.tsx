@@ -82,7 +82,7 @@ export const TileArea: FC<PropsWithChildren<Props>> = ({
                   key={key}
                   {...shown}
                   area={area}
-                  
+
                   leaving={key !== page}
                   markedId={markedId}
                   stillsOnly={stillsOnly}

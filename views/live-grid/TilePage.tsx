@@ -31,7 +31,10 @@ export const TilePage: FC<Props> = ({
   ...options
 }) => {
   const {columns, width} = bestFit(slots, useSteadyArea(area));
-  const frames = useMemo(() => arrangeTiles(slots, area, columns), [slots, area, columns]);
+  const frames = useMemo(
+    () => arrangeTiles(slots, area, columns),
+    [slots, area, columns],
+  );
   const minWidth = tileMinWidth(layoutFor(slots), width);
   return (
     // It is never flattened, because a change of parent would remount the native players.

@@ -50,13 +50,16 @@ export function useCameraRow(
     return () => request.abort();
   }, [cameraId, onScreen, latest, dispatch]);
 
+  // The grid behind draws its new page only after the picture is up, even if Back comes first.
+  useEffect(() => {
+    handover.afterwards(() => dispatch(followCamera(cameraId)));
+  }, [cameraId, handover, dispatch]);
+
   const step = (by: number): void => {
     const target = by > 0 ? neighbours.next : neighbours.previous;
     if (target) {
       handover.begin();
       setCameraId(target.id);
-      // The grid behind draws its new page only after the picture is up.
-      handover.afterwards(() => dispatch(followCamera(target.id)));
     }
   };
   const isShown = ({id}: Camera): boolean => id === cameraId;
