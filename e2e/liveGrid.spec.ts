@@ -172,10 +172,16 @@ test.describe('with a token that is due in seconds', () => {
     await phone.untilLive(4);
     control.setTokenLifetime(900);
     control.clearLogs();
+    const old = await page.locator('video').elementHandles();
+    const replaced = () =>
+      page.evaluate(
+        videos => videos.filter(video => !video.isConnected).length,
+        old,
+      );
     let fewest = 4;
     await until(async () => {
       fewest = Math.min(fewest, await phone.control(/, Live$/).count());
-      return control.requests({call: 'live'}).length;
+      return replaced();
     }).toBe(4);
     await phone.untilLive(4);
     expect(fewest).toBeGreaterThanOrEqual(3);

@@ -13,12 +13,12 @@ export const prefetchStills =
   (
     cameras: Camera[],
     width: number,
-    _signal?: AbortSignal,
+    signal?: AbortSignal,
   ): Thunk<Promise<void>> =>
   async (_dispatch, _getState, {stills, foreground}) => {
     if (foreground.get()) {
       const ids = cameras.filter(({online}) => online).map(({id}) => id);
-      await stills.prefetch(ids, width);
+      await stills.prefetch(ids, width, signal);
     }
   };
 

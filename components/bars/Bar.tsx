@@ -9,7 +9,7 @@ const styles = css.create({
     right: 0,
     zIndex: 1,
     opacity: 1,
-    backgroundColor: chrome.dim,
+    backgroundColor: chrome.overlayBar,
     transitionProperty: 'opacity',
     transitionDuration: 200,
   },

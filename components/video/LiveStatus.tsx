@@ -6,7 +6,7 @@ import type {FeedWords} from './useFeedWords';
 import type {LiveFeed} from './useLiveFeed';
 
 interface Props {
-  status: LiveFeed['status'];
+  feed: LiveFeed;
   words: FeedWords;
   /** A tile's width. A picture that fills the screen gives none. */
   width?: number;
@@ -17,7 +17,7 @@ interface Props {
 
 /** Says what the picture is, so that an old one never passes for live. */
 export const LiveStatus: FC<Props> = ({
-  status,
+  feed: {status, retrying},
   words,
   width = Infinity,
   ptz,
@@ -38,13 +38,17 @@ export const LiveStatus: FC<Props> = ({
       )}
       <Chips width={width}>
         {status === 'live' && <LiveMark text={say('live')} />}
+        {status === 'delayed' && <Chip tone="gold" text={words.summary} />}
+        {width === Infinity && words.caveat !== undefined && (
+          <Chip tone="grey" text={words.caveat} />
+        )}
         {status === 'offline' && (
           <Chip tone="grey" text={worded('offline')} icon="disconnect" />
         )}
         {status === 'connecting' && !dated && (
           <Chip tone="grey" text={say('connecting')} />
         )}
-        {failed && (
+        {failed && retrying && (
           <Chip tone="gold" text={worded('reconnecting')} icon="sync" />
         )}
         {dated && <Chip tone="grey" text={words.still} />}

@@ -45,10 +45,10 @@ interface Props extends TileOptions {
 }
 
 export const Tile: FC<Props> = memo(
-  ({camera, frame, minWidth, marked, onOpen, onHold}) => {
+  ({camera, frame, minWidth, marked, stillsOnly, onOpen, onHold}) => {
     const say = useText(messages);
     const {width} = frame;
-    const feed = useLiveFeed(camera, {minWidth, stillWidth: width});
+    const feed = useLiveFeed(camera, {minWidth, stillWidth: width, stillsOnly});
     const words = useFeedWords(feed);
     const outage = useLastFootage(camera).text;
     return (
@@ -69,7 +69,7 @@ export const Tile: FC<Props> = memo(
             ]}>
             <LivePicture feed={feed} />
             <LiveStatus
-              status={feed.status}
+              feed={feed}
               words={words}
               width={width}
               ptz={camera.ptz}

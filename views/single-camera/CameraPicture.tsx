@@ -71,7 +71,7 @@ export const CameraPicture: FC<Props> = ({
             onZoomedChange={onZoomedChange}
             overlay={
               <LiveStatus
-                status={feed.status}
+                feed={feed}
                 words={words}
 
                 outage={outage}

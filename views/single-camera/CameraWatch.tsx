@@ -16,6 +16,7 @@ import {CameraPicture} from './CameraPicture';
 import {messages} from './messages';
 import {PtzStage} from './ptz/PtzStage';
 import type {CameraRow} from './useCameraRow';
+import {useNeighbourStills} from './useNeighbourStills';
 import {useScreenshot} from './useScreenshot';
 
 const styles = StyleSheet.create({
@@ -43,6 +44,7 @@ export const CameraWatch: FC<{camera: Camera; row: CameraRow}> = ({
     stillWidth: BRIDGE_STILL_WIDTH,
     nearEdge: steerable,
   });
+  useNeighbourStills(camera.id, row, feed.status === 'connecting');
   const screenshot = useScreenshot(camera, feed);
   const [panelWanted, setPanelWanted] = useState(false);
   const [zoomed, setZoomed] = useState(false);

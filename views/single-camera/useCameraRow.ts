@@ -1,11 +1,8 @@
 import {useEffect, useMemo, useState} from 'react';
 import {type Neighbours, neighboursOf} from '../../core/cameraOrder';
 import type {Camera} from '../../core/model';
-import {BRIDGE_STILL_WIDTH} from '../../core/stream/widths';
 import {useServices} from '../../helpers/services';
-import {useLatest} from '../../helpers/useLatest';
-import {useIsVisible} from '../../helpers/visibility';
-import {followCamera, prefetchStills} from '../../store/cameraThunks';
+import {followCamera} from '../../store/cameraThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   selectHiddenIds,
@@ -27,7 +24,6 @@ export function useCameraRow(
 ): [Camera | undefined, CameraRow] {
   const dispatch = useAppDispatch();
   const {handover} = useServices();
-  const onScreen = useIsVisible();
   const all = useAppSelector(selectSiteCameras);
   const visible = useAppSelector(selectVisibleCameras);
   const hidden = useAppSelector(selectHiddenIds);
@@ -36,19 +32,6 @@ export function useCameraRow(
     () => neighboursOf(cameraId, all, hidden),
     [cameraId, all, hidden],
   );
-
-  // One still of each neighbour is fetched for each camera, so that a swipe lands on a picture.
-  const latest = useLatest(neighbours);
-  useEffect(() => {
-    if (!onScreen) {
-      return undefined;
-    }
-    const request = new AbortController();
-    const {next, previous} = latest.current;
-    const cameras = [next, previous].filter(camera => camera !== undefined);
-    dispatch(prefetchStills(cameras, BRIDGE_STILL_WIDTH, request.signal));
-    return () => request.abort();
-  }, [cameraId, onScreen, latest, dispatch]);
 
   // The grid behind draws its new page only after the picture is up, even if Back comes first.
   useEffect(() => {
