@@ -3,7 +3,8 @@ import type {Span} from '../core/model';
 import type {CameraRecord} from './estate';
 import type {State} from './state';
 
-const MINUTE = 60_000;
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
@@ -40,30 +41,52 @@ const without = (span: Span, gap: Span) =>
     {start: Math.max(span.start, gap.end), end: span.end},
   ].filter(part => part.start < part.end);
 
-/** One file an hour, newest first, less the gaps. */
+/** Files begin at this second of each minute, as no recorder starts on a round one. */
+const FILE_PHASE = 37 * SECOND;
+
+/** A file ends 20 to 200 ms before the next one begins. */
+const fileAt = (start: number): Span => ({
+  start,
+  end:
+    start +
+    MINUTE -
+    20 -
+    ((Math.floor(start / MINUTE) * 67_391) % 180_000) / 1000,
+});
+
+/** A file's first frame comes some microseconds after the whole second. */
+const startingLate = ({start, end}: Span): Span => ({
+  start: start + (1 + (Math.floor(start / SECOND) % 997)) / 1000,
+  end,
+});
+
+/** One file a minute, newest first, less the gaps. */
 function pattern(state: State, camera: CameraRecord, range: Span) {
   const zone =
     state.sites.find(site => site.id === camera.siteId)?.timeZone ??
     state.timeZone;
-  const now = Math.ceil(Date.now() / 1000) * 1000;
+  // An offline camera stopped recording an hour or two before the server started.
+  const until = camera.online
+    ? Math.ceil(Date.now() / SECOND) * SECOND
+    : state.startedAt - (state.startedAt % HOUR) - HOUR;
   const gaps = gapsRound(camera, range, zone).filter(
     gap => gap.end < state.startedAt - 65 * MINUTE,
   );
   const files: Span[] = [];
   for (
-    let start = range.start - (range.start % HOUR);
-    start < Math.min(range.end, now);
-    start += HOUR
+    let start = range.start - (range.start % MINUTE) - MINUTE + FILE_PHASE;
+    start < Math.min(range.end, until);
+    start += MINUTE
   ) {
-    const hour = {start, end: Math.min(start + HOUR, now)};
+    const file = {start, end: Math.min(fileAt(start).end, until)};
     files.push(
       ...gaps.reduce(
         (parts, gap) => parts.flatMap(part => without(part, gap)),
-        [hour],
+        [file],
       ),
     );
   }
-  return files.reverse();
+  return files.map(startingLate).reverse();
 }
 
 export const overlap = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
@@ -73,14 +96,25 @@ export const recordingsOf = (state: State, camera: CameraRecord, range: Span) =>
     overlap(span, range),
   );
 
-/** Whether the range lies in one continuous recording, give or take a second. */
-export function isContinuous(state: State, camera: CameraRecord, range: Span) {
-  const spans = recordingsOf(state, camera, range).sort(
+/** The range's files in order, up to its first gap of a second or more. */
+export function filesUntilGap(state: State, camera: CameraRecord, range: Span) {
+  const files = recordingsOf(state, camera, range).sort(
     (a, b) => a.start - b.start,
   );
-  const reached = spans.reduce(
-    (end, span) => (span.start <= end + 1000 ? Math.max(end, span.end) : end),
-    range.start,
-  );
-  return spans.length > 0 && reached + 1000 >= range.end;
+  let reached = files[0]?.start ?? 0;
+  const gap = files.findIndex(({start, end}) => {
+    const apart = start - reached >= SECOND;
+    reached = Math.max(reached, end);
+    return apart;
+  });
+  return gap < 0 ? files : files.slice(0, gap);
+}
+
+/** A time in fractional milliseconds, as recorders write it. */
+export function withMicroseconds(time: number): string {
+  const micros = Math.round(time * 1000);
+  const digits = String(micros % 1000).padStart(3, '0');
+  return new Date(Math.floor(micros / 1000))
+    .toISOString()
+    .replace('Z', `${digits}Z`);
 }

@@ -1,6 +1,6 @@
 import type {FastifyInstance} from 'fastify';
 import {call} from '../calls';
-import {recordingsOf} from '../recordings';
+import {recordingsOf, withMicroseconds} from '../recordings';
 import type {Context} from './context';
 import {
   MAX_SEARCH_MINUTES,
@@ -78,8 +78,8 @@ export function listRoutes(app: FastifyInstance, {state}: Context) {
       ...recordingsOf(state, camera, rangeOf(query, MAX_SEARCH_MINUTES)).map(
         ({start, end}) => ({
           cameraId: camera.id,
-          start: new Date(start),
-          end: new Date(end),
+          start: withMicroseconds(start),
+          end: withMicroseconds(end),
         }),
       ),
       ...state.injected.recordings,
