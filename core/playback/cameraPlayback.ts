@@ -1,395 +1,292 @@
-import {type Clock, SECOND} from '../clock';
+import {SECOND} from '../clock';
 import type {Span} from '../model';
 import {Observable} from '../observable';
-import {
-  createMount,
-  type Mount,
-  PROGRESS_INTERVAL_MS,
-  type PlayerProgress,
-  shoot,
-  type Shot,
-  type Still,
-} from '../player';
-import {type Problem, toProblem} from '../problem';
-import {ByteMeter} from '../stream/byteMeter';
-import type {OpenedStream} from '../stream/openedStream';
-import {LaneTrouble} from './laneTrouble';
-import {reelAt, toClockTime, toPlayerTime} from './reel';
-import {holds, spanAt} from './spans';
-import {footageStep} from './footageStep';
+import {type Mount, shoot, type Shot, type Still} from '../player';
+import type {Problem} from '../problem';
+import type {StreamSource} from '../stream/streamSource';
+import type {PlayerServices} from '../stream/streamState';
 import {type FetchStill, PlaybackStills} from './playbackStills';
 import {RecordingIndex, type RecordingList} from './recordingList';
+import {RecordingPlayer} from './recordingPlayer';
+import {SHORTEST_GAP_MS} from './spans';
+import {WindowPlanner} from './windowPlanner';
 
-export interface CameraPlaybackView {
-  /** `broken` footage will not play; `waiting` is for a server that is away. */
+interface CameraView {
+  /**
+   * `ended` shows a recording's last picture, `broken` is footage that will not
+   * play, and `waiting` is for a server or link that fails.
+   */
   status: 'gap' | 'loading' | 'ready' | 'ended' | 'broken' | 'waiting';
-  hasPicture: boolean;
   problem?: Problem;
+  hasPicture: boolean;
   mount: Mount | null;
   /** The picture of the moment sought, until the player has it. */
   still: Still | null;
-  /** It is loading a step, and the clock still shows the time of its last picture. */
-  stepping: boolean;
   paused: boolean;
   rate: number;
 }
 
-export interface CameraPlaybackParts {
-  clock: Clock;
+export interface CameraParts {
+  services: PlayerServices;
   serverNow(): number;
   loadList(time: number): void;
-  open(
-    reel: Span,
-    minWidth: number,
-    signal: AbortSignal,
-  ): Promise<OpenedStream>;
+  source(window: Span): StreamSource;
+  prefetch(window: Span, minWidth: number): void;
   stillAt: FetchStill;
 }
 
-const BUFFER_MS = 12 * SECOND;
-const LANDING_TOLERANCE_MS = 0.75 * SECOND;
 const LATE_AFTER_MS = 5 * SECOND;
+/** The next window is read this long, in real time, before the player's ends. */
+const PREFETCH_AHEAD_MS = 5 * SECOND;
 
-/** One camera's player in a playback. It goes where the playback's clock is. */
+/** One camera in a playback. It goes where the playback's clock is, one window after another. */
 export class CameraPlayback {
-  readonly view = new Observable<CameraPlaybackView>({
+  readonly view = new Observable<CameraView>({
     status: 'loading',
     hasPicture: false,
     mount: null,
     still: null,
-    stepping: false,
     paused: true,
     rate: 1,
   });
-  readonly trouble = new LaneTrouble();
-  /** Told when the player has news that the clock may be waiting for. */
-  onChange = (): void => {};
-  canPlayFast = false;
-  /** The time on the picture, or the time it is being taken to. */
-  time = 0;
-  private reel?: Span;
-  private steppedFrom = 0;
-  private aimedAt = 0;
-  private heardAt = 0;
-  private opening = new AbortController();
-  private minWidth = 0;
   readonly index: RecordingIndex;
+  /** Called when the player has news that the clock may be waiting for. */
+  onChange = (): void => {};
+  private readonly planner: WindowPlanner;
+  private readonly player: RecordingPlayer;
   private readonly stills: PlaybackStills;
+  /** The time of a picture that stays up during a small step, in place of "Loading". */
+  private heldPictureAt?: number;
 
   constructor(
     readonly id: string,
-    private readonly parts: CameraPlaybackParts,
+    private readonly parts: CameraParts,
   ) {
-    this.index = new RecordingIndex({now: parts.serverNow}, parts.loadList);
-    this.stills = new PlaybackStills(
-      parts.clock,
-      parts.stillAt,
-      still => this.status === 'loading' && this.show({still}),
+    const {services, serverNow, loadList, stillAt, source} = parts;
+    this.index = new RecordingIndex({now: serverNow}, loadList);
+    this.planner = new WindowPlanner(this.index);
+    this.stills = new PlaybackStills(services.clock, stillAt, () =>
+      this.publish(),
     );
-    this.aimedAt = parts.clock.now();
+    this.player = new RecordingPlayer({
+      services,
+      source,
+      files: () => this.index.list.files,
+      onSwitch: () => this.stills.show(this.time),
+      onNoFootage: (window, bad) => this.onNoFootage(window, bad),
+      onChange: () => this.publish(),
+      onArrival: () => {
+        this.stills.hide();
+        this.publish();
+        this.onChange();
+      },
+    });
   }
 
-  configure(list: RecordingList, minWidth: number): void {
-    this.index.set(list);
-    if (
-      this.reel &&
-      Number.isFinite(minWidth) !== Number.isFinite(this.minWidth)
-    ) {
-      this.release();
+  get status(): CameraView['status'] {
+    const {phase} = this.player;
+    const {index, time} = this;
+    switch (phase.name) {
+      case 'seeking':
+        return phase.problem ? 'waiting' : 'loading';
+      case 'showing':
+        return 'ready';
+      case 'ended':
+        return index.isRecorded(time) ? 'ready' : 'ended';
     }
-    this.minWidth = minWidth;
-  }
-
-  get isUnsupported(): boolean {
-    return this.view.get().problem?.kind === 'unsupportedVideo';
-  }
-
-  get recordedUntil(): number {
-    return spanAt(this.index.recordings, this.time)?.end ?? this.time;
-  }
-
-  isRecorded(time: number): boolean {
-    return spanAt(this.index.recordings, time) !== undefined;
-  }
-
-  forgetFailures(): void {
-    this.trouble.forgive();
-    this.index.resetBackoff();
-  }
-
-  prepare(time: number): void {
-    if (this.isRecorded(time)) {
-      this.stills.prefetch(time);
+    if (index.isRecorded(time)) {
+      return this.planner.pastBroken(time) > time ? 'broken' : 'loading';
     }
-  }
-
-  scrub(time: number): void {
-    if (!this.isRecorded(time)) {
-      this.enter(time);
-    } else if (this.reel || this.status !== 'loading' || time !== this.time) {
-      if (this.reel || this.status !== 'loading') {
-        this.release();
-      }
-      this.time = time;
-      this.stills.scrub(time);
+    if (index.isListed(time)) {
+      return 'gap';
     }
+    return index.list.problem ? 'waiting' : 'loading';
   }
 
-  adjacentFrame(direction: 1 | -1): number | undefined {
-    return this.status === 'ready' || this.status === 'ended'
-      ? footageStep(
-          [this.index.list.files],
-          this.time,
-          direction * Math.round(SECOND / 15),
-        )
-      : undefined;
+  /** The time on the picture, or the time that it is being taken to. */
+  get time(): number {
+    return this.player.time;
   }
 
-  step(time: number): void {
-    this.jump(time, false);
+  get canPlayFast(): boolean {
+    return this.player.canPlayFast;
   }
 
-  private show(fields: Partial<CameraPlaybackView>): void {
-    const {status, still, stepping} = {...this.view.get(), ...fields};
-    const hasPicture =
-      status === 'ready' || status === 'ended' || still !== null || stepping;
-    this.view.update({...fields, hasPicture});
-  }
-
-  get status(): CameraPlaybackView['status'] {
-    return this.view.get().status;
-  }
-
-  /** It is loading after a failure, or slowly, and the others should not wait. */
-  get isLate(): boolean {
-    const slow = this.parts.clock.now() - this.aimedAt > LATE_AFTER_MS;
-    return this.status === 'loading' && (slow || this.trouble.failures > 0);
-  }
-
-  /** Where the picture is by now, between two reports of the player. */
   get estimate(): number {
-    const {paused, rate, status} = this.view.get();
-    const since = this.parts.clock.now() - this.heardAt;
-    const running = status === 'ready' && !paused;
-    return (
-      this.time +
-      (running ? Math.min(since, 1.5 * PROGRESS_INTERVAL_MS) * rate : 0)
-    );
+    return this.player.estimate;
+  }
+
+  /** It has no list yet, or has been loading for so long that the others should not wait. */
+  get isLate(): boolean {
+    const {phase} = this.player;
+    const now = this.parts.services.clock.now();
+    return phase.name === 'seeking'
+      ? now - phase.since > LATE_AFTER_MS
+      : phase.name === 'stopped';
   }
 
   /** The time of what is on screen, which during a step is still the last picture. */
   get pictureAt(): number {
-    const {status, stepping} = this.view.get();
-    return status === 'loading' && stepping ? this.steppedFrom : this.estimate;
-  }
-
-  /** The first moment from `time` on that this camera can show. */
-  nextPossible(time: number): number {
-    const from = holds(this.trouble.broken, time)
-      ? this.trouble.broken.end
-      : time;
-    return this.index.nextPossible(from);
-  }
-
-  /** Keeps up with a clock that is running by itself. */
-  follow(time: number): void {
-    const now = this.parts.clock.now();
-    if (this.isStuck(now)) {
-      this.giveUp(this.trouble.whyStuck);
-    }
-    if (time - this.time > LANDING_TOLERANCE_MS) {
-      // The clock has gone on without this lane, so its still is out of date.
-      this.show({still: null});
-    }
-    const due = this.status !== 'waiting' || now >= this.trouble.retryAt;
-    if (!holds(this.reel, time) && (due || this.nextPossible(time) > time)) {
-      this.enter(time);
-    }
-  }
-
-  /** Goes to `time`. A far jump is worth a still, which comes sooner than video. */
-  jump(time: number, withStill = true): void {
-    const {mount} = this.view.get();
-    if (mount && holds(this.reel, time) && !this.trouble.fault) {
-      if (this.status === 'ready') {
-        this.trouble.failures = 0;
-      }
-      this.aimAt(time, withStill);
-      mount.handle.current?.seek(toPlayerTime(this.reel, time));
-    } else {
-      this.enter(time, withStill);
-    }
+    return this.stills.shown?.at ?? this.heldPictureAt ?? this.player.pictureAt;
   }
 
   async capture(): Promise<Shot | null> {
-    const {mount, status} = this.view.get();
-    return status === 'ready' ? shoot(mount, this.estimate) : null;
+    const isOnPlayer = this.player.phase.name !== 'seeking';
+    return isOnPlayer ? shoot(this.view.get().mount, this.pictureAt) : null;
+  }
+
+  /** The first moment from `time` on that this camera may be able to show. */
+  nextPossible(time: number): number {
+    return this.index.nextPossible(this.planner.pastBroken(time));
+  }
+
+  adjacentFrame(direction: 1 | -1): number | undefined {
+    return this.player.adjacentFrame(direction);
+  }
+
+  configure(list: RecordingList, minWidth: number): void {
+    this.index.set(list);
+    this.player.setMinWidth(minWidth);
+  }
+
+  /** Keeps up with a clock that is running by itself. */
+  follow(clockTime: number): void {
+    const {player, planner, index} = this;
+    const time = index.onFile(clockTime);
+    const ahead = time - player.time;
+    if (player.holds(time)) {
+      if (ahead > SECOND) {
+        // The clock has gone on without this camera.
+        this.stills.hide();
+        player.retarget(time);
+      } else if (player.isEndingWithin(PREFETCH_AHEAD_MS)) {
+        const next = index.onFile(this.nextPossible(player.end));
+        this.prefetch(planner.from(next), next);
+      }
+    } else if (
+      player.phase.name !== 'ended' ||
+      Math.abs(ahead) >= SHORTEST_GAP_MS
+    ) {
+      this.jump(time);
+    } else if (index.isRecorded(time)) {
+      this.heldPictureAt = this.pictureAt;
+      this.open(planner.from(time), time);
+    }
+  }
+
+  /** Goes to `time` behind a still, which comes sooner than video. */
+  jump(time: number): void {
+    this.heldPictureAt = undefined;
+    this.goTo(time);
+  }
+
+  /** Goes a short way, and leaves the last picture up meanwhile. */
+  step(time: number): void {
+    this.heldPictureAt = this.view.get().hasPicture
+      ? this.pictureAt
+      : undefined;
+    this.goTo(time);
+  }
+
+  prepare(clockTime: number): void {
+    const time = this.index.onFile(clockTime);
+    if (this.player.holds(time)) {
+      this.stills.prefetch(time);
+    } else {
+      this.prefetch(this.planner.around(time), time);
+    }
+  }
+
+  scrub(clockTime: number): void {
+    const time = this.index.onFile(clockTime);
+    this.player.stop(time);
+    if (this.index.isRecorded(time)) {
+      this.stills.scrub(time);
+    } else {
+      this.stills.hide();
+    }
+    this.publish();
   }
 
   drive(paused: boolean, rate: number): void {
-    if (paused !== this.view.get().paused && this.status === 'ready') {
-      this.heardAt = this.parts.clock.now();
+    this.player.drive(paused, rate);
+    this.publish();
+  }
+
+  /** Has the next `jump` try everything again at once. */
+  forgetFailures(): void {
+    this.planner.reset();
+    this.index.resetBackoff();
+    if (this.status === 'waiting') {
+      this.player.stop();
     }
-    // A new rate would start a paused iOS player for a moment.
-    this.show(paused ? {paused} : {paused, rate});
   }
 
   /** Lets the player go. The next `follow` mounts a new one. */
-  release(
-    status: CameraPlaybackView['status'] = 'loading',
-    problem?: Problem,
-  ): void {
-    this.opening.abort();
+  release(): void {
     this.stills.cancel();
-    this.reel = undefined;
-    this.show({
-      status,
-      problem,
-      mount: null,
-      still: null,
-      stepping: false,
-    });
+    this.player.stop();
+    this.publish();
   }
 
-  private async enter(time: number, withStill = true): Promise<void> {
-    const recording = spanAt(this.index.recordings, time);
-    if (
-      !recording &&
-      this.status === 'ended' &&
-      Math.abs(time - this.time) < SECOND
-    ) {
-      return;
+  private goTo(clockTime: number): void {
+    const time = this.index.onFile(clockTime);
+    if (!this.player.holds(time)) {
+      return this.open(this.planner.around(time), time);
     }
-    if (!recording && !this.index.isListed(time)) {
-      const {problem} = this.index.list;
-      return this.release(problem ? 'waiting' : 'loading', problem);
-    }
-    if (!recording || holds(this.trouble.broken, time)) {
-      return this.release(recording ? 'broken' : 'gap');
-    }
-    this.release();
-    const reel = (this.reel = reelAt(recording, time));
-    const {signal} = (this.opening = new AbortController());
-    this.trouble.fault = undefined;
-    this.aimAt(time, withStill);
-    try {
-      const stream = await this.parts.open(reel, this.minWidth, signal);
-      if (!signal.aborted) {
-        this.mount(stream, reel);
-      }
-    } catch (error) {
-      if (!signal.aborted) {
-        this.giveUp(toProblem(error));
-        this.onChange();
-      }
-    }
-  }
-
-  private aimAt(time: number, withStill: boolean): void {
-    this.steppedFrom = this.time;
-    this.time = time;
-    this.aimedAt = this.heardAt = this.parts.clock.now();
-    const stepping = !withStill && this.view.get().mount !== null;
-    this.show({status: 'loading', still: null, stepping});
-    if (withStill) {
+    if (this.heldPictureAt === undefined) {
       this.stills.show(time);
+    }
+    this.player.seek(time);
+    this.publish();
+  }
+
+  private open(window: Span | undefined, time: number): void {
+    if (window) {
+      this.stills.show(time);
+      this.player.open(window, time);
     } else {
-      this.stills.cancel();
+      this.stills.hide();
+      this.player.stop(time);
+    }
+    this.publish();
+  }
+
+  private prefetch(window: Span | undefined, time: number): void {
+    if (window) {
+      this.stills.prefetch(time);
+      this.parts.prefetch(window, this.player.minWidth);
     }
   }
 
-  private mount({uri, headers, countSeconds}: OpenedStream, reel: Span): void {
-    const meter = new ByteMeter(false, countSeconds);
-    const startAt = toPlayerTime(reel, this.time);
-    const mounted = (): boolean => this.view.get().mount === mount;
-    const mount = createMount(
-      {uri, headers, startAt, bufferMs: BUFFER_MS},
-      {
-        onLoad: ({canPlayFast}) => {
-          this.canPlayFast = canPlayFast;
-          // Both phone players lose a seek that is made before they have loaded.
-          if (
-            mounted() &&
-            this.status === 'loading' &&
-            this.time !== toClockTime(reel, startAt)
-          ) {
-            mount.handle.current?.seek(toPlayerTime(reel, this.time));
-          }
-        },
-        // Paused at its very start, an iOS player reports no position.
-        onReady: () => {
-          if (mounted() && startAt === 0 && this.status === 'loading') {
-            this.hear({position: 0, bufferedTo: 0}, reel);
-          }
-        },
-        onProgress: progress => {
-          if (mounted()) {
-            meter.sample(progress, this.parts.clock.now());
-            this.hear(progress, reel);
-          }
-        },
-        onEnd: () => mounted() && this.finish(reel),
-        onFault: fault => mounted() && (this.trouble.fault = fault),
-      },
-    );
-    this.heardAt = this.parts.clock.now();
-    this.show({mount});
-  }
-
-  private hear({position}: PlayerProgress, reel: Span): void {
-    const time = Math.min(toClockTime(reel, position), reel.end);
-    const landing = this.status === 'loading';
-    if (landing) {
-      const {paused, rate} = this.view.get();
-      const overrun = paused ? 0 : PROGRESS_INTERVAL_MS * rate;
-      const miss = time - this.time;
-      if (
-        miss < -LANDING_TOLERANCE_MS ||
-        miss > LANDING_TOLERANCE_MS + overrun
-      ) {
-        return;
-      }
-    } else if (time <= this.time) {
-      return;
+  private onNoFootage(window: Span, bad?: Span): void {
+    const {planner, time} = this;
+    if (bad) {
+      planner.recordBroken(bad, time);
     } else {
-      this.trouble.played();
+      planner.recordRefusal(window, time);
     }
-    this.time = Math.max(time, this.time);
-    this.heardAt = this.parts.clock.now();
-    if (landing) {
-      this.show({status: 'ready', still: null});
-      this.onChange();
-    }
+    this.open(planner.from(time), time);
   }
 
-  /** A reel that ends well short of its recording has a hole at its end. */
-  private finish(reel: Span): void {
-    if (reel.end - this.estimate > 2 * SECOND) {
-      this.trouble.broken = {start: this.time - SECOND, end: reel.end};
-      this.release('broken');
-    } else {
-      this.time = reel.end;
-      this.show({
-        status: this.isRecorded(reel.end) ? 'ready' : 'ended',
-        still: null,
-      });
+  private publish(): void {
+    const {status, stills} = this;
+    const {phase, motion, streamState} = this.player;
+    if (phase.name !== 'seeking' || phase.problem || this.isLate) {
+      this.heldPictureAt = undefined;
     }
-    this.onChange();
-  }
-
-  private isStuck(now: number): boolean {
-    const {mount, paused, status} = this.view.get();
-    const expectsNews =
-      mount && (status === 'loading' || (status === 'ready' && !paused));
-    return Boolean(expectsNews) && now - this.heardAt > this.trouble.patienceMs;
-  }
-
-  private giveUp(problem: Problem): void {
-    const status = this.trouble.judge(
-      problem,
-      this.time,
-      this.parts.clock.now(),
-    );
-    this.release(status, status === 'waiting' ? problem : undefined);
+    const onPlayer = status === 'ready' || status === 'ended';
+    const problem =
+      phase.name === 'seeking' ? phase.problem : this.index.list.problem;
+    this.view.update({
+      status,
+      problem: status === 'waiting' ? problem : undefined,
+      hasPicture:
+        onPlayer || stills.shown !== null || this.heldPictureAt !== undefined,
+      mount: streamState.mount,
+      still: stills.shown,
+      paused: motion.paused || !streamState.player,
+      rate: motion.rate,
+    });
   }
 }

@@ -24,9 +24,9 @@ export function nextFootage(
 ): NextFootage {
   const all = cameras.map(camera => {
     const at = camera.nextPossible(time);
-    const recorded = camera.isRecorded(at);
+    const recorded = camera.index.isRecorded(at);
     const blocked = recorded
-      ? camera.isUnsupported
+      ? camera.view.get().problem?.kind === 'unsupportedVideo'
       : Boolean(camera.index.list.problem);
     return {at, recorded, blocked};
   });

@@ -18,6 +18,7 @@ interface Request {
 
 /** Fetches the stills that stand in for one camera's video, one at a time. */
 export class PlaybackStills {
+  shown: Still | null = null;
   private request?: Request;
   /** The request whose still is to be shown. Any other was only made early. */
   private awaited?: Request;
@@ -28,7 +29,7 @@ export class PlaybackStills {
   constructor(
     clock: Clock,
     private readonly fetch: FetchStill,
-    private readonly onStill: (still: Still | null) => void,
+    private readonly onChange: () => void,
   ) {
     this.pause = new Timer(clock);
   }
@@ -46,26 +47,42 @@ export class PlaybackStills {
 
   show(time: number): void {
     this.endScrub();
+    if (this.shown?.at !== time) {
+      this.shown = null;
+    }
     this.deliver(time);
   }
 
   /** Follows a finger. A request is left to finish, so that a moving finger sees pictures too. */
   async scrub(time: number): Promise<void> {
     const busy = this.scrubbedTo !== undefined;
+    if (!busy && this.awaited?.time === time) {
+      return;
+    }
     this.scrubbedTo = time;
     if (!busy && (await this.deliver(time))) {
       this.pause.set(SCRUB_PAUSE_MS, () => {
         const latest = this.scrubbedTo ?? time;
         this.endScrub();
-        return latest === time ? undefined : this.scrub(latest);
+        this.scrub(latest);
       });
     }
   }
 
-  cancel(): void {
+  /** Takes the still away, and leaves a request that was made early. */
+  hide(): void {
     this.endScrub();
-    this.request?.abort();
-    this.request = this.awaited = undefined;
+    if (this.request === this.awaited) {
+      this.request?.abort();
+      this.request = undefined;
+    }
+    this.awaited = undefined;
+    this.shown = null;
+  }
+
+  cancel(): void {
+    this.awaited = this.request;
+    this.hide();
   }
 
   private endScrub(): void {
@@ -78,7 +95,8 @@ export class PlaybackStills {
     const request = (this.awaited = this.prefetch(time));
     const still = await request.still;
     if (request === this.awaited) {
-      this.onStill(still);
+      this.shown = still;
+      this.onChange();
     }
     return request === this.awaited;
   }

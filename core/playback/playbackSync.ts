@@ -41,6 +41,8 @@ const TICK_MS = 50;
 const SKIP_NOTICE_MS = 8 * SECOND;
 /** Lists are loaded this far ahead of play, in real time. */
 const LIST_AHEAD_MS = 10 * SECOND;
+/** Bad footage is passed no faster than this, since each skip costs requests. */
+const BROKEN_PACE_MS = SECOND / 2;
 const STEP_MS = SECOND / 2;
 /** A step that took longer than this does not make the next one larger still. */
 const LONGEST_STEP_MS = 3 * SECOND;
@@ -63,8 +65,8 @@ export class PlaybackSync {
   private target: number;
   private steppedAt = 0;
   private skippedAt = 0;
-  /** A step that ended outside the lists, to be measured again once they reach it. */
-  private unlistedStep?: {from: number; ms: number};
+  /** A step that waits for the lists to reach the time `to`. */
+  private pendingStep?: {from: number; ms: number; to: number};
   private stopTicking?: Cancel;
 
   constructor(
@@ -145,14 +147,20 @@ export class PlaybackSync {
   }
 
   /** Moves by that much footage, so a gap that all cameras share counts for nothing. */
-  stepBy(ms: number): void {
-    const from = this.time.get();
+  stepBy(byMs: number): void {
+    const from = this.pendingStep?.from ?? this.time.get();
+    const ms = byMs + (this.pendingStep?.ms ?? 0);
     const indexes = this.cameras.get().map(({index}) => index);
     const possible = indexes.flatMap(({list, recordings, unlisted}) =>
       list.problem ? [recordings] : [recordings, unlisted],
     );
-    this.seek(footageStep(possible, from, ms));
-    this.unlistedStep = this.isListed ? undefined : {from, ms};
+    indexes.forEach(index => index.resetBackoff());
+    this.pendingStep = {
+      from,
+      ms,
+      to: this.upToNow(footageStep(possible, from, ms)),
+    };
+    this.finishStep();
   }
 
   /** Pauses, and moves all cameras by one frame of the given one, unless that is loading. */
@@ -167,12 +175,6 @@ export class PlaybackSync {
 
   private get attached(): CameraPlayback[] {
     return this.stopTicking ? this.cameras.get() : [];
-  }
-
-  private get isListed(): boolean {
-    return this.cameras
-      .get()
-      .every(({index}) => index.list.problem || index.isListed(this.target));
   }
 
   private cameraOf(id: string): CameraPlayback | undefined {
@@ -191,7 +193,7 @@ export class PlaybackSync {
 
   private moveTo(time: number): void {
     this.target = time;
-    this.unlistedStep = undefined;
+    this.pendingStep = undefined;
     this.steppedAt = this.parts.clock.now();
     this.time.set(time);
   }
@@ -223,10 +225,22 @@ export class PlaybackSync {
   }
 
   private finishStep(): void {
-    if (this.unlistedStep && this.isListed) {
-      const {from, ms} = this.unlistedStep;
-      const recorded = this.attached.map(({index}) => index.recordings);
-      this.jump(this.upToNow(footageStep(recorded, from, ms)));
+    if (this.pendingStep) {
+      const {from, ms, to} = this.pendingStep;
+      const indexes = this.cameras.get().map(({index}) => index);
+      const lacking = indexes.filter(
+        index => !index.list.problem && !index.isListed(to),
+      );
+      lacking.forEach(index => index.request(to));
+      if (!lacking.length) {
+        this.seek(
+          footageStep(
+            indexes.map(({recordings}) => recordings),
+            from,
+            ms,
+          ),
+        );
+      }
     }
   }
 
@@ -240,9 +254,10 @@ export class PlaybackSync {
     const active = pacesetters(this.attached);
     if (active.every(({status}) => status === 'ready')) {
       const ended = this.attached.filter(({status}) => status === 'ended');
-      this.target = active.length
+      const reached = active.length
         ? Math.min(...active.map(({time}) => time))
-        : Math.max(this.target, ...ended.map(({time}) => time));
+        : Math.max(...ended.map(({time}) => time));
+      this.target = Math.max(this.target, reached);
       this.time.set(this.target);
     }
   }
@@ -268,8 +283,9 @@ export class PlaybackSync {
     );
     this.requestLists(playing ? end + LIST_AHEAD_MS * speed : start);
     let skipped = now - this.skippedAt > SKIP_NOTICE_MS ? null : last;
-    if (playing && kind === 'recorded' && end > start) {
-      const broken = this.attached.some(({status}) => status === 'broken');
+    const broken = this.attached.some(({status}) => status === 'broken');
+    const tooSoon = broken && now - this.skippedAt < BROKEN_PACE_MS;
+    if (playing && kind === 'recorded' && end > start && !tooSoon) {
       const goesOn = broken && last?.broken && start - last.end < SECOND;
       if (end - start >= SHORTEST_GAP_MS || goesOn) {
         skipped = {start: goesOn ? last.start : start, end, broken};
@@ -284,11 +300,17 @@ export class PlaybackSync {
   private advanceBySeek(speed: Speed): void {
     const elapsed = this.parts.clock.now() - this.steppedAt;
     const active = pacesetters(this.attached);
-    if (elapsed >= STEP_MS && active.every(({status}) => status === 'ready')) {
+    if (
+      elapsed >= STEP_MS &&
+      active.length &&
+      active.every(({status}) => status === 'ready')
+    ) {
       this.steppedAt += elapsed;
       const stride = Math.min(elapsed, LONGEST_STEP_MS) * speed;
-      const end = Math.max(...active.map(camera => camera.recordedUntil));
-      this.target = Math.min(this.target + stride, end);
+      const end = Math.max(
+        ...active.map(({index, time}) => index.recordedUntil(time)),
+      );
+      this.target = Math.min(this.target + stride, end - 1);
       this.attached.forEach(camera => camera.step(this.target));
     }
   }

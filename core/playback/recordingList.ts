@@ -38,6 +38,20 @@ export class RecordingIndex {
     this.list = list;
   }
 
+  isRecorded(time: number): boolean {
+    return this.recordedUntil(time) > time;
+  }
+
+  recordedUntil(time: number): number {
+    return spanAt(this.recordings, time)?.end ?? time;
+  }
+
+  /** `time`, or the next file's start if it lies between two files of one recording. */
+  onFile(time: number): number {
+    const file = this.isRecorded(time) && spanFrom(this.list.files, time);
+    return file ? Math.max(time, file.start) : time;
+  }
+
   isListed(time: number): boolean {
     return this.listedUntil(time) > time;
   }

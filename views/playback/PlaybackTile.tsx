@@ -2,8 +2,8 @@ import type {FC} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {NameStrip, StatusOverlay} from '../../components/video/Overlays';
 import {Picture} from '../../components/video/Picture';
-import {PinchZoom} from '../../components/video/PinchZoom';
 import {PlayerMount} from '../../components/video/PlayerMount';
+import {Zoom} from '../../components/video/Zoom';
 import type {CameraPlayback} from '../../core/playback/cameraPlayback';
 import type {Frame} from '../../core/tiling';
 import {useProblemText} from '../../helpers/problemText';
@@ -27,6 +27,8 @@ const styles = StyleSheet.create({
   marked: {borderWidth: 2, borderColor: chrome.white},
 });
 
+const READER_ACTIONS = [{name: 'activate'}];
+
 interface Props {
   camera: CameraPlayback;
   name: string;
@@ -44,6 +46,7 @@ export const PlaybackTile: FC<Props> = ({
   name,
   frame,
   marked,
+  zoomable,
   nameTop,
   onPress,
 }) => {
@@ -67,12 +70,16 @@ export const PlaybackTile: FC<Props> = ({
       aria-label={[name, trouble, marked && say('selected')]
         .filter(Boolean)
         .join(', ')}
-      onPress={onPress}
+      // The zoom tells a tap from a double tap, but a screen reader cannot reach it.
+      onPress={zoomable ? undefined : onPress}
+      accessibilityActions={READER_ACTIONS}
+      onAccessibilityAction={onPress}
+      onAccessibilityTap={onPress}
       style={[styles.tile, frame]}>
-      <PinchZoom>
+      <Zoom disabled={!zoomable} onTap={onPress}>
         {mount && <PlayerMount mount={mount} paused={paused} rate={rate} />}
         {still && <Picture uri={still.uri} />}
-      </PinchZoom>
+      </Zoom>
       {trouble !== undefined && (
         <StatusOverlay text={trouble} width={frame.width} />
       )}

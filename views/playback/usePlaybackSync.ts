@@ -26,7 +26,7 @@ export function usePlaybackSync({
   covered,
   loadList,
 }: Options): PlaybackSync {
-  const {clock, session, streams, snapshots} = useServices();
+  const {clock, session, players, streams, snapshots} = useServices();
   const visible = useIsVisible() && !covered;
   const latestLoadList = useLatest(loadList);
 
@@ -34,11 +34,12 @@ export function usePlaybackSync({
     const serverNow = (): number => session.serverNow();
     const createCamera = (cameraId: string): CameraPlayback =>
       new CameraPlayback(cameraId, {
-        clock,
+        services: players,
         serverNow,
         loadList: time => latestLoadList.current(cameraId, time),
-        open: (window, minWidth, signal) =>
-          streams.recorded(cameraId, window, minWidth, signal),
+        source: window => streams.recording(cameraId, window),
+        prefetch: (window, minWidth) =>
+          streams.prefetch(cameraId, window, minWidth),
         stillAt: (at, signal) =>
           snapshots
             .still({cameraId, at, width: BRIDGE_STILL_WIDTH, signal})
@@ -53,17 +54,9 @@ export function usePlaybackSync({
     if (!visible) {
       return undefined;
     }
-    const cancel = session.credentials.subscribe(() =>
-      playback.cameras
-        .get()
-        .forEach(camera => camera.view.get().mount && camera.release()),
-    );
     playback.attach();
-    return () => {
-      cancel();
-      playback.detach();
-    };
-  }, [playback, visible, session]);
+    return () => playback.detach();
+  }, [playback, visible]);
 
   return playback;
 }

@@ -1,0 +1,104 @@
+import {at, PlaybackRig, shortFiles, span} from './rig.test.kit';
+
+const HOUR = [span(0, 3600)];
+
+describe.each(['multivariant', 'media', 'segment'])(
+  'a failing %s request',
+  call => {
+    test.each([500, 503, 429, 403, 'drop', 'hang', 'junk'])(
+      '%s waits in place, with backoff and the reason',
+      async fault => {
+        const rig = new PlaybackRig(
+          {files: {a: HOUR}, fault: asked => asked.call === call && fault},
+          at(90),
+        ).start();
+        await rig.run(40);
+        await rig.run(80, () => expect(rig.view().status).toBe('waiting'));
+        expect(rig.view().problem.status).toBe(Number(fault) || undefined);
+        expect(rig.time).toBe(at(90));
+        expect(rig.recorder.calls('multivariant').length).toBeLessThanOrEqual(
+          7,
+        );
+
+        rig.recorder.fault = undefined;
+        for (
+          let tenth = 0;
+          tenth < 900 && rig.view().status !== 'ready';
+          tenth++
+        ) {
+          await rig.run(0.1);
+        }
+        expect([rig.picture(), rig.skips.size]).toEqual([at(90), 0]);
+      },
+    );
+  },
+);
+
+test("the user's own seek tries again at once", async () => {
+  const rig = new PlaybackRig({files: {a: HOUR}, fault: () => 500}).start();
+  await rig.run(20);
+  rig.recorder.fault = undefined;
+  rig.playback.stepBy(10_000);
+  await rig.run(1);
+  expect(rig.view().status).toBe('ready');
+});
+
+test('a camera whose server hangs holds the others up only once, and joins them later', async () => {
+  const rig = new PlaybackRig({
+    files: {a: HOUR, b: HOUR},
+    fault: ({cameraId}) => cameraId === 'b' && 'hang',
+  }).start();
+  await rig.run(60);
+  expect(rig.time).toBeGreaterThan(at(53));
+  expect(rig.view('b')).toMatchObject({status: 'waiting', still: null});
+
+  rig.recorder.fault = undefined;
+  let {time} = rig;
+  await rig.run(50, () => {
+    expect(rig.time).toBeGreaterThanOrEqual(time);
+    time = rig.time;
+  });
+  expect(Math.abs(rig.picture('a') - rig.picture('b'))).toBeLessThan(500);
+});
+
+test('video that the device cannot decode says so once, and nothing is skipped', async () => {
+  const rig = new PlaybackRig({files: {a: HOUR}}, at(90)).start();
+  rig.habits.a = {decodes: false};
+  await rig.run(60);
+  expect(rig.view().problem).toEqual({kind: 'unsupportedVideo'});
+  expect(rig.time).toBe(at(90));
+  expect(rig.counts.mounts).toBeLessThanOrEqual(2);
+});
+
+test.each([
+  ['segments', 'segment', HOUR, span(10, 16)],
+  ['a file', 'multivariant', shortFiles(360), shortFiles(360)[1]],
+  ['a piece of a long file', 'multivariant', HOUR, span(10, 20)],
+])('the loss of %s costs that stretch only', async (_, call, files, bad) => {
+  const fault = asked =>
+    asked.call === call &&
+    asked.start < bad.end &&
+    asked.end > bad.start &&
+    404;
+  const rig = new PlaybackRig({files: {a: files}, fault}).start();
+  await rig.run(30);
+  expect([...rig.skips].at(-1)).toEqual({
+    start: expect.closeTo(bad.start, -3),
+    end: bad.end,
+    broken: true,
+  });
+  expect(rig.time).toBeGreaterThan(bad.end + 10_000);
+});
+
+test('a server that refuses every playlist is not flooded', async () => {
+  const rig = new PlaybackRig({
+    files: {a: shortFiles(360)},
+    fault: () => 404,
+  }).start();
+  await rig.run(20);
+  expect(rig.recorder.asked.length).toBeLessThan(20 * 5);
+  expect(rig.playback.state.get().skipped).toMatchObject({
+    start: at(0),
+    broken: true,
+  });
+});
