@@ -49,6 +49,7 @@ test('20,000 segments are drawn in a few views, and one more is refused', async 
   );
 
   control.generateRecordings('c1', 20_001, day);
+  await phone.named('Period').tap();
   await phone.control('End time').fill('23:30');
   await phone.tap('Show recording');
   await expect(phone.text(/more than 20,000 recordings/)).toBeVisible();

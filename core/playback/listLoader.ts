@@ -8,7 +8,7 @@ import {holds, indexFrom, mergeSpans, spanFrom} from './spans';
 
 /** Outside the period, a request reaches this far each way. */
 const AROUND_MS = 2 * HOUR;
-/** The newest file grows or is listed late, so this much is asked for again. */
+/** The newest file grows or is listed late, so a request begins this long before the last known one ends. */
 const OVERLAP_MS = 5 * MINUTE;
 const ALL_TIME = allUntil(Infinity);
 
@@ -63,7 +63,7 @@ export class ListLoader {
   /** Loads a stretch that holds `time`, unless the camera's list is already loading. */
   loadAt = async (cameraId: string, time: number): Promise<void> => {
     const list = this.listOf(cameraId);
-    const range = this.rangeAt(time, list.covered);
+    const range = this.rangeAt(time, list);
     if (!range || this.loading.has(cameraId)) {
       return;
     }
@@ -85,7 +85,10 @@ export class ListLoader {
     return this.lists.get().get(cameraId) ?? NOT_LOADED;
   }
 
-  private rangeAt(wanted: number, covered: Span[]): Span | undefined {
+  private rangeAt(
+    wanted: number,
+    {covered, files}: LoadedList,
+  ): Span | undefined {
     const {period} = this;
     const now = Math.max(Math.floor(this.parts.now()), period.end);
     const time = Math.min(Math.floor(wanted), now - 1);
@@ -98,7 +101,8 @@ export class ListLoader {
       ? period
       : {start: time - AROUND_MS, end: time + AROUND_MS};
     const end = Math.min(around.end, after?.start ?? now);
-    const start = Math.max(around.start, (before?.end ?? 0) - OVERLAP_MS);
+    const lastFile = before && files[indexFrom(files, before.end) - 1];
+    const start = Math.max(around.start, (lastFile?.end ?? 0) - OVERLAP_MS);
     return {start, end};
   }
 }

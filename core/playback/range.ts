@@ -103,6 +103,12 @@ export function withTime(
   return {...edited, day, endsNextDay: nearestDay('end') > day};
 }
 
+/** Sets the date or the switch by hand, after which they no longer follow the times. */
+export const withDays = (
+  fields: PeriodFields,
+  change: {day: string} | {endsNextDay: boolean},
+): PeriodFields => ({...fields, ...change, shortcut: undefined});
+
 /** Chooses a time round. The end follows the start's choice, so that it stays after it. */
 export const withRepeat = (
   fields: PeriodFields,

@@ -25,7 +25,7 @@ import {ZoomButtons} from './timeline/ZoomButtons';
 import {type Lane, namesOf} from './useLanes';
 import {usePeriodHeading} from './usePeriodHeading';
 import {usePlaybackSync} from './usePlaybackSync';
-import {useStage} from './useStage';
+import {useSelection} from './useSelection';
 
 interface Props {
   lanes: Lane[];
@@ -52,10 +52,10 @@ export const Review: FC<Props> = ({
   const {period} = loader;
   const [task, setTask] = useState<'findChange' | 'goToTime'>();
   const [view] = useState(() => new TimelineView(period, serverNow));
-  const layout = useStage(lanes);
-  const {selected} = layout;
+  const selection = useSelection(lanes);
+  const {selected} = selection;
   const playback = usePlaybackSync({
-    cameras: layout.cameras,
+    cameras: selection.cameras,
     startAt,
     covered: task === 'findChange',
     loadList: loader.loadAt,
@@ -155,7 +155,7 @@ export const Review: FC<Props> = ({
           actions={actions}
           pinned={<CornerClock playback={playback} />}
           footer={footer}>
-          <Stage playback={playback} lanes={lanes} layout={layout} />
+          <Stage playback={playback} lanes={lanes} selection={selection} />
         </Screen>
       </AlwaysDark>
       {task === 'goToTime' && (

@@ -1,15 +1,15 @@
 import {type FC, useEffect, useMemo, useState} from 'react';
 import {Screen} from '../../components/Screen';
 import {SECOND} from '../../core/clock';
-import type {Camera, Span} from '../../core/model';
+import type {Camera} from '../../core/model';
 import {ListLoader} from '../../core/playback/listLoader';
-import {fieldsOfSpan, lastHour} from '../../core/playback/range';
+import {lastHour} from '../../core/playback/range';
 import {useServices} from '../../helpers/services';
 import {useText} from '../../helpers/text';
 import {useLatest} from '../../helpers/useLatest';
 import {useAppSelector} from '../../store/hooks';
 import {selectSiteCameras, selectVisibleCameras} from '../../store/selectors';
-import {selectPlaybackRequest, selectZone} from '../../store/view';
+import {selectPlaybackRequest} from '../../store/view';
 import {fetchRecordings} from '../../vms/catalog';
 import {SearchOutcome} from './ListStatus';
 import {messages} from './messages';
@@ -17,6 +17,7 @@ import {Review} from './Review';
 import {CameraChooser} from './search/CameraChooser';
 import {PeriodDialog} from './search/PeriodDialog';
 import {SearchPage} from './search/SearchPage';
+import {usePeriodForm} from './search/usePeriodForm';
 import {namesOf, useLanes} from './useLanes';
 
 const OPEN_BEFORE_END_MS = 30 * SECOND;
@@ -46,14 +47,10 @@ function useChosenCameras(ids: string[] | undefined): Camera[] {
 export const Search: FC = () => {
   const say = useText(messages);
   const {session} = useServices();
-  const zone = useAppSelector(selectZone);
   const siteCameras = useAppSelector(selectSiteCameras);
   const request = useAppSelector(selectPlaybackRequest);
   const [chosenIds, setChosenIds] = useState<string[]>();
   const [dialog, setDialog] = useState<'cameras' | 'period'>();
-  const [fields, setFields] = useState(() =>
-    fieldsOfSpan(lastHour(session.serverNow()), zone),
-  );
   const [query, setQuery] = useState<Query>();
   const cameras = useChosenCameras(chosenIds);
   const cameraIds = cameras.map(({id}) => id);
@@ -61,29 +58,22 @@ export const Search: FC = () => {
 
   const closeDialog = (): void => setDialog(undefined);
 
-  const show = (
-    period: Span,
-    startAt = period.start,
-    ids = cameraIds,
-  ): void => {
+  const form = usePeriodForm((period, startAt = period.start) => {
     const loader = new ListLoader(period, {
       now: session.serverNow,
       fetch: (cameraId, range) => fetchRecordings(session, cameraId, range),
     });
-    // The requests leave before the screen is drawn again.
-    ids.forEach(id => loader.cover(id, period));
-    setChosenIds(ids);
+    setChosenIds(ids => ids ?? cameraIds);
     setQuery(last => ({serial: (last?.serial ?? 0) + 1, loader, startAt}));
     closeDialog();
-  };
+  });
 
-  const open = useLatest((cameraId: string, at = Infinity): void => {
+  const open = useLatest((cameraId: string, at?: number): void => {
     const now = session.serverNow();
-    const shortcut = lastHour(Math.min(now, at + OPEN_BEFORE_END_MS));
-    setFields({...fieldsOfSpan(shortcut, zone), shortcut});
-    show(shortcut, at < now ? at : shortcut.end - OPEN_BEFORE_END_MS, [
-      cameraId,
-    ]);
+    const startAt = at ?? now - OPEN_BEFORE_END_MS;
+    const end = Math.min(now, startAt + OPEN_BEFORE_END_MS);
+    setChosenIds([cameraId]);
+    form.showShortcut(lastHour(end), startAt);
   });
   useEffect(() => {
     if (request) {
@@ -91,7 +81,6 @@ export const Search: FC = () => {
     }
   }, [request, open]);
 
-  const form = {fields, onChange: setFields, onShow: show};
   return (
     <>
       {query?.loader.hasFootage ? (
@@ -107,7 +96,7 @@ export const Search: FC = () => {
       ) : (
         <Screen title={say('title')}>
           <SearchPage
-            {...form}
+            form={form}
             cameraNames={namesOf(lanes)}
             outcome={
               query && (
@@ -118,7 +107,9 @@ export const Search: FC = () => {
           />
         </Screen>
       )}
-      {dialog === 'period' && <PeriodDialog {...form} onCancel={closeDialog} />}
+      {dialog === 'period' && (
+        <PeriodDialog form={form} onCancel={closeDialog} />
+      )}
       {dialog === 'cameras' && (
         <CameraChooser
           cameras={siteCameras}

@@ -3,17 +3,19 @@ import {StyleSheet, Text, View} from 'react-native';
 import {useBars} from '../../components/bars/barsContext';
 import {FlashIcon} from '../../components/video/FlashIcon';
 import type {PlaybackSync} from '../../core/playback/playbackSync';
+import {stageFrames} from '../../core/playback/stageFrames';
 import {timeText} from '../../helpers/format';
 import {useValue} from '../../helpers/services';
 import {useText} from '../../helpers/text';
 import {chrome} from '../../helpers/theme';
 import {useSideways} from '../../helpers/useSideways';
+import {useSize} from '../../helpers/useSize';
 import {useAppSelector} from '../../store/hooks';
 import {selectZone} from '../../store/view';
 import {messages} from './messages';
 import {PlaybackTile} from './PlaybackTile';
 import type {Lane} from './useLanes';
-import type {StageLayout} from './useStage';
+import type {Selection} from './useSelection';
 
 const styles = StyleSheet.create({
   stage: {flex: 1, overflow: 'hidden'},
@@ -32,11 +34,11 @@ const styles = StyleSheet.create({
 interface Props {
   playback: PlaybackSync;
   lanes: Lane[];
-  layout: StageLayout;
+  selection: Selection;
 }
 
 /** The pictures, which take all the room that the controls leave. */
-export const Stage: FC<Props> = ({playback, lanes, layout}) => {
+export const Stage: FC<Props> = ({playback, lanes, selection}) => {
   const say = useText(messages);
   const zone = useAppSelector(selectZone);
   const bars = useBars();
@@ -44,10 +46,13 @@ export const Stage: FC<Props> = ({playback, lanes, layout}) => {
   const players = useValue(playback.cameras);
   const {skipped, atEnd} = useValue(playback.state);
   const [flash, setFlash] = useState<{count: number; playing: boolean}>();
+  const [area, onLayout] = useSize();
+  const frames =
+    area && stageFrames(lanes.length, area, bars.covered, selection.large);
 
   const tap = (cameraId: string): void => {
     if (lanes.length > 1) {
-      layout.choose(cameraId);
+      selection.choose(cameraId);
     } else if (sideways) {
       bars.toggle();
     } else {
@@ -66,11 +71,11 @@ export const Stage: FC<Props> = ({playback, lanes, layout}) => {
   const notice = atEnd ? say('atEnd') : skipText;
 
   return (
-    <View style={styles.stage} onLayout={layout.onLayout}>
+    <View style={styles.stage} onLayout={onLayout}>
       {lanes.map((lane, index) => {
         const {id, name} = lane.camera;
         const player = players.find(other => other.id === id);
-        const frame = layout.frames[index];
+        const frame = frames?.[index];
         return (
           player &&
           frame && (
@@ -79,8 +84,8 @@ export const Stage: FC<Props> = ({playback, lanes, layout}) => {
               camera={player}
               name={name}
               frame={frame}
-              marked={lanes.length > 1 && lane === layout.selected}
-              zoomable={index === layout.large}
+              marked={lanes.length > 1 && lane === selection.selected}
+              zoomable={index === selection.large}
               nameTop={Math.max(0, bars.covered.top - frame.top)}
               onPress={() => tap(id)}
             />

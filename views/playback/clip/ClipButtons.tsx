@@ -12,7 +12,7 @@ import {messages} from './messages';
 import type {ClipEditor} from './useClipEditor';
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 8},
+  row: {flexDirection: 'row', gap: 8, padding: 4},
   beneath: {flexWrap: 'wrap', padding: 8, paddingRight: 12},
   fault: {paddingHorizontal: 16},
 });

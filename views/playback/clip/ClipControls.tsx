@@ -2,12 +2,14 @@ import type {FC} from 'react';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {Choice} from '../../../components/forms/Choice';
 import {MINUTE} from '../../../core/clock';
+import {limits} from '../../../core/limits';
 import type {PlaybackSync} from '../../../core/playback/playbackSync';
 import type {Edge} from '../../../core/playback/range';
 import {lengthOf} from '../../../core/playback/spans';
 import {timeText} from '../../../helpers/format';
 import {useText} from '../../../helpers/text';
 import {chrome, TOUCH} from '../../../helpers/theme';
+import {useSideways} from '../../../helpers/useSideways';
 import {useAppSelector} from '../../../store/hooks';
 import {selectZone} from '../../../store/view';
 import {Transport} from '../controls/Transport';
@@ -34,7 +36,8 @@ const styles = StyleSheet.create({
   },
 });
 
-const LENGTHS_IN_MINUTES = [1, 2, 5, 15, 30];
+const LONGEST = limits.clipMs / MINUTE;
+const LENGTHS_IN_MINUTES = [1, 2, 5, 15, LONGEST];
 
 interface Props {
   clip: ClipEditor;
@@ -67,14 +70,20 @@ export const ClipMarks: FC<Props & {playback: PlaybackSync}> = ({
   </View>
 );
 
+/** Sideways they share a row with the marks, so only the last length has its unit. */
 export const ClipLengths: FC<Props> = ({clip}) => {
   const say = useText(messages);
+  const sideways = useSideways();
+  const withUnit = (count: number): string => say('minutes', {count});
   return (
     <Choice
       label={say('lengths')}
       options={LENGTHS_IN_MINUTES}
       value={lengthOf(clip.range) / MINUTE}
-      textOf={count => say('minutes', {count})}
+      labelOf={withUnit}
+      textOf={count =>
+        sideways && count < LONGEST ? String(count) : withUnit(count)
+      }
       onChange={count => clip.setLength(count * MINUTE)}
     />
   );

@@ -1,5 +1,6 @@
 import {type FC, useSyncExternalStore} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useBars} from '../../../components/bars/barsContext';
 import {IconButton} from '../../../components/icons/IconButton';
 import {useSave} from '../../../components/useSave';
@@ -14,9 +15,13 @@ import {selectUser} from '../../../store/account';
 import {useAppSelector} from '../../../store/hooks';
 import {messages} from './messages';
 
+/** From this width, the top bar has room for the buttons' names. */
+const ROOM_FOR_CAPTIONS = 960;
+
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   ground: {marginTop: 4, backgroundColor: chrome.well},
+  inTopBar: {width: 480},
   note: {padding: 4, color: chrome.quiet, fontSize: 12, textAlign: 'center'},
 });
 
@@ -61,14 +66,18 @@ export const Actions: FC<Props> = ({
     player?.view.subscribe ?? neverChanges,
     () => player?.view.get().hasPicture,
   );
-  const captioned = !inTopBar;
+  const captioned = useSafeAreaFrame().width >= ROOM_FOR_CAPTIONS || !inTopBar;
 
   const screenshot = (): void =>
     player &&
     save.still(camera, {at: player.pictureAt, capture: () => player.capture()});
 
   return (
-    <View style={[styles.row, captioned && styles.ground]}>
+    <View
+      style={[
+        styles.row,
+        captioned && (inTopBar ? styles.inTopBar : styles.ground),
+      ]}>
       <IconButton
         captioned={captioned}
         icon="file-search"

@@ -1,9 +1,8 @@
 import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useSideways} from '../../../helpers/useSideways';
 
-/** From this width, the clock and all the buttons share one row. */
-const WIDE = 600;
 /** With large text the panel scrolls, so that the picture keeps some of the screen. */
 const LARGEST_SHARE = 0.54;
 
@@ -20,7 +19,7 @@ const styles = StyleSheet.create({
 type Part =
   'warnings' | 'clock' | 'zoom' | 'timeline' | 'transport' | 'options';
 
-/** Arranges the controls: in a column on an upright phone, and in two rows on a wide screen. */
+/** Arranges the controls: in a column upright, and in two rows sideways. */
 export const ControlPanel: FC<PropsWithChildren<Record<Part, ReactNode>>> = ({
   warnings,
   clock,
@@ -30,8 +29,8 @@ export const ControlPanel: FC<PropsWithChildren<Record<Part, ReactNode>>> = ({
   options,
   children,
 }) => {
-  const {width, height} = useSafeAreaFrame();
-  const wide = width >= WIDE;
+  const {height} = useSafeAreaFrame();
+  const wide = useSideways();
   const groups = (
     <>
       <View style={wide ? styles.group : styles.wholeRow}>{transport}</View>

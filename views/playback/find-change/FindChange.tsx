@@ -17,6 +17,7 @@ import {timeText} from '../../../helpers/format';
 import {useText} from '../../../helpers/text';
 import {chrome} from '../../../helpers/theme';
 import {useBackButton} from '../../../helpers/useBackButton';
+import {useSideways} from '../../../helpers/useSideways';
 import {useAppSelector} from '../../../store/hooks';
 import {selectZone} from '../../../store/view';
 import type {Lane} from '../useLanes';
@@ -47,6 +48,7 @@ interface Props {
 export const FindChange: FC<Props> = ({lane, loader, onPlay, onClose}) => {
   const say = useText(messages);
   const zone = useAppSelector(selectZone);
+  const sideways = useSideways();
   const {camera, list} = lane;
   const {files} = list;
   const {period} = loader;
@@ -117,7 +119,7 @@ export const FindChange: FC<Props> = ({lane, loader, onPlay, onClose}) => {
   return (
     <Screen
       dark
-      title={say('title')}
+      title={say(sideways && !obstacle ? 'hint' : 'title')}
       subtitle={say('subtitle', {camera: camera.name, from, to})}
       onBack={back}
       actions={
@@ -134,9 +136,11 @@ export const FindChange: FC<Props> = ({lane, loader, onPlay, onClose}) => {
             skipped={0}
             onRetry={stills.retry}
           />
-          <Text style={styles.hint} maxFontSizeMultiplier={1.5}>
-            {say('hint')}
-          </Text>
+          {!sideways && (
+            <Text style={styles.hint} maxFontSizeMultiplier={1.5}>
+              {say('hint')}
+            </Text>
+          )}
           <StillGrid
             times={times}
             resultAt={stills.at}

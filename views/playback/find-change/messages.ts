@@ -3,7 +3,7 @@ export const messages = {
   english: {
     title: 'Find a change',
     subtitle: '{camera}, {from} to {to}',
-    hint: 'Tap the first still that looks different.',
+    hint: 'Tap the first still that looks different',
     still: 'Still at {time}',
     enlarge: 'Enlarge {time}',
     missing: 'No still',

@@ -1,18 +1,28 @@
 import type {FC} from 'react';
 import {ScrollView} from 'react-native';
+import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
 import {useText} from '../../../helpers/text';
 import {messages} from './messages';
-import {PeriodForm, type PeriodFormProps} from './PeriodForm';
+import {PeriodInputs} from './PeriodInputs';
+import {PeriodRefusal} from './PeriodRefusal';
+import type {PeriodForm} from './usePeriodForm';
 
 /** The form, unfolded over the footage. */
-export const PeriodDialog: FC<PeriodFormProps & {onCancel(): void}> = ({
+export const PeriodDialog: FC<{form: PeriodForm; onCancel(): void}> = ({
+  form,
   onCancel,
-  ...form
-}) => (
-  <Dialog title={useText(messages)('period')} onClose={onCancel}>
-    <ScrollView>
-      <PeriodForm {...form} />
-    </ScrollView>
-  </Dialog>
-);
+}) => {
+  const say = useText(messages);
+  return (
+    <Dialog
+      title={say('period')}
+      onClose={onCancel}
+      actions={<Button label={say('show')} onPress={form.submit} />}>
+      <ScrollView>
+        <PeriodInputs form={form} />
+      </ScrollView>
+      <PeriodRefusal form={form} />
+    </Dialog>
+  );
+};

@@ -1,43 +1,58 @@
 import type {FC, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Group} from '../../../components/forms/Group';
 import {Icon} from '../../../components/icons/Icon';
 import {ListRow} from '../../../components/ListRow';
+import {UnknownZoneBanner} from '../../../components/UnknownZoneBanner';
 import {useText} from '../../../helpers/text';
 import {useTheme} from '../../../helpers/theme';
 import {messages} from './messages';
-import {PeriodForm, type PeriodFormProps} from './PeriodForm';
+import {PeriodInputs} from './PeriodInputs';
+import {PeriodRefusal} from './PeriodRefusal';
+import type {PeriodForm} from './usePeriodForm';
 
 const styles = StyleSheet.create({
-  page: {width: '100%', maxWidth: 640, alignSelf: 'center'},
+  page: {flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center'},
+  inputs: {flexGrow: 0},
   outcome: {minHeight: 120},
 });
 
-interface Props extends PeriodFormProps {
+interface Props {
+  form: PeriodForm;
   cameraNames: string;
   /** How the last search went, while it has no footage to show. */
   outcome: ReactNode;
   onChooseCameras(): void;
 }
 
+/** The whole form. Only its inputs scroll, so that its button and a refusal are always seen. */
 export const SearchPage: FC<Props> = ({
+  form,
   cameraNames,
   outcome,
   onChooseCameras,
-  ...form
 }) => {
   const say = useText(messages);
   const {text} = useTheme();
   return (
-    <ScrollView contentContainerStyle={styles.page}>
-      {outcome && <View style={styles.outcome}>{outcome}</View>}
-      <ListRow
-        icon="video-camera"
-        title={say('cameras')}
-        detail={cameraNames}
-        onPress={onChooseCameras}>
-        <Icon name="right" size={14} color={text} />
-      </ListRow>
-      <PeriodForm {...form} />
-    </ScrollView>
+    <View style={styles.page}>
+      <ScrollView style={styles.inputs}>
+        <UnknownZoneBanner />
+        {outcome && <View style={styles.outcome}>{outcome}</View>}
+        <ListRow
+          icon="video-camera"
+          title={say('cameras')}
+          detail={cameraNames}
+          onPress={onChooseCameras}>
+          <Icon name="right" size={14} color={text} />
+        </ListRow>
+        <PeriodInputs form={form} />
+      </ScrollView>
+      <PeriodRefusal form={form} />
+      <Group>
+        <Button kind="filled" label={say('show')} onPress={form.submit} />
+      </Group>
+    </View>
   );
 };
