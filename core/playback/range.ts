@@ -158,5 +158,3 @@ export function lastNight(now: number, zone: Zone): Span {
   const day = shiftDay(wallClock(now, zone).day, -1);
   return untilNow(spanOfFields({day, ...NIGHT}, zone), now);
 }
-
-export const draftOfSpan = fieldsOfSpan;
