@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {searchByName} from '../core/search';
 import {useText} from '../helpers/text';
+import {useTopRowsFirst} from '../helpers/useTopRowsFirst';
 import {Group} from './forms/Group';
 import {TextField} from './forms/TextField';
 import {messages} from './messages';
@@ -36,7 +37,9 @@ export function SearchList<Item extends {id: string; name: string}>({
   const [typed, setTyped] = useState('');
   const wanted = useDeferredValue(typed);
   const search = useMemo(() => searchByName(items), [items]);
-  const found = useMemo(() => search(wanted), [search, wanted]);
+  const found = useTopRowsFirst(
+    useMemo(() => search(wanted), [search, wanted]),
+  );
   return (
     <>
       <Group>

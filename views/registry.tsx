@@ -1,4 +1,9 @@
-import type {ComponentType, FC, PropsWithChildren} from 'react';
+import {
+  type ComponentType,
+  type FC,
+  type PropsWithChildren,
+  useDeferredValue,
+} from 'react';
 import {RawIntlProvider} from 'react-intl';
 import {Dimensions, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -33,16 +38,26 @@ const firstMetrics = initialWindowMetrics ?? {
   frame: {x: 0, y: 0, ...Dimensions.get('window')},
 };
 
+/**
+ * The navigator mounts every tab at once. A deferred screen is first rendered in
+ * short tasks, so it holds up neither taps nor the screens that show video.
+ */
+function deferred<Props extends object>(Content: FC<Props>): FC<Props> {
+  return function Deferred(props) {
+    return useDeferredValue(true, false) && <Content {...props} />;
+  };
+}
+
 const screens: {[Name in keyof Routes]: ComponentType<Routes[Name]>} = {
   SignIn,
-  SitePicker,
+  SitePicker: deferred(SitePicker),
   LiveGrid,
-  CameraFilter,
+  CameraFilter: deferred(CameraFilter),
   SingleCamera,
-  Playback,
-  SavedMedia,
+  Playback: deferred(Playback),
+  SavedMedia: deferred(SavedMedia),
   MediaViewer,
-  Settings,
+  Settings: deferred(Settings),
 };
 
 const PUSHED: unknown[] = [SingleCamera, MediaViewer];
