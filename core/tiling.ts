@@ -43,24 +43,3 @@ export function arrangeTiles(
     height,
   }));
 }
-
-/** One tile takes most of `area`; the others share a row beneath it. */
-export function arrangeAround(
-  main: number,
-  count: number,
-  area: Size,
-): Frame[] {
-  const row = area.height / 4;
-  const top = area.height - row;
-  const width = area.width / (count - 1);
-  return Array.from({length: count}, (_, index) =>
-    index === main
-      ? {left: 0, top: 0, width: area.width, height: top}
-      : {
-          left: (index > main ? index - 1 : index) * width,
-          top,
-          width,
-          height: row,
-        },
-  );
-}

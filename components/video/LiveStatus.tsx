@@ -1,27 +1,37 @@
 import type {FC} from 'react';
+import type {Camera} from '../../core/model';
 import {useText} from '../../helpers/text';
 import {messages} from './messages';
 import {Chip, Chips, isSmallTile, LiveMark, StatusOverlay} from './Overlays';
 import type {FeedWords} from './useFeedWords';
+import {useLastFootage} from './useLastFootage';
 import type {LiveFeed} from './useLiveFeed';
 
 interface Props {
+  camera: Camera;
   feed: LiveFeed;
   words: FeedWords;
   /** A tile's width. A picture that fills the screen gives none. */
   width?: number;
   ptz?: boolean;
-  /** Since when an offline camera has no footage. */
-  outage?: string;
 }
+
+/** It is a part of its own, so that the tiles that play do not pay for its query. */
+const Outage: FC<{camera: Camera; width: number}> = ({camera, width}) => (
+  <StatusOverlay
+    icon="disconnect"
+    text={useLastFootage(camera).text}
+    width={width}
+  />
+);
 
 /** Says what the picture is, so that an old one never passes for live. */
 export const LiveStatus: FC<Props> = ({
+  camera,
   feed: {status, retrying},
   words,
   width = Infinity,
   ptz,
-  outage,
 }) => {
   const say = useText(messages);
   const failed = status === 'frozen' || status === 'unplayable';
@@ -33,9 +43,7 @@ export const LiveStatus: FC<Props> = ({
   return (
     <>
       {failed && <StatusOverlay text={words.summary} width={width} />}
-      {status === 'offline' && (
-        <StatusOverlay icon="disconnect" text={outage} width={width} />
-      )}
+      {status === 'offline' && <Outage camera={camera} width={width} />}
       <Chips width={width}>
         {status === 'live' && <LiveMark text={say('live')} />}
         {status === 'delayed' && <Chip tone="gold" text={words.summary} />}

@@ -11,6 +11,7 @@ import {showFilter} from '../../helpers/navigation';
 import {useText} from '../../helpers/text';
 import {useDeferredWhileHidden} from '../../helpers/useDeferredWhileHidden';
 import {useSiteCameras} from '../../helpers/useSiteCameras';
+import {useTopRowsFirst} from '../../helpers/useTopRowsFirst';
 import {setHidden, showAllCameras} from '../../store/cameraThunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
@@ -36,6 +37,7 @@ const CameraSwitches: FC = () => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
   const cameras = useDeferredWhileHidden(useAppSelector(selectSiteCameras));
+  const rows = useTopRowsFirst(cameras);
   const hidden = useAppSelector(selectHiddenIds);
   const hiddenCount = useAppSelector(selectHiddenCount);
   return (
@@ -54,7 +56,7 @@ const CameraSwitches: FC = () => {
         />
       </View>
       <FlashList
-        data={cameras}
+        data={rows}
         extraData={hidden}
         keyExtractor={({id}) => id}
         renderItem={({item: {id, name, online}}) => (

@@ -4,7 +4,6 @@ import {LivePicture} from '../../components/video/LivePicture';
 import {LiveStatus} from '../../components/video/LiveStatus';
 import {NameStrip} from '../../components/video/Overlays';
 import {useFeedWords} from '../../components/video/useFeedWords';
-import {useLastFootage} from '../../components/video/useLastFootage';
 import {useLiveFeed} from '../../components/video/useLiveFeed';
 import type {Camera} from '../../core/model';
 import type {Frame} from '../../core/tiling';
@@ -50,12 +49,11 @@ export const Tile: FC<Props> = memo(
     const {width} = frame;
     const feed = useLiveFeed(camera, {minWidth, stillWidth: width, stillsOnly});
     const words = useFeedWords(feed);
-    const outage = useLastFootage(camera).text;
     return (
       <Pressable
         role="button"
         aria-label={`${camera.name}, ${words.summary}`}
-        accessibilityHint={outage}
+
         accessibilityActions={[{name: 'longpress', label: say('hide')}]}
         onAccessibilityAction={() => onHold(camera)}
         onPress={() => onOpen(camera)}
@@ -69,11 +67,11 @@ export const Tile: FC<Props> = memo(
             ]}>
             <LivePicture feed={feed} />
             <LiveStatus
+              camera={camera}
               feed={feed}
               words={words}
               width={width}
               ptz={camera.ptz}
-              outage={outage}
             />
             <NameStrip name={camera.name} width={width} />
             {marked && !camera.online && <View style={styles.marked} />}

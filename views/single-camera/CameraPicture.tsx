@@ -69,14 +69,7 @@ export const CameraPicture: FC<Props> = ({
             disabled={steering || !camera.online}
             onTap={bars.toggle}
             onZoomedChange={onZoomedChange}
-            overlay={
-              <LiveStatus
-                feed={feed}
-                words={words}
-
-                outage={outage}
-              />
-            }>
+            overlay={<LiveStatus camera={camera} feed={feed} words={words} />}>
             <LivePicture key={camera.id} feed={feed} />
           </Zoom>
         </Animated.View>
