@@ -1,4 +1,6 @@
 #!/usr/bin/env node
 import {run} from './install.mjs';
 
-await run('scripts/demo.ts');
+await run(
+  process.argv[2] === 'check' ? 'scripts/check/main.ts' : 'scripts/demo.ts',
+);

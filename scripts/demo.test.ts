@@ -1,29 +1,13 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import {join} from 'node:path';
 import getPort from 'get-port';
 import {DEMO_PASSWORD} from '../stand-in/accounts';
+import {runCommand} from '../testing/command';
 
 test('the demo command serves the app and drawn PTZ video, and ends on Ctrl-C', async () => {
   const port = String(await getPort({host: '127.0.0.1'}));
   const url = `http://127.0.0.1:${port}`;
-  const demo = spawn(
-    process.execPath,
-    [join(__dirname, 'demo.mjs'), '--no-open', '--port', port],
-    // Jest's own value would have Vite build for development.
-    {
-      env: {...process.env, NODE_ENV: undefined},
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
-  const ended = once(demo, 'exit');
+  const demo = runCommand(['--no-open', '--port', port]);
   try {
-    await Promise.race([
-      ended,
-      new Promise(resolve =>
-        demo.stdout.on('data', text => text.includes(url) && resolve()),
-      ),
-    ]);
+    await demo.printed(url);
     expect(await (await fetch(url)).text()).toContain(`content="${url}"`);
     const login = await fetch(`${url}/auth/login`, {
       method: 'POST',
@@ -35,7 +19,15 @@ test('the demo command serves the app and drawn PTZ video, and ends on Ctrl-C', 
     });
     expect(await playlist.text()).toContain('#EXTINF:0.5');
   } finally {
-    demo.kill('SIGINT');
+    demo.child.kill('SIGINT');
   }
-  expect(await ended).toEqual([0, null]);
+  expect(await demo.status).toBe(0);
 }, 120_000);
+
+test('without MediaMTX, a recorded camera says how to install it', async () => {
+  const demo = runCommand(['--no-open', `--camera=Gate=${__filename}`], {
+    MEDIAMTX: 'no-such-program',
+  });
+  expect(await demo.status).toBe(1);
+  expect(demo.output()).toContain('-c conda-forge mediamtx');
+}, 60_000);

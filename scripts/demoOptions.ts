@@ -9,7 +9,9 @@ export const HELP = `Runs the app's preview against a stand-in camera server, on
   --camera NAME=SOURCE   Add a real camera to the first site. Repeatable.
                          SOURCE is an HLS address, or an RTSP address or a video
                          file, which MediaMTX streams and records.
-  --help                 Show this.`;
+  --help                 Show this.
+
+To try your own server instead: check ADDRESS --user NAME`;
 
 export interface DemoOptions {
   help: boolean;
