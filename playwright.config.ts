@@ -4,6 +4,8 @@ import {launchOptions, PHONE} from './testing/browser/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  // These need MediaMTX, and have a configuration of their own.
+  testIgnore: 'e2e/recorder/**',
   fullyParallel: true,
   // Most of a test is spent waiting for video, so one more than the cores.
   workers: Math.min(availableParallelism() + 1, 4),

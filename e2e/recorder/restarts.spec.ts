@@ -1,0 +1,81 @@
+import {expect, until} from '../fixtures';
+import {ffprobe, FOOTAGE, recordings, test} from './fixtures';
+
+const LEAST_SECONDS = 8;
+
+const wallClock = time =>
+  new Date(time).toLocaleTimeString('en-GB', {timeZone: 'Europe/London'});
+
+test('a camera that restarts twice is watched, played and saved whole', async ({
+  phone,
+  page,
+  camera,
+  server,
+}) => {
+  const frames = async () => (await phone.videos())[0]?.frames ?? 0;
+  const moves = async () => until(frames).toBeGreaterThan((await frames()) + 5);
+  const downloads = [];
+  page.on('download', file => downloads.push(file));
+
+  await test.step('live freezes with the camera, and recovers', async () => {
+    await phone.openGrid();
+    await phone.named('Gate').tap();
+    for (const run of [0, 1, 2]) {
+      const publisher = await camera.publish(FOOTAGE);
+      await expect(phone.control('Gate, Live')).toBeVisible();
+      await moves();
+      await expect
+        .poll(async () => (await recordings(server.url))[run]?.seconds ?? 0)
+        .toBeGreaterThan(LEAST_SECONDS);
+      await publisher.kill();
+      await expect(phone.control(/^Gate, .*Frozen since/)).toBeVisible();
+    }
+  });
+  const recorded = await recordings(server.url);
+  expect(recorded).toHaveLength(3);
+
+  await test.step('all three recordings play', async () => {
+    await phone.tap('Back');
+    await phone.tab('Playback');
+    await phone.tap('Last hour');
+    for (const {start} of recorded) {
+      const early = [2, 3, 4].map(second => wallClock(start + second * 1000));
+      await expect(page.getByRole('timer')).toHaveText(
+        new RegExp(early.join('|')),
+      );
+      await moves();
+      await expect(phone.text(/will not play/)).toHaveCount(0, {timeout: 1});
+    }
+    await phone.tap('Pause');
+  });
+
+  await test.step('a still is saved at full size', async () => {
+    await phone.tap('Go to time');
+    await phone.control('Time').fill(wallClock(recorded[1].start + 4000));
+    await phone.tap('Go');
+    await phone.tap('Screenshot');
+    await until(() => downloads).toHaveLength(1);
+    expect(ffprobe(await downloads.pop().path())).toMatchObject({
+      codec_name: 'mjpeg',
+      width: ffprobe(FOOTAGE).width,
+    });
+  });
+
+  await test.step('a clip across the gaps holds every recorded second', async () => {
+    await phone.tap('Download clip');
+    await phone.tap('5 min');
+    await phone.tap('Save clip');
+    await until(() => downloads).toHaveLength(3);
+    await phone.tab('Media');
+    await expect(phone.control(/Clip of/)).toHaveCount(3);
+    for (const [index, {start, seconds}] of recorded.entries()) {
+      const inFile = Number(ffprobe(await downloads[index].path()).duration);
+      const row = phone.control(new RegExp(`${wallClock(start + 1)}.*Clip of`));
+      const [, minutes, rest] = /Clip of (\d+):(\d+)/.exec(
+        await row.getAttribute('aria-label'),
+      );
+      expect(inFile).toBeCloseTo(seconds, 0);
+      expect(Math.abs(minutes * 60 + Number(rest) - inFile)).toBeLessThan(1);
+    }
+  });
+});
