@@ -18,11 +18,21 @@ test('keeps pushing at the end of its travel', () => {
   ]);
 });
 
-test('travels to a preset at the last speed, and rests there', () => {
+test('travels to a preset at speed 5, even after a fine step, and rests there', () => {
   const head = createHead();
   const preset = {pan: -36, tilt: 9, zoom: 2};
-  head.move(0, 'left', 10);
+  head.move(0, 'left', 1);
   head.goTo(0, preset);
-  expect(head.position(1000)).toEqual({...preset, pan: -18});
-  expect([head.position(2100), head.isMoving(2100)]).toEqual([preset, false]);
+  expect(head.position(2000)).toEqual({...preset, pan: -18});
+  expect([head.position(4100), head.isMoving(4100)]).toEqual([preset, false]);
+});
+
+test('remembers where it pointed', () => {
+  const head = createHead();
+  head.move(1000, 'right', 5);
+  head.stop(3000);
+  head.move(4000, 'left', 10);
+  head.stop(5000);
+  const pans = [500, 2000, 3500, 4500, 6000].map(at => head.position(at).pan);
+  expect(pans).toEqual([0, 9, 18, 9, 0]);
 });

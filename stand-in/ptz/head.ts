@@ -30,19 +30,41 @@ export interface PtzCommand {
 const RATE: Aim = {pan: 1.8, tilt: 1.8, zoom: 0.12};
 const AXES = ['pan', 'tilt', 'zoom'] as const;
 
-/** A motor that runs until it is told otherwise. Times are in milliseconds. */
-export function createHead() {
-  let speed = 5;
-  let run = {from: AT_REST, to: AT_REST, since: 0, until: 0};
+/** One command's travel. */
+interface Run {
+  from: Aim;
+  to: Aim;
+  speed: number;
+  since: number;
+  until: number;
+}
 
-  function position(now: number): Aim {
-    const seconds = Math.max(0, Math.min(now, run.until) - run.since) / 1000;
-    const aim = {...run.to};
+const PRESET_SPEED = 5;
+/** At two moves a second, this is over an hour of steering. */
+const MOST_RUNS = 10_000;
+
+/** A motor that runs until it is told otherwise, and remembers where it has pointed. Times are in milliseconds. */
+export function createHead() {
+  const resting = {from: AT_REST, to: AT_REST, speed: 0, since: 0, until: 0};
+  const runs: Run[] = [];
+  const runAt = (time: number): Run =>
+    runs.findLast(({since}) => since <= time) ?? resting;
+
+  function begin(run: Run): void {
+    if (runs.push(run) > MOST_RUNS) {
+      runs.shift();
+    }
+  }
+
+  function position(time: number): Aim {
+    const {from, to, speed, since, until} = runAt(time);
+    const seconds = Math.max(0, Math.min(time, until) - since) / 1000;
+    const aim = {...to};
     for (const axis of AXES) {
-      const left = run.to[axis] - run.from[axis];
+      const left = to[axis] - from[axis];
       const travel = RATE[axis] * speed * seconds;
       if (travel < Math.abs(left)) {
-        aim[axis] = run.from[axis] + Math.sign(left) * travel;
+        aim[axis] = from[axis] + Math.sign(left) * travel;
       }
     }
     return aim;
@@ -50,34 +72,27 @@ export function createHead() {
 
   return {
     position,
-    /** Also true while it pushes against the end of its travel. */
-    isMoving: (now: number) => now < run.until,
-    move(
-      now: number,
-      direction: Direction,
-      newSpeed: number,
-      forMs = Infinity,
-    ) {
+    /** It is also true while the head pushes against the end of its travel. */
+    isMoving: (time: number) => time < runAt(time).until,
+    move(now: number, direction: Direction, speed: number, forMs = Infinity) {
       const from = position(now);
-      speed = newSpeed;
-      run = {
-        from,
-        to: {...from, ...DIRECTIONS[direction]},
-        since: now,
-        until: now + forMs,
-      };
+      const to = {...from, ...DIRECTIONS[direction]};
+      begin({from, to, speed, since: now, until: now + forMs});
     },
-    /** Travels at the speed of the last move. */
+    /** Travels at a speed of its own, as real heads do, whatever the last move's was. */
     goTo(now: number, to: Aim) {
       const from = position(now);
+      const speed = PRESET_SPEED;
       const seconds = Math.max(
         ...AXES.map(
           axis => Math.abs(to[axis] - from[axis]) / (RATE[axis] * speed),
         ),
       );
-      run = {from, to, since: now, until: now + Math.floor(seconds * 1000) + 1};
+      const until = now + Math.floor(seconds * 1000) + 1;
+      begin({from, to, speed, since: now, until});
     },
     stop(now: number) {
+      const run = runAt(now);
       run.until = Math.min(run.until, now);
     },
   };

@@ -3,14 +3,14 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import type {CameraRecord} from '../estate';
 import type {Feed} from '../feeds';
 import {fragmentedH264, type Ffmpeg} from '../ffmpeg';
-import {SIZES, TO_JPEG, type Rendition} from '../footage/library';
+import {SIZES, type Rendition} from '../footage/library';
 import {pieces, retime} from '../footage/mp4';
 import type {Variant} from '../hls';
-import {film, rawInput} from '../scenes/film';
+import {rawInput} from '../scenes/film';
 import {startPainter} from '../scenes/painter';
-import {views} from '../scenes/views';
 import type {State} from '../state';
 import type {Head} from './head';
+import {createPtzSnapshots} from './snapshots';
 
 const FPS = 12;
 const SEGMENT_SECONDS = 0.5;
@@ -59,7 +59,7 @@ function startEncoder(
   let askedAt = Date.now();
 
   async function* frames() {
-    const painter = startPainter({view: camera.view, size: DRAWN[rendition]});
+    const painter = startPainter(camera.view);
     let picture: Buffer | undefined;
     try {
       for (
@@ -74,7 +74,7 @@ function startEncoder(
         if (!picture || late < 200 || frame % FRAMES === 0) {
           picture = await painter.frameAt({
             seconds: frame / FPS,
-            aim: head.position(due),
+            aim: head.position(due), size: DRAWN[rendition], format: 'raw',
           });
         }
         yield picture;
@@ -165,17 +165,7 @@ export function createPtzPictures(state: State, ffmpeg: Ffmpeg) {
       running.set(key, feed);
       return feed;
     },
-    still(camera: CameraRecord, at: number, width = SIZES.main.width) {
-      const frame = film(views[camera.view], SIZES.main)(
-        at / 1000,
-        state.headOf(camera.id).position(at),
-      );
-      const scale = `scale=${Math.min(width, SIZES.main.width)}:-1`;
-      return ffmpeg.run(
-        [...rawInput(SIZES.main, 1), '-vf', scale, ...TO_JPEG],
-        [frame],
-      );
-    },
+    still: createPtzSnapshots(state),
   };
 }
 

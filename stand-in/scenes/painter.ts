@@ -6,23 +6,34 @@ import type {Aim} from './film';
 import type {Size} from './raster';
 import type {ViewName} from './views';
 
-export type Setup = {view: ViewName; size: Size};
-export type Order = {seconds: number; aim: Aim};
+export type Order = {
+  seconds: number;
+  aim: Aim;
+  size: Size;
+  format: 'raw' | 'jpeg';
+};
 
 /** Films a view on a thread of its own, so that drawing never keeps a PTZ stop waiting. */
-export function startPainter(setup: Setup) {
+export function startPainter(view: ViewName) {
   const thread = new Worker(join(__dirname, 'painterThread.ts'), {
-    workerData: setup,
+    workerData: view,
     // Under tsx, this module's own `require` adds a query to each path.
     execArgv: ['--require', createRequire(__filename).resolve('tsx/cjs')],
   });
+  thread.unref();
+  let last: Promise<unknown> = Promise.resolve();
   return {
-    /** One at a time. */
-    async frameAt(order: Order): Promise<Buffer> {
-      thread.postMessage(order);
-      const [pixels] = await once(thread, 'message');
-      return Buffer.from(pixels);
+    frameAt(order: Order): Promise<Buffer> {
+      const frame = last.then(async () => {
+        thread.postMessage(order);
+        const [bytes] = await once(thread, 'message');
+        return Buffer.from(bytes);
+      });
+      last = frame;
+      return frame;
     },
     close: () => thread.terminate(),
   };
 }
+
+export type Painter = ReturnType<typeof startPainter>;
