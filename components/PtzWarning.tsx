@@ -70,7 +70,8 @@ export const PtzWarning: FC<{steers?: string; only?: string}> = ({
             style={styles.text}
             numberOfLines={4}
             maxFontSizeMultiplier={1.5}>
-            {say('mayBeMoving')} <Text style={styles.names}>{names}</Text>
+            {`${say('mayBeMoving')}\n`}
+            <Text style={styles.names}>{names}</Text>
           </Text>
           {stoppable.length > 0 && (
             <Button kind="plain" label={say('stop')} onPress={stop} />

@@ -19,6 +19,7 @@ export const StepSlider: FC<StepSliderProps> = props => (
     disabled={props.disabled}
     accessibilityLabel={props.label}
     minimumTrackTintColor={props.color}
+    maximumTrackTintColor={props.trackColor}
     thumbTintColor={props.color}
     onValueChange={props.onChange}
   />

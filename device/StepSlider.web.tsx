@@ -1,20 +1,25 @@
 import type {FC} from 'react';
 import type {StepSliderProps} from './contracts';
 
-const SLIDER = {flex: 1, minWidth: 0, height: 44, margin: 0};
+// A browser colours the track by the scheme, and the slider only stands on a dark ground.
+const SLIDER = {
+  flex: 1,
+  minWidth: 0,
+  height: 44,
+  margin: 0,
+  colorScheme: 'dark',
+};
 
 // The library's own web slider takes no keyboard and tells no value.
-export const StepSlider: FC<StepSliderProps> = ({
-  label,
-  color,
-  onChange,
-  ...range
-}) => (
+export const StepSlider: FC<StepSliderProps> = props => (
   <input
-    {...range}
     type="range"
-    aria-label={label}
-    style={{...SLIDER, accentColor: color}}
-    onChange={event => onChange(event.target.valueAsNumber)}
+    value={props.value}
+    min={props.min}
+    max={props.max}
+    disabled={props.disabled}
+    aria-label={props.label}
+    style={{...SLIDER, accentColor: props.color}}
+    onChange={event => props.onChange(event.target.valueAsNumber)}
   />
 );

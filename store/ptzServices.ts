@@ -1,5 +1,7 @@
 import {nanoid} from '@reduxjs/toolkit';
+import {Observable} from '../core/observable';
 import {PtzControllers} from '../core/ptz/controllers';
+import type {DatedSnapshot} from '../core/ptz/snapshotPoller';
 import {background} from '../device/background';
 import {createPtzLink} from '../vms/ptzLink';
 import {selectAccount, selectOwner} from './account';
@@ -36,5 +38,9 @@ export function createPtzServices({session, store, log}: Needs) {
     },
   });
   session.onAnswer(() => ptz.onServerAnswer());
-  return {ptz};
+  return {
+    ptz,
+    /** The snapshot that lies over a steered camera's video, which a screenshot must match. */
+    steeringSnapshot: new Observable<DatedSnapshot | null>(null),
+  };
 }

@@ -1,6 +1,7 @@
 import {SECOND} from '../core/clock';
-import {toProblem} from '../core/problem';
+import {ProblemError, toProblem} from '../core/problem';
 import type {Envelope, LinkListener, Outcome, PtzLink} from '../core/ptz/link';
+import {bodies} from './contract';
 import type {Paths} from './paths';
 import {errorBodyOf, isSuccess, jsonOf, statusProblem} from './replies';
 import type {Session} from './session';
@@ -22,24 +23,26 @@ function targetOf(
     case 'move':
       return {
         url: paths.ptzMove(cameraId),
-        json: {direction: command.direction, speed: command.speed},
+        json: bodies.ptzMove(command),
       };
     case 'stop':
       return {url: paths.ptzStop(cameraId)};
     case 'preset':
-      return {url: paths.ptzPreset(cameraId), json: {index: command.index}};
+      return {url: paths.ptzPreset(cameraId), json: bodies.ptzPreset(command)};
   }
 }
 
-/** A proxy's page says nothing of the camera. Some servers send a bare "OK" as HTML, so the type is no guide. */
+/** Some servers send a bare "OK" as HTML, so the type is no guide. */
 const isWebPage = (reply: HttpReply): boolean =>
   HTML_TAG.test(reply.text) && jsonOf(reply) === undefined;
 
-const isRedirect = ({status, url}: HttpReply, askedUrl: string): boolean =>
-  url !== askedUrl || (status >= 300 && status < 400);
+/** A redirect or a proxy's page says nothing of what the camera did. */
+const isFromElsewhere = (reply: HttpReply, askedUrl: string): boolean =>
+  reply.url !== askedUrl ||
+  (isSuccess(reply.status) ? isWebPage(reply) : reply.status < 400);
 
 function outcomeOf(reply: HttpReply, url: string, sequence: number): Outcome {
-  if (isRedirect(reply, url) || (isSuccess(reply.status) && isWebPage(reply))) {
+  if (isFromElsewhere(reply, url)) {
     return {kind: 'failed', problem: {kind: 'badReply', status: reply.status}};
   }
   if (isSuccess(reply.status)) {
@@ -53,7 +56,25 @@ function outcomeOf(reply: HttpReply, url: string, sequence: number): Outcome {
   return {kind: reply.status < 500 ? 'refused' : 'failed', problem};
 }
 
-/** PTZ commands over the session. `controllerId` is one id a run of the app. */
+/**
+ * Runs a preset that is a camera function. It goes past the controller, which
+ * would repeat a reboot, and would take it for the end of a move.
+ */
+export async function runCameraFunction(
+  session: Session,
+  cameraId: string,
+  index: number,
+): Promise<void> {
+  const url = session.paths.ptzPreset(cameraId);
+  const json = bodies.ptzPreset({index});
+  if (
+    isFromElsewhere(await session.request({method: 'POST', url, json}), url)
+  ) {
+    throw new ProblemError('badReply');
+  }
+}
+
+/** Sends PTZ commands over the session. `controllerId` is new for each run of the app. */
 export function createPtzLink(session: Session, controllerId: string): PtzLink {
   async function post(
     envelope: Envelope,

@@ -1,5 +1,6 @@
 import type {Clock} from '../core/clock';
 import {ProblemError} from '../core/problem';
+import {bodies} from './contract';
 import {type Credentials, readCredentials} from './credentials';
 import {pathsOf} from './paths';
 import {expectSuccess} from './replies';
@@ -60,7 +61,7 @@ export class Renewal {
       const reply = await this.transport({
         method: 'POST',
         url: pathsOf(stale.serverUrl).refresh,
-        json: {refreshToken: stale.refreshToken},
+        json: bodies.refresh(stale),
       });
       this.refused ||= REFUSALS.includes(reply.status);
       renewed = readCredentials(expectSuccess(reply), stale, clock.now());

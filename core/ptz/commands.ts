@@ -4,10 +4,13 @@ export const MIN_SPEED = 1;
 export const MAX_SPEED = 10;
 export const DEFAULT_SPEED = 5;
 
+export interface Move {
+  direction: Direction;
+  speed: number;
+}
+
 export type Command =
-  | {kind: 'move'; direction: Direction; speed: number}
-  | {kind: 'stop'}
-  | {kind: 'preset'; index: number};
+  ({kind: 'move'} & Move) | {kind: 'stop'} | {kind: 'preset'; index: number};
 
 export const STOP: Command = {kind: 'stop'};
 
@@ -17,7 +20,9 @@ export const toSpeed = (speed: number): number =>
     ? DEFAULT_SPEED
     : Math.min(Math.max(Math.round(speed), MIN_SPEED), MAX_SPEED);
 
-const isZoom = (direction: Direction): boolean =>
+export const isZoom = (
+  direction: Direction,
+): direction is 'zoomIn' | 'zoomOut' =>
   direction === 'zoomIn' || direction === 'zoomOut';
 
 /** Head and lens have their own motors: a move of one need not end the other's. */

@@ -4,8 +4,9 @@ import type {Problem} from '../problem';
 import {Timer} from '../timer';
 import {type Direction, toSpeed} from './commands';
 import {Hold} from './hold';
-import type {Intent, IntentHost, Motion} from './intent';
+import type {Intent, IntentHost} from './intent';
 import type {PtzLink} from './link';
+import {heldDirection, type Motion} from './motion';
 import {OtherRequests} from './otherRequests';
 import {PendingRequests} from './pendingRequests';
 import {PresetCall} from './presetCall';
@@ -106,6 +107,15 @@ export class PtzController {
     }
   }
 
+  /** A camera function such as a patrol leaves the preset, and makes the next Stop an owed one. */
+  noteFunctionCall(): void {
+    this.cancelPresetResume();
+    this.host.requests.moved = true;
+    if (this.motion.get().kind === 'preset') {
+      this.motion.set({kind: 'unknown'});
+    }
+  }
+
   /** The last preset is not called again, as it would now come as a surprise. */
   cancelPresetResume(): void {
     this.host.presetToResume = null;
@@ -163,7 +173,7 @@ export class PtzController {
       this.otherRequests.pause();
     }
     this.lastDirection = direction;
-    if (motion.kind !== 'moving' || motion.direction !== direction) {
+    if (heldDirection(motion) !== direction) {
       this.show({kind: 'moving', direction});
     }
     this.owesStop.set(true);

@@ -1,22 +1,9 @@
 import type {Clock} from '../clock';
 import type {Observable} from '../observable';
 import type {Problem} from '../problem';
-import type {Direction} from './commands';
 import type {Outcome} from './link';
+import type {Motion} from './motion';
 import type {PendingRequests, PtzRequest} from './pendingRequests';
-
-/** What the app knows of a camera's movement. */
-export type Motion =
-  | {kind: 'unknown'}
-  | {kind: 'moving'; direction: Direction}
-  | {kind: 'stopping'}
-  /** The stop is taking long enough to mention. */
-  | {kind: 'stopOverdue'}
-  /** The stop is very late or was refused, so the camera may still be moving. */
-  | {kind: 'stopUnconfirmed'}
-  | {kind: 'stopped'; at: number}
-  /** The camera is at this preset, or on its way there. */
-  | {kind: 'preset'; index: number};
 
 /** The wanted state of a camera: a hold, a stop or a preset. One is current. */
 export interface Intent {

@@ -74,7 +74,9 @@ function startEncoder(
         if (!picture || late < 200 || frame % FRAMES === 0) {
           picture = await painter.frameAt({
             seconds: frame / FPS,
-            aim: head.position(due), size: DRAWN[rendition], format: 'raw',
+            aim: head.position(due),
+            size: DRAWN[rendition],
+            format: 'raw',
           });
         }
         yield picture;

@@ -1,164 +1,147 @@
-import {type FC, useEffect, useMemo} from 'react';
-import {type GestureResponderEvent, Pressable, Text, View} from 'react-native';
+import type {FC} from 'react';
+import {Pressable, Text, View, type ViewProps} from 'react-native';
 import {Icon} from '../../../components/icons/Icon';
-import type {Direction} from '../../../core/ptz/commands';
-import type {PtzController} from '../../../core/ptz/controller';
-import {feel} from '../../../device/feel';
+import {type Direction, isZoom, MIN_SPEED} from '../../../core/ptz/commands';
+import {heldDirection} from '../../../core/ptz/motion';
+import type {Frame} from '../../../core/tiling';
+import {onActivation} from '../../../device/onActivation';
 import {useValue} from '../../../helpers/services';
 import {useText} from '../../../helpers/text';
-import {chrome, themed, useTheme} from '../../../helpers/theme';
+import {chrome, themed} from '../../../helpers/theme';
 import {useLatest} from '../../../helpers/useLatest';
-import {useVisibility} from '../../../helpers/visibility';
 import {messages} from './messages';
-import {KEY_FRAMES, KEY_ICONS, SURFACE} from './padLayout';
-import {type Finger, Thumb} from './thumb';
+import {DIRECTION_ICONS, keyAt, type PadLayout, ZOOM_HEIGHT} from './padLayout';
+import type {PtzSettings} from './usePtzSettings';
+import type {Steering} from './useSteering';
+
+const ROUND = 999;
+const ZOOM_END = ZOOM_HEIGHT / 2;
 
 const useLook = themed(theme => ({
-  surface: {...SURFACE, userSelect: 'none'},
   key: {
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: theme.gap,
-    borderWidth: 1,
-    borderColor: theme.page,
+    userSelect: 'none',
   },
-  held: {backgroundColor: theme.text},
-  disabled: {opacity: 0.4},
+  // Four squares turned by 45° make the four sectors.
+  disc: {
+    width: '100%',
+    height: '100%',
+    borderRadius: ROUND,
+    overflow: 'hidden',
+    gap: 2,
+    transform: [{rotate: '45deg'}],
+    pointerEvents: 'none',
+  },
+  sectors: {flex: 1, flexDirection: 'row', gap: 2},
+  sector: {flex: 1},
+  face: {backgroundColor: theme.pressed},
+  held: {backgroundColor: chrome.link},
+  zoomOut: {borderTopLeftRadius: ZOOM_END, borderBottomLeftRadius: ZOOM_END},
+  zoomIn: {borderTopRightRadius: ZOOM_END, borderBottomRightRadius: ZOOM_END},
+  faded: {opacity: 0.4},
   glyph: {pointerEvents: 'none'},
-  stop: {backgroundColor: chrome.count},
-  stopText: {color: chrome.white, fontSize: 15, fontWeight: '700'},
+  stop: {
+    borderRadius: ROUND,
+    backgroundColor: chrome.count,
+    boxShadow: `0 0 0 4px ${theme.page}`,
+  },
+  stopPressed: {backgroundColor: chrome.black},
+  stopText: {color: chrome.white, fontSize: 14, fontWeight: '700'},
 }));
 
-const DIRECTIONS = Object.keys(KEY_ICONS) as Direction[];
-
-const fingersOf = ({nativeEvent}: GestureResponderEvent): Finger[] =>
-  nativeEvent.changedTouches.map(({identifier, pageX, pageY}) => ({
-    id: identifier,
-    x: pageX,
-    y: pageY,
-  }));
+const DIRECTIONS = Object.keys(DIRECTION_ICONS) as Direction[];
+const SECTOR_ROWS: Direction[][] = [
+  ['up', 'right'],
+  ['left', 'down'],
+];
 
 interface Props {
-  controller: PtzController;
-  speed: number;
-  /** Stop works even then. */
-  disabled: boolean;
+  layout: PadLayout;
+  steering: Steering;
+  settings: PtzSettings;
 }
 
-/** Uses the responder's own events: `onPressOut` comes late, and never after an unmount. */
-export const PtzPad: FC<Props> = ({controller, speed, disabled}) => {
+/** The round pad with Stop at its centre, and the zoom keys. A thumb can slide between them. */
+export const PtzPad: FC<Props> = ({layout, steering, settings}) => {
   const styles = useLook();
-  const theme = useTheme();
   const say = useText(messages);
-  const visibility = useVisibility();
-  const motion = useValue(controller.motion);
-  const held = motion.kind === 'moving' && motion.direction;
-  const latestSpeed = useLatest(speed);
+  const {controller, enabled, stopButton} = steering;
+  const {fineSteps} = settings;
+  // Another finger may move the slider during a hold.
+  const speed = useLatest(fineSteps ? MIN_SPEED : settings.speed);
+  const held = heldDirection(useValue(controller.motion));
 
-  const thumb = useMemo(
-    () =>
-      new Thumb({
-        press(direction) {
-          controller.press(direction, latestSpeed.current);
-          feel.tick();
-        },
-        release: () => controller.release(),
-        stop: () => controller.stop(),
-        isHolding: () => controller.motion.get().kind === 'moving',
-      }),
-    [controller, latestSpeed],
-  );
-
-  // Leaving the screen, closing the panel and losing the camera all end a hold.
-  useEffect(() => {
-    const end = (): void => {
-      thumb.cancel();
-      controller.release();
-    };
-    const unsubscribe = visibility.subscribe(() => visibility.get() || end());
-    return () => {
-      unsubscribe();
-      end();
-    };
-  }, [controller, thumb, visibility, disabled]);
-
-  const begin = (
-    direction: Direction,
-    event: GestureResponderEvent,
-  ): boolean => {
-    const [touch] = event.nativeEvent.changedTouches;
-    const [finger] = fingersOf(event);
-    if (touch && finger) {
-      const {left, top} = KEY_FRAMES[direction];
-      thumb.begin(
-        finger,
-        {
-          x: finger.x - touch.locationX - left,
-          y: finger.y - touch.locationY - top,
-        },
-        direction,
-      );
-    }
-    // Keeps Android's native scrolling from taking the touch.
-    return true;
-  };
+  const touchPropsOf = ({left, top}: Frame): ViewProps =>
+    steering.touchProps(({x, y}) => {
+      const key = keyAt(layout, {x: left + x, y: top + y});
+      return key === 'rest' || key === 'off'
+        ? key
+        : {direction: key, speed: speed.current};
+    }, fineSteps);
+  const faceOf = (direction: Direction) =>
+    held === direction ? styles.held : styles.face;
 
   return (
-    <View style={styles.surface}>
+    <>
+      <View
+        {...touchPropsOf(layout.pad)}
+        style={[styles.key, layout.pad, !enabled && styles.faded]}>
+        <View style={styles.disc}>
+          {SECTOR_ROWS.map(row => (
+            <View key={row[0]} style={styles.sectors}>
+              {row.map(direction => (
+                <View
+                  key={direction}
+                  style={[styles.sector, faceOf(direction)]}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
+      </View>
       {DIRECTIONS.map(direction => (
         <View
           key={direction}
           accessible
           role="button"
           aria-label={say(direction)}
-          aria-disabled={disabled}
-          {...feel.activation(
-            () => disabled || controller.step(direction, speed),
+          aria-disabled={!enabled}
+          {...onActivation(
+            () => enabled && controller.step(direction, speed.current),
           )}
-          onStartShouldSetResponder={() => !disabled}
-          onResponderTerminationRequest={() => false}
-          onResponderGrant={event => begin(direction, event)}
-          onResponderStart={event =>
-            fingersOf(event).forEach(finger => thumb.join(finger))
-          }
-          onResponderMove={event =>
-            fingersOf(event).forEach(finger => thumb.move(finger))
-          }
-          onResponderEnd={event =>
-            fingersOf(event).forEach(finger => thumb.lift(finger))
-          }
-          onResponderRelease={() => thumb.cancel()}
-          onResponderTerminate={() => thumb.cancel()}
+          {...touchPropsOf(layout.keys[direction])}
           style={[
             styles.key,
-            KEY_FRAMES[direction],
-            held === direction && styles.held,
-            disabled && styles.disabled,
+            layout.keys[direction],
+            isZoom(direction) && [styles[direction], faceOf(direction)],
+            !enabled && styles.faded,
           ]}>
           <View style={styles.glyph}>
             <Icon
-              name={KEY_ICONS[direction]}
-              size={26}
-              color={held === direction ? theme.page : theme.text}
+              name={DIRECTION_ICONS[direction]}
+              size={22}
+              color={held === direction ? chrome.black : chrome.white}
             />
           </View>
         </View>
       ))}
       <Pressable
+        ref={stopButton}
         role="button"
         aria-label={say('stop')}
         onPress={() => controller.stop()}
         style={({pressed}) => [
           styles.key,
-          KEY_FRAMES.stop,
+          layout.keys.stop,
           styles.stop,
-          pressed && styles.disabled,
+          pressed && styles.stopPressed,
         ]}>
-        <Text style={styles.stopText} maxFontSizeMultiplier={1.4}>
+        <Text style={styles.stopText} maxFontSizeMultiplier={1.3}>
           {say('stop')}
         </Text>
       </Pressable>
-    </View>
+    </>
   );
 };

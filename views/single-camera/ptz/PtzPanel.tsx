@@ -1,166 +1,154 @@
-import {type FC, useEffect, useState} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
-import {Button} from '../../../components/Button';
+import {
+  type FC,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+} from 'react';
+import {View} from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {IconButton} from '../../../components/icons/IconButton';
 import type {Camera} from '../../../core/model';
-import {MAX_SPEED, MIN_SPEED} from '../../../core/ptz/commands';
-import type {LiveStream} from '../../../core/stream/liveStream';
-import {StepSlider} from '../../../device/StepSlider';
 import {useNavigator} from '../../../helpers/navigation';
-import {useOnline, useServices} from '../../../helpers/services';
 import {useText} from '../../../helpers/text';
-import {themed, useTheme} from '../../../helpers/theme';
+import {themed, TOUCH} from '../../../helpers/theme';
 import {useBackButton} from '../../../helpers/useBackButton';
-import {useSize} from '../../../helpers/useSize';
-import {selectAccount, selectOwner} from '../../../store/account';
+import {useIsVisible} from '../../../helpers/visibility';
+import {selectAccount} from '../../../store/account';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {panelOpened, selectSpeedOf, speedChosen} from '../../../store/ptz';
+import {panelOpened} from '../../../store/ptz';
+import {serverData} from '../../../store/serverData';
 import {messages} from './messages';
-import {PresetList} from './PresetList';
-import {PtzPad} from './PtzPad';
-import {PtzStatus} from './PtzStatus';
+import {PtzControls} from './PtzControls';
+import {Toggle} from './Toggle';
+import type {PtzSettings} from './usePtzSettings';
+import type {Steering} from './useSteering';
+
+const MARGIN = 12;
+const CONTROLS_MARGIN = 8;
+/** The controls' sizes. A screen with no room to spare gets the first. */
+const COMPACT = {width: 296, height: 152};
+const ROOMY = {width: 344, height: 184};
+const ROOMY_FROM_HEIGHT = 720;
+/** From this width, presets stand beside the controls. */
+const TWO_COLUMNS_FROM = 600;
+/** Some servers close a connection after 5 s without a request. */
+const KEEP_ALIVE_MS = 4000;
 
 const useLook = themed(theme => ({
-  sheet: {flex: 1, backgroundColor: theme.page},
-  side: {width: 304, backgroundColor: theme.page},
+  panel: {backgroundColor: theme.page},
+  // The presets give up their room long before the picture does.
+  beneath: {flexShrink: 1e6},
   head: {
+    height: TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 20,
-    paddingRight: 4,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: theme.rule,
+    gap: 4,
+    paddingLeft: MARGIN,
   },
-  presets: {flex: 1},
-  controls: {
-    width: '100%',
-    maxWidth: 400,
-    alignSelf: 'center',
-    alignItems: 'center',
-    paddingBottom: 8,
-  },
-  speed: {
-    width: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 20,
-  },
-  speedText: {color: theme.text, fontSize: 15, fontVariant: ['tabular-nums']},
-  speedValue: {minWidth: 20, textAlign: 'right'},
+  body: {flexGrow: 1, flexShrink: 1},
+  row: {flexDirection: 'row'},
+  presets: {flexGrow: 1, flexShrink: 1, paddingHorizontal: MARGIN - 2},
+  presetsColumn: {flexBasis: 0, marginTop: CONTROLS_MARGIN - 2},
+  controls: {paddingHorizontal: MARGIN, paddingVertical: CONTROLS_MARGIN},
 }));
-
-/** Below this height the presets and the pad take turns. */
-const ROOM_FOR_BOTH = 380;
 
 interface Props {
   camera: Camera;
-  stream: LiveStream;
-  /** At the side of the picture, not beneath it. */
+  steering: Steering;
+  settings: PtzSettings;
+  status: ReactNode;
+  /** Whether it stands at the side of the picture, instead of beneath it. */
   beside: boolean;
   onClose(): void;
 }
 
-export const PtzPanel: FC<Props> = ({camera, stream, beside, onClose}) => {
+/** The controls stay at the bottom, so that nothing that appears above moves them under a thumb. The children are the presets. */
+export const PtzPanel: FC<PropsWithChildren<Props>> = ({
+  camera: {id: cameraId, name},
+  steering,
+  settings,
+  status,
+  beside,
+  onClose,
+  children,
+}) => {
   const styles = useLook();
-  const theme = useTheme();
   const say = useText(messages);
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
-  const online = useOnline();
-  const controller = useServices().ptz.controller(camera.id);
-  const owner = useAppSelector(selectOwner);
-  const speed = useAppSelector(state => selectSpeedOf(state, owner, camera.id));
-  const [size, onLayout] = useSize();
-  const [presetsTurn, setPresetsTurn] = useState(false);
-  const cramped = size !== undefined && size.height < ROOM_FOR_BOTH;
-  const padAway = cramped && presetsTurn;
-  const disabled = !online || !camera.online;
+  const serverUrl = useAppSelector(selectAccount)?.serverUrl;
+  const screen = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
 
-  const serverUrl = useAppSelector(selectAccount)?.serverUrl ?? '';
-  useEffect(() => {
-    dispatch(panelOpened({serverUrl, cameraId: camera.id, name: camera.name}));
-  }, [dispatch, serverUrl, camera.id, camera.name]);
   useBackButton(onClose);
   useEffect(() => {
     navigator.allowSwipeBack(false);
     return () => navigator.allowSwipeBack(true);
   }, [navigator]);
+  useEffect(() => {
+    if (serverUrl) {
+      dispatch(panelOpened({serverUrl, cameraId, name}));
+    }
+  }, [dispatch, serverUrl, cameraId, name]);
+  // A move that had to open a connection would arrive late, and make its step short.
+  serverData.endpoints.user.useQuerySubscription(undefined, {
+    skip: !(useIsVisible() && steering.enabled && settings.fineSteps),
+    pollingInterval: KEEP_ALIVE_MS,
+    refetchOnMountOrArgChange: true,
+  });
 
-  const changeSpeed = (next: number): void => {
-    controller.setSpeed(next);
-    dispatch(speedChosen({owner, cameraId: camera.id, speed: next}));
+  const size = screen.height < ROOMY_FROM_HEIGHT ? COMPACT : ROOMY;
+  const twoColumns = !beside && screen.width >= TWO_COLUMNS_FROM;
+  const width = beside || twoColumns ? size.width : screen.width - 2 * MARGIN;
+  // The panel's colour runs on under the home bar and the notch.
+  const bleed = {
+    marginBottom: -insets.bottom,
+    paddingBottom: insets.bottom,
+    marginRight: -insets.right,
+    paddingRight: insets.right,
   };
+  const minHeight = TOUCH + size.height + 2 * CONTROLS_MARGIN + insets.bottom;
 
   return (
-    <View style={beside ? styles.side : styles.sheet} onLayout={onLayout}>
+    <View
+      style={[
+        styles.panel,
+        bleed,
+        beside
+          ? {width: width + 2 * MARGIN + insets.right}
+          : [
+              styles.beneath,
+              {minHeight: minHeight + (twoColumns ? 0 : TOUCH + 4)},
+            ],
+      ]}>
       <View style={styles.head}>
-        <PtzStatus
-          controller={controller}
-          stream={stream}
-          reason={
-            disabled
-              ? say(online ? 'cameraOffline' : 'phoneOffline')
-              : undefined
-          }
+        {status}
+        <Toggle
+          label={say('snapshots')}
+          value={settings.snapshots}
+          onChange={settings.setSnapshots}
         />
-        {padAway && (
-          <Button
-            kind="danger"
-            label={say('stop')}
-            onPress={() => controller.stop()}
-          />
-        )}
-        {cramped && (
-          <Button
-            label={say(presetsTurn ? 'arrows' : 'presets')}
-            onPress={() => setPresetsTurn(!presetsTurn)}
-          />
-        )}
-        <IconButton
-          icon="close"
-          color={theme.text}
-          label={say('close')}
-          onPress={onClose}
-        />
+        <IconButton icon="close" label={say('close')} onPress={onClose} />
       </View>
-      <View style={styles.presets}>
-        {(!cramped || presetsTurn) && (
-          <PresetList
-            cameraId={camera.id}
-            controller={controller}
-            disabled={disabled}
-          />
-        )}
-      </View>
-      {!padAway && (
-        <View style={styles.controls}>
-          <View style={styles.speed}>
-            <Text
-              style={styles.speedText}
-              maxFontSizeMultiplier={1.5}
-              aria-hidden>
-              {say('speed')}
-            </Text>
-            <StepSlider
-              label={say('speed')}
-              value={speed}
-              min={MIN_SPEED}
-              max={MAX_SPEED}
-              color={theme.link}
-              disabled={disabled}
-              onChange={changeSpeed}
-            />
-            <Text
-              style={[styles.speedText, styles.speedValue]}
-              maxFontSizeMultiplier={1.5}
-              aria-hidden>
-              {speed}
-            </Text>
-          </View>
-          <PtzPad controller={controller} speed={speed} disabled={disabled} />
+      <View style={[styles.body, twoColumns && styles.row]}>
+        <View
+          style={[
+            styles.presets,
+            twoColumns && [styles.presetsColumn, {height: size.height}],
+          ]}>
+          {children}
         </View>
-      )}
+        <View style={styles.controls}>
+          <PtzControls
+            size={{width, height: size.height}}
+            steering={steering}
+            settings={settings}
+          />
+        </View>
+      </View>
     </View>
   );
 };

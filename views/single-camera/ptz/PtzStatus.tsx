@@ -1,51 +1,76 @@
 import {type FC, useEffect, useReducer} from 'react';
-import {Text} from 'react-native';
+import {Text, View} from 'react-native';
+import type {LiveFeed} from '../../../components/video/useLiveFeed';
 import {every, SECOND} from '../../../core/clock';
-import type {PtzController} from '../../../core/ptz/controller';
-import type {LiveStream} from '../../../core/stream/liveStream';
-import {useServices, useValue} from '../../../helpers/services';
+import type {SteeringPicture} from '../../../core/ptz/steeringPicture';
+import {useOnline, useServices, useValue} from '../../../helpers/services';
 import {useText} from '../../../helpers/text';
 import {themed} from '../../../helpers/theme';
 import {messages} from './messages';
+import {MOST_GROWTH} from './Toggle';
+import type {Steering} from './useSteering';
 
 const useLook = themed(theme => ({
-  status: {flex: 1, color: theme.quietText, fontSize: 14},
-  reason: {color: theme.error},
+  status: {flex: 1},
+  delay: {color: theme.text, fontSize: 14, fontVariant: ['tabular-nums']},
+  hint: {color: theme.quietText, fontSize: 12},
+  reason: {color: theme.error, fontSize: 14},
 }));
 
+const LINE = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MOST_GROWTH,
+  adjustsFontSizeToFit: true,
+};
+const STEP_MS = SECOND / 2;
+
 interface Props {
-  controller: PtzController;
-  stream: LiveStream;
-  /** Why the controls are disabled, if they are. */
-  reason?: string;
+  steering: Steering;
+  picture: SteeringPicture;
+  feed: LiveFeed;
+  fineSteps: boolean;
 }
 
-/** One line on how far the picture lags the camera, so that people do not overshoot. */
-export const PtzStatus: FC<Props> = ({controller, stream, reason}) => {
+/** Tells how far the picture lags the camera, so that people do not overshoot. */
+export const PtzStatus: FC<Props> = ({steering, picture, feed, fineSteps}) => {
   const styles = useLook();
   const say = useText(messages);
-  const {clock} = useServices();
-  const motion = useValue(controller.motion);
+  const {clock, session} = useServices();
+  const online = useOnline();
+  const motion = useValue(steering.controller.motion);
+  const snapshot = useValue(picture.snapshot);
   const [, refresh] = useReducer((count: number) => count + 1, 0);
-  useEffect(() => every(clock, SECOND / 2, refresh), [clock]);
+  useEffect(() => every(clock, STEP_MS, refresh), [clock]);
 
-  const delay =
-    stream.view.get().status === 'live' ? stream.delayMs : undefined;
-  let text = say('hint');
-  if (delay !== undefined) {
-    const catchingUp =
-      motion.kind === 'stopped' && clock.now() - motion.at < delay;
-    text = catchingUp
-      ? say('catchingUp')
-      : say('behind', {seconds: (Math.round(delay / 500) / 2).toFixed(1)});
-  }
+  const feedAt = feed.showsVideo ? feed.stream.pictureAt : feed.still?.at;
+  const shownAt = snapshot?.earliestAt ?? feedAt;
+  const delay = session.serverNow() - (shownAt ?? Infinity);
+  const steps = Math.max(Math.round(delay / STEP_MS), 1);
+  const isDated = snapshot || (feed.showsVideo && feed.stream.dateTrusted);
+  const catchingUp =
+    !snapshot && motion.kind === 'stopped' && clock.now() - motion.at < delay;
+  const hint = fineSteps ? 'stepHint' : 'dragHint';
+
   return (
-    // Never taller than its row, so that the pad does not move under a thumb.
-    <Text
-      numberOfLines={2}
-      maxFontSizeMultiplier={1.25}
-      style={[styles.status, reason !== undefined && styles.reason]}>
-      {reason ?? text}
-    </Text>
+    <View style={styles.status}>
+      {steering.enabled ? (
+        <>
+          <Text {...LINE} style={styles.delay}>
+            {shownAt === undefined
+              ? say('noPicture')
+              : say(isDated ? 'behind' : 'atLeastBehind', {
+                  seconds: ((steps * STEP_MS) / SECOND).toFixed(1),
+                })}
+          </Text>
+          <Text {...LINE} style={styles.hint}>
+            {say(catchingUp ? 'catchingUp' : hint)}
+          </Text>
+        </>
+      ) : (
+        <Text {...LINE} style={styles.reason}>
+          {say(online ? 'cameraOffline' : 'phoneOffline')}
+        </Text>
+      )}
+    </View>
   );
 };

@@ -1,0 +1,160 @@
+import {type Clock, SECOND} from '../clock';
+import {jpegUri} from '../media/jpeg';
+import {isProblem} from '../problem';
+import {Timer} from '../timer';
+
+export interface SnapshotReply {
+  jpeg: Uint8Array;
+  header(name: string): string | null;
+}
+
+/** A snapshot that was taken between two times on the server's clock. */
+export interface DatedSnapshot {
+  jpeg: Uint8Array;
+  uri: string;
+  earliestAt: number;
+  latestAt: number;
+}
+
+export interface PollerOptions {
+  clock: Clock;
+  serverNow(): number;
+  fetch(width: number, signal: AbortSignal): Promise<SnapshotReply>;
+}
+
+const WIDE = 640;
+const NARROW = 426;
+const SLOW_REPLY_MS = 400;
+const MOST_BYTES = 100_000;
+/** The time from the camera's sensor to the server's newest frame. */
+const INGEST_MS = 300;
+const RETRY_MS = SECOND;
+
+/** When the server says that it took a picture, to the second. */
+function statedTime({header}: SnapshotReply, askedAt: number): number {
+  const ageMs = (Number(header('Age')) || 0) * SECOND;
+  return Math.min(
+    askedAt - ageMs,
+    Date.parse(header('Last-Modified') ?? '') || Infinity,
+  );
+}
+
+/** Fetches and dates one camera's snapshots. Only one request is open, as a second could delay a stop. */
+export class SnapshotPoller {
+  private support: 'unknown' | 'usable' | 'unusable' = 'unknown';
+  private readonly next: Timer;
+  private gapMs: number | null = null;
+  private request?: AbortController;
+  private sentAt = -Infinity;
+  private retryAt = -Infinity;
+  private width = WIDE;
+  private slowReplies = 0;
+  private previous?: {uri: string; askedAt: number};
+
+  constructor(
+    private readonly options: PollerOptions,
+    private readonly onSnapshot: (snapshot: DatedSnapshot) => void,
+  ) {
+    this.next = new Timer(options.clock);
+  }
+
+  /** Asks once, to learn afresh whether the server's snapshots will do. */
+  probe(): void {
+    this.stop();
+    this.width = WIDE;
+    this.slowReplies = 0;
+    this.previous = undefined;
+    this.support = 'unknown';
+    void this.fetch();
+  }
+
+  /** Keeps asking, with at least `gapMs` between requests. Null pauses. */
+  poll(gapMs: number | null): void {
+    if (gapMs !== this.gapMs) {
+      this.gapMs = gapMs;
+      this.schedule();
+    }
+  }
+
+  stop(): void {
+    this.poll(null);
+    this.request?.abort();
+    this.request = undefined;
+  }
+
+  private schedule(): void {
+    const {gapMs, request, support} = this;
+    this.next.clear();
+    if (gapMs !== null && !request && support !== 'unusable') {
+      const due = Math.max(this.sentAt + gapMs, this.retryAt);
+      const wait = Math.max(due - this.options.clock.now(), 0);
+      this.next.set(wait, () => this.fetch());
+    }
+  }
+
+  private async fetch(): Promise<void> {
+    const {clock, serverNow, fetch} = this.options;
+    const {signal} = (this.request = new AbortController());
+    const askedAt = serverNow();
+    this.sentAt = clock.now();
+    const result = await fetch(this.width, signal).then(
+      reply => ({reply}),
+      (error: unknown) => ({error}),
+    );
+    if (signal.aborted) {
+      return;
+    }
+    this.request = undefined;
+    if ('reply' in result) {
+      this.receive(result.reply, askedAt);
+    } else if (
+      isProblem(
+        result.error,
+        'notFound',
+        'forbidden',
+        'badReply',
+        'tooLarge',
+      ) &&
+      this.support === 'unknown'
+    ) {
+      this.support = 'unusable';
+    } else {
+      this.retryAt = clock.now() + RETRY_MS;
+    }
+    this.schedule();
+  }
+
+  private receive(reply: SnapshotReply, askedAt: number): void {
+    const isHuge = reply.jpeg.length > MOST_BYTES;
+    const isSlow = this.options.clock.now() - this.sentAt > SLOW_REPLY_MS;
+    this.slowReplies = isSlow ? this.slowReplies + 1 : 0;
+    if (!isHuge) {
+      this.support = 'usable';
+      this.date(reply, askedAt);
+    } else if (this.width === NARROW) {
+      this.support = 'unusable';
+    }
+    // One slow reply may be chance, or a new connection.
+    if (this.width === WIDE && (isHuge || this.slowReplies > 1)) {
+      this.width = NARROW;
+      // Another width has other bytes, however old the picture is.
+      this.previous = undefined;
+    }
+  }
+
+  /** A picture is known to be newer only than the last request that returned another. */
+  private date(reply: SnapshotReply, askedAt: number): void {
+    const {previous} = this;
+    const uri = jpegUri(reply.jpeg);
+    this.previous = {uri, askedAt};
+    if (previous && previous.uri !== uri) {
+      const statedAt = statedTime(reply, askedAt);
+      this.onSnapshot({
+        jpeg: reply.jpeg,
+        uri,
+        earliestAt: Math.min(previous.askedAt - INGEST_MS, statedAt),
+        latestAt: Math.min(this.options.serverNow(), statedAt + SECOND),
+      });
+    }
+  }
+}
