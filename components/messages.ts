@@ -16,7 +16,7 @@ export const messages = {
     screenFailed:
       'Something went wrong on this screen. If it happens again, share the log from Settings.',
     tryAgain: 'Try again',
-    support: 'Support: {contact}',
+    support: 'Contact: {contact}',
     noMatch: 'Nothing matches “{typed}”.',
     saved: 'Saved to Downloads',
     saving: 'Saving…',

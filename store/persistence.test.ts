@@ -5,7 +5,7 @@ import v1 from '../e2e/stored-v1.json';
 import v2 from '../e2e/stored-v2.json';
 import {FakeClock, settle} from '../testing/fakeClock';
 import {signedIn, signedOut} from './account';
-import {mediaAdded} from './media';
+import {mediaPut} from './media';
 import {Persistence} from './persistence';
 import {hiddenChanged} from './preferences';
 import {reducers} from './rootReducer';
@@ -66,7 +66,7 @@ async function launch() {
   /** Saves a still, hides a camera and uses 5 bytes. */
   const use = (name: string) =>
     act(
-      mediaAdded({...v1.media.items[2], id: name}),
+      mediaPut([{...v1.media.items[2], id: name}]),
       hiddenChanged({owner: OWNER, cameraIds: [name], hidden: true}),
       bytesUsed({day: DAY, bytes: 5}),
     );

@@ -7,7 +7,7 @@ import {persisted, readRecord} from './persisted';
 
 interface PreferencesState {
   lastServerUrl: string;
-  /** By owner. */
+  /** Each owner's default layout. */
   defaultGridSizes: Record<string, GridSize>;
   /** Version 1 had one default for the device. It goes to the first user who is signed in. */
   unownedGridSize: GridSize | null;

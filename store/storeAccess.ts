@@ -7,7 +7,7 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 export interface StoreAccess<Slices> {
   dispatch(action: UnknownAction): void;
   getState(): Slices;
-  /** The usual write of the store waits on a timer, which the background stops. */
+  /** Writes the store at once. The usual write waits on a timer, which the background stops. */
   writeNow(): void;
 }
 

@@ -15,9 +15,9 @@ interface PlaybackRequest {
 }
 
 interface ViewState {
-  /** The whole site, so that its name and zone are known offline. */
+  /** The whole site is kept, so that its name and zone are known offline. */
   site: Site | null;
-  /** Null until the user picks a layout: the default applies. */
+  /** It is null, and the default applies, until the user picks a layout. */
   gridSize: GridSize | null;
   page: number;
   /** A camera that Single camera has handed to the Playback tab. */

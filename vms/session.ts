@@ -6,6 +6,7 @@ import {ProblemError, toProblem} from '../core/problem';
 import {originOf} from '../core/url';
 import type {Call} from './contract';
 import type {Credentials} from './credentials';
+import {Holds} from './holds';
 import {type Paths, pathsOf} from './paths';
 import {Renewal} from './renewal';
 import {expectSuccess} from './replies';
@@ -21,7 +22,7 @@ const NO_STORE = {'Cache-Control': 'no-store'};
 export interface SessionHooks {
   /** The server refused the refresh token. The session ends once this returns, so a last stop can still be sent. */
   expired(): void;
-  /** A 403: the user's rights or sites may have changed. */
+  /** The server answered 403, so the user's rights or sites may have changed. */
   forbidden(): void;
 }
 
@@ -41,7 +42,7 @@ export class Session {
   private renewalFailures = 0;
   private cancelRenewalTimer?: Cancel;
   private serverClock: ServerClock;
-  private heldBack?: Promise<void>;
+  private readonly holds = new Holds();
   private knownPaths?: Paths;
 
   constructor(
@@ -106,17 +107,17 @@ export class Session {
     return lostToken ? this.send({...request, url: reply.url}) : reply;
   }
 
-  /** An ordinary call: a 401 renews the token and tries once more. */
+  /** Makes an ordinary call. After a 401 it renews the token and tries once more. */
   async request(request: HttpRequest): Promise<HttpReply> {
     const {generation} = this;
-    if (this.heldBack) {
-      await this.heldBack;
+    if (this.holds.released) {
+      await this.holds.released;
       this.assertSame(generation);
     }
     return this.requestNow(request);
   }
 
-  /** The same, but never held back: for the picture that a hold is steering by. */
+  /** Like `request`, but never held back, because a user who steers needs the picture. */
   async requestNow(request: HttpRequest): Promise<HttpReply> {
     const reply = expectSuccess(
       await this.withToken(request.url, () => this.sendNow(request)),
@@ -196,13 +197,7 @@ export class Session {
 
   /** Keeps ordinary calls waiting, so that urgent ones find a free connection. */
   holdBack(): Cancel {
-    let release: Cancel = () => {};
-    const held = new Promise<void>(resolve => (release = resolve));
-    const all: Promise<void> = Promise.all([this.heldBack, held]).then(() => {
-      this.heldBack = this.heldBack === all ? undefined : this.heldBack;
-    });
-    this.heldBack = all;
-    return release;
+    return this.holds.add();
   }
 
   private get current(): Credentials {

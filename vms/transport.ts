@@ -54,7 +54,7 @@ function errorText(status: number, bytes: Uint8Array): string {
 }
 
 /**
- * XMLHttpRequest rather than fetch: in the Android background, fetch settles
+ * This uses XMLHttpRequest, because in the Android background fetch settles
  * through a timer that never fires.
  */
 export const xhrTransport: Transport = request =>

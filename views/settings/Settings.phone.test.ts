@@ -61,7 +61,7 @@ test('shows the version, server and contact, and shares a log with no secret in 
   await tap('Sign in');
   await seeControl(/, Live$/);
   await openSettings();
-  await seeText('Support: IT desk');
+  await seeText('Contact: IT desk');
   await seeControl('Version, 1.2.3 (45)');
   await seeControl(`Server, ${server.url}`);
 

@@ -1,5 +1,5 @@
 import {type FC, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {Group, Paragraph} from '../../components/forms/Group';
@@ -24,6 +24,8 @@ import {Support} from './Support';
 
 const styles = StyleSheet.create({
   page: {width: '100%', maxWidth: 560, alignSelf: 'center', paddingBottom: 16},
+  // A list row is padded by 4 more than the groups round it.
+  listRow: {marginHorizontal: -4},
 });
 
 export const Settings: FC = () => {
@@ -54,12 +56,14 @@ export const Settings: FC = () => {
       <Screen title={say('title')}>
         <ScrollView contentContainerStyle={styles.page}>
           <DataUsage onReset={() => setResetting(true)} />
-          <SwitchRow
-            title={say('saveMobileData')}
-            detail={say('saveMobileDataNote')}
-            value={savesMobileData}
-            onChange={on => dispatch(savesMobileDataChosen(on))}
-          />
+          <View style={styles.listRow}>
+            <SwitchRow
+              title={say('saveMobileData')}
+              detail={say('saveMobileDataNote')}
+              value={savesMobileData}
+              onChange={on => dispatch(savesMobileDataChosen(on))}
+            />
+          </View>
 
           <Group heading={say('layout')}>
             <LayoutChoice
@@ -70,7 +74,6 @@ export const Settings: FC = () => {
           </Group>
           <Group heading={say('account')}>
             <Paragraph>{account?.user.displayName}</Paragraph>
-            <Paragraph quiet>{account?.serverUrl}</Paragraph>
             <Button
               kind="outlined"
               label={say('signOut')}

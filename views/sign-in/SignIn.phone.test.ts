@@ -199,7 +199,7 @@ test("starts with the build's address, and shows its support contact", async () 
     jest.replaceProperty(buildSettings, 'supportContact', 'IT desk {204}'),
   ];
   launchApp();
-  await seeText('Support: IT desk {204}');
+  await seeText('Contact: IT desk {204}');
   expect((await seeControl('Server address')).props.value).toBe(
     'cameras.example.com',
   );
