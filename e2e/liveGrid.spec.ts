@@ -265,7 +265,7 @@ test('the list is reloaded every 30 s, and a malformed camera is reported', asyn
   await page.clock.install();
   await phone.openGrid();
   control.setOnline('c2', false);
-  control.injectEntries('cameras', [{id: 'broken'}]);
+  control.injectEntries('cameras', [{name: 'No id'}]);
   await windUntil(page, phone.control('Tills, Offline'), 5000);
   await expect(
     phone.text(/^1 entry from the server could not be read/),

@@ -36,8 +36,9 @@ export const LiveStatus: FC<Props> = ({
   const say = useText(messages);
   const failed = status === 'frozen' || status === 'unplayable';
   const dated = words.still !== undefined;
-  // Where the row is short of room, the still's date keeps its words and the others keep their icons.
-  const crowded = dated && isSmallTile(width);
+  // Where the row is short of room, only the still's date keeps its words.
+  const crowded =
+    dated && (failed || status === 'offline') && isSmallTile(width);
   const worded = (key: 'offline' | 'reconnecting'): string | undefined =>
     crowded ? undefined : say(key);
   return (
@@ -60,7 +61,7 @@ export const LiveStatus: FC<Props> = ({
           <Chip tone="gold" text={worded('reconnecting')} icon="sync" />
         )}
         {dated && <Chip tone="grey" text={words.still} />}
-        {ptz && (
+        {ptz && !crowded && (
           <Chip
             tone="blue"
             text={isSmallTile(width) ? undefined : say('ptz')}

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     gap: 2,
     pointerEvents: 'none',
   },
+  wrapping: {flexWrap: 'wrap'},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -101,13 +102,15 @@ export const StatusOverlay: FC<OverlayProps> = ({text, icon, width}) => {
 
 const ChipSizeContext = createContext(10);
 
-/** One row that never wraps, so that it cannot cover the reason above it. */
+/** On a tile, which gives its `width`, they keep to one row, so that they cannot cover the reason above them. */
 export const Chips: FC<PropsWithChildren<{width?: number}>> = ({
   width = Infinity,
   children,
 }) => (
   <ChipSizeContext value={Math.max(10, fontSizeFor(width) - 4)}>
-    <View style={styles.chips}>{children}</View>
+    <View style={[styles.chips, width === Infinity && styles.wrapping]}>
+      {children}
+    </View>
   </ChipSizeContext>
 );
 

@@ -39,7 +39,10 @@ export const Pager: FC<Props> = ({size, page, pages, onSize, onTurn}) => {
           disabled={page <= 1}
           onPress={() => onTurn(-1)}
         />
-        <Text aria-live="polite" style={styles.page}>
+        <Text
+          aria-live="polite"
+          style={styles.page}
+          maxFontSizeMultiplier={1.3}>
           {say('page', {page, pages})}
         </Text>
         <IconButton
