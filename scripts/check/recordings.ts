@@ -19,6 +19,12 @@ export interface Footage {
   range: Span;
 }
 
+/** It comes from the middle, because a file can begin with sound alone, until its first keyframe. */
+function sampleOf(file: Span): Span {
+  const margin = Math.max(Math.floor((lengthOf(file) - SAMPLE_MS) / 2), 0);
+  return {start: file.start + margin, end: file.end - margin};
+}
+
 /** Checks the cameras' lists of the last day, and picks footage to try the other calls on. */
 export async function checkRecordings(
   {session, report}: Context,
@@ -42,10 +48,7 @@ export async function checkRecordings(
         `${camera.name}: ${countWords(listing.items.length, 'file')} in the last 24 h.`,
       );
       return listing.items
-        .map(({start, end}) => ({
-          camera,
-          range: {start, end: Math.min(end, start + SAMPLE_MS)},
-        }))
+        .map(file => ({camera, range: sampleOf(file)}))
         .reverse()
         .sort((a, b) => lengthOf(b.range) - lengthOf(a.range));
     },

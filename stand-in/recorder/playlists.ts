@@ -1,4 +1,4 @@
-import {mkdtemp, readFile, rm} from 'node:fs/promises';
+import {mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Ffmpeg} from '../ffmpeg';
 import {found} from '../refusal';
@@ -9,9 +9,9 @@ import type {Recorder} from './recorder';
 const MOST_KEPT = 8;
 
 const TO_HLS =
-  '-i pipe:0 -map 0:v -c copy -f hls -hls_time 2 -hls_playlist_type vod -hls_segment_type fmp4'.split(
-    ' ',
-  );
+  '-map 0:v -c copy -avoid_negative_ts make_zero -f hls -hls_time 2 -hls_playlist_type vod -hls_segment_type fmp4';
+const TO_FIRST_TIMESTAMP =
+  '-map 0:v -c copy -frames 1 -avoid_negative_ts disabled -f mkvtimestamp_v2 pipe:1';
 
 type ReadFile = (
   cameraId: string,
@@ -25,9 +25,30 @@ export function createPlaylists(recorder: Recorder, ffmpeg: Ffmpeg): ReadFile {
   const remove = (folder: string) => rm(folder, {recursive: true, force: true});
 
   async function cut(cameraId: string, range: TimeRange): Promise<string> {
-    const video = await recorder.archive.export(cameraId, range);
+    const video = await recorder.archive.export(cameraId, range, 'mp4');
     const folder = await mkdtemp(path.join(recorder.folder, 'playback-'));
-    await ffmpeg.run([...TO_HLS, path.join(folder, 'index.m3u8')], video);
+    const playlist = path.join(folder, 'index.m3u8');
+    const timestamps = await ffmpeg.run(
+      [
+        ...`-copyts -i pipe:0 ${TO_FIRST_TIMESTAMP} ${TO_HLS}`.split(' '),
+        playlist,
+      ],
+      video,
+    );
+    // The first keyframe is before `start`, or after it where a recording begins with sound alone.
+    const [laterMs] = found(
+      /^-?\d+/m.exec(String(timestamps)) ?? undefined,
+      'video',
+    );
+    const date = new Date(Date.parse(range.start) + Number(laterMs));
+    const text = await readFile(playlist, 'utf8');
+    await writeFile(
+      playlist,
+      text.replace(
+        '#EXTINF',
+        `#EXT-X-PROGRAM-DATE-TIME:${date.toISOString()}\n$&`,
+      ),
+    );
     return folder;
   }
 

@@ -93,11 +93,11 @@ export function recorderRoutes(
         'mp4',
       );
       const scale = `scale='min(iw,${width ?? 'iw'})':-2`;
-      const jpeg = await ffmpeg.run(
-        ['-i', 'pipe:0', '-vf', scale, ...TO_JPEG],
-        video,
-      );
-      if (!jpeg.length) {
+      const jpeg = await ffmpeg
+        .run(['-i', 'pipe:0', '-vf', scale, ...TO_JPEG], video)
+        .catch(() => undefined);
+      // Until its first keyframe a recording holds sound alone, which ffmpeg refuses.
+      if (!jpeg?.length) {
         throw noRecording();
       }
       return reply.type('image/jpeg').send(jpeg);
