@@ -1,10 +1,5 @@
-import {execFileSync} from 'node:child_process';
-import {dirname, join} from 'node:path';
-import {ensureProgram} from '../scripts/programs';
 import {
   expect,
-  fillPeriod,
-  openPlayback,
   signOut,
   stored,
   storedUsage,
@@ -12,38 +7,7 @@ import {
   until,
   windUntil,
 } from './fixtures';
-
-const ffprobe = path =>
-  JSON.parse(
-    execFileSync(join(dirname(ensureProgram('ffmpeg')), 'ffprobe'), [
-      '-v',
-      'error',
-      '-of',
-      'json',
-      '-show_format',
-      '-show_streams',
-      path,
-    ]),
-  );
-
-async function download(phone, label) {
-  const file = phone.page.waitForEvent('download');
-  await phone.tap(label);
-  return file;
-}
-
-async function showMinute(phone) {
-  await openPlayback(phone);
-  await fillPeriod(phone, {day: '2025-01-15', start: '00:10', end: '00:11'});
-  await phone.tap('Show recording');
-  await phone.tap('Pause');
-}
-
-async function saveClip(phone) {
-  await phone.tap('Download clip');
-  await phone.tap('Save clip');
-  await phone.tab('Media');
-}
+import {download, ffprobe, saveClip, showPeriod} from './saving';
 
 test('check 10: a screenshot is a JPEG in Downloads and in Saved media, until deleted', async ({
   phone,
@@ -86,7 +50,7 @@ test('a still in Playback is of the moment on screen, and is never overwritten',
   page,
   control,
 }) => {
-  await showMinute(phone);
+  await showPeriod(phone);
   await phone.tap('Forward 10 seconds');
   await until(async () => (await phone.videos())[0]?.time).toBeGreaterThan(9);
   const first = await download(phone, 'Screenshot');
@@ -116,7 +80,7 @@ test('a clip has the length that was asked for, and plays from the Media tab', a
   control,
 }) => {
   control.setClipFault('noLength');
-  await showMinute(phone);
+  await showPeriod(phone);
   await phone.tap('Download clip');
   await phone.tap('From, 10 s later');
   const file = await download(phone, 'Save clip');
@@ -136,9 +100,10 @@ test('a broken download fails, leaves no file, and Retry mends it', async ({
   const files = [];
   page.on('download', file => files.push(file));
   await page.clock.install();
-  await showMinute(phone);
+  await showPeriod(phone);
   control.setClipFault('empty');
   await saveClip(phone);
+  await phone.tab('Media');
   await expect(
     phone.text('Failed. The file arrived incomplete.'),
   ).toBeVisible();
@@ -189,7 +154,7 @@ test('without the right, clips are disabled and stills are not', async ({
   control,
 }) => {
   control.setUser('employee', {canDownload: false});
-  await showMinute(phone);
+  await showPeriod(phone);
   await expect(phone.control('Download clip')).toBeDisabled();
   await expect(phone.control('Screenshot')).toBeEnabled();
 });
