@@ -20,6 +20,7 @@ export function useScreenshot(
         save.still(camera, {
           at,
           capture: () => stream.capture(),
+          dateInDoubt: showsVideo && !stream.dateTrusted,
           live: !NOT_LIVE.includes(status),
         });
       }
