@@ -130,17 +130,20 @@ test('a short file is kept as incomplete, and Retry fetches the rest after a rel
   expect(rig.status).toEqual(DONE);
 });
 
-test('a recording that the server cannot find costs no other, and Retry asks for it alone', async () => {
-  const rig = new SaveRig(GAPPED, (start, end) =>
-    start === 25 ? {status: 404} : stopsAtGap(GAPPED)(start, end),
-  );
-  await rig.saveClip(0, 120);
-  expect(rig.status).toEqual(incomplete(64, 109));
+test.each([404, 500])(
+  'a recording that answers %d costs no other, and Retry asks for it alone',
+  async status => {
+    const rig = new SaveRig(GAPPED, (start, end) =>
+      start === 25 ? {status} : stopsAtGap(GAPPED)(start, end),
+    );
+    await rig.saveClip(0, 120);
+    expect(rig.status).toEqual(incomplete(64, 109));
 
-  rig.exported = stopsAtGap(GAPPED);
-  await rig.retryAfterRelaunch();
-  expect([rig.asked, rig.status]).toEqual([[[25, 70]], DONE]);
-});
+    rig.exported = stopsAtGap(GAPPED);
+    await rig.retryAfterRelaunch();
+    expect([rig.asked, rig.status]).toEqual([[[25, 70]], DONE]);
+  },
+);
 
 test('a first sliver that holds no frame does not fail the clip', async () => {
   const rig = new SaveRig(SHORT_FILES, (start, end) =>

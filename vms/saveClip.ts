@@ -16,8 +16,8 @@ import type {SaveJob} from './saveJob';
 
 /** A clip's size is unknown until it starts, so it is reckoned at 2 Mbit/s. */
 const BYTES_PER_SECOND = 250_000;
-/** A server that lacks so many recordings in a row is not asked for hundreds more. */
-const MOST_ABSENT_IN_A_ROW = 3;
+/** A server that fails on so many recordings in a row is not asked for hundreds more. */
+const MOST_FAILURES_IN_A_ROW = 3;
 
 export interface ClipDependencies extends DownloadDependencies {
   folder: SaveFolder;
@@ -71,11 +71,18 @@ async function savePart(
   return after;
 }
 
-/** Whether the failure concerns this recording alone. A very short one may hold no frame. */
-const isAbsent = (recording: ClipRecording, error: unknown): boolean =>
+/**
+ * Whether a failure may concern this recording alone: the server has exported
+ * others, or this one is so short that it may hold no frame.
+ */
+const isOwnFailure = (
+  error: unknown,
+  {start, end}: ClipRecording,
+  {item}: SaveJob,
+): boolean =>
   isProblem(error, 'notFound') ||
   (isProblem(error, 'brokenFile', 'serverError') &&
-    recording.end - recording.start <= TOLERANCE_MS);
+    (item.status === 'done' || end - start <= TOLERANCE_MS));
 
 async function saveParts(
   deps: ClipDependencies,
@@ -94,8 +101,8 @@ async function saveParts(
       } catch (error) {
         failures.push(error);
         if (
-          !isAbsent(recording, error) ||
-          failures.length === MOST_ABSENT_IN_A_ROW
+          !isOwnFailure(error, recording, job) ||
+          failures.length === MOST_FAILURES_IN_A_ROW
         ) {
           throw error;
         }

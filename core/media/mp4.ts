@@ -6,7 +6,7 @@ import {
   readFragment,
   SEARCH_STEP_BYTES,
 } from './mp4Fragments';
-import {listedBytes, readVideoTrack, type VideoTrack} from './mp4Track';
+import {listedBytes, readTracks, type Track} from './mp4Track';
 
 /** So many fragments tell how large the rest are likely to be. */
 const SAMPLED_FRAGMENTS = 8;
@@ -32,59 +32,84 @@ async function leadingBoxes(file: BoxReader): Promise<Box[]> {
   return boxes;
 }
 
-/** The video's length in ticks, with that of the fragments from `first` on. */
-async function ticksWithFragments(
+/** A track's first and last ticks. One with no samples has no start. */
+interface Extent {
+  track: Track;
+  start?: number;
+  end: number;
+}
+
+/** Where each track begins and ends, with the fragments from `first` on. */
+async function extentsOf(
   file: BoxReader,
-  track: VideoTrack,
+  tracks: Track[],
   first: number,
-): Promise<number> {
-  let start = track.ticks ? 0 : undefined;
-  let end = track.ticks;
-  let fragments = 0;
+): Promise<Extent[]> {
+  const extents: Extent[] = tracks.map(track => ({
+    track,
+    start: track.ticks ? 0 : undefined,
+    end: track.ticks,
+  }));
+  let datedFragments = 0;
   let awaitsMedia = false;
   for (let offset = first; offset < file.size;) {
     const box = await file.boxAt(offset);
     offset = box.end;
     awaitsMedia = box.type === 'moof' || (awaitsMedia && box.type !== 'mdat');
-    const video = box.type === 'moof' && (await readFragment(file, box, track));
-    if (!video) {
-      continue;
-    }
-    start ??= video.start ?? 0;
-    end = (video.start ?? end) + video.ticks;
-    // The last fragment dates the end, so those between are skipped if that takes fewer reads.
-    if (++fragments === SAMPLED_FRAGMENTS && video.start !== undefined) {
-      const bytesEach = (offset - first) / fragments;
-      if ((file.size - offset) / bytesEach > bytesEach / SEARCH_STEP_BYTES) {
-        offset = await lastFragmentOffset(file, track, offset);
+    for (const extent of box.type === 'moof' ? extents : []) {
+      const {track} = extent;
+      const fragment = await readFragment(file, box, track);
+      if (fragment) {
+        extent.start ??= fragment.start ?? 0;
+        extent.end = (fragment.start ?? extent.end) + fragment.ticks;
+      }
+      // The last fragment dates the end, so those between are skipped if that takes fewer reads.
+      if (
+        track.isVideo &&
+        fragment?.start !== undefined &&
+        ++datedFragments === SAMPLED_FRAGMENTS
+      ) {
+        const bytesEach = (offset - first) / SAMPLED_FRAGMENTS;
+        if ((file.size - offset) / bytesEach > bytesEach / SEARCH_STEP_BYTES) {
+          offset = await lastFragmentOffset(file, track, offset);
+        }
       }
     }
   }
   expectWhole(!awaitsMedia);
-  return end - (start ?? 0);
+  return extents.filter(({start}) => start !== undefined);
 }
+
+const secondsAt = (ticks: number, track: Track): number =>
+  track.delaySeconds + ticks / track.ticksPerSecond;
 
 async function lengthOf(file: BoxReader): Promise<number> {
   const boxes = await leadingBoxes(file);
   const moov = boxes.find(({type}) => type === 'moov');
   const last = boxes[boxes.length - 1];
   expectWhole(moov && last);
-  const track = await readVideoTrack(file, moov);
+  const tracks = await readTracks(file, moov);
   const mediaBytes = boxes
     .filter(({type}) => type === 'mdat')
     .reduce((sum, {start, end}) => sum + end - start, 0);
-  expectWhole(mediaBytes || !track.ticks);
+  expectWhole(mediaBytes || tracks.every(({ticks}) => !ticks));
   // A box that states no size fits wherever the file was cut.
   expectWhole(!last.unsized || mediaBytes >= (await listedBytes(file, moov)));
-  const ticks =
-    (await ticksWithFragments(file, track, last.end)) - track.hiddenTicks;
-  expectWhole(ticks > 0 && track.ticksPerSecond);
-  return Math.round((ticks / track.ticksPerSecond) * SECOND);
+  const extents = await extentsOf(file, tracks, last.end);
+  const starts = extents.map(({start = 0, track}) => secondsAt(start, track));
+  const ends = extents.map(({end, track}) =>
+    secondsAt(end - track.hiddenTicks, track),
+  );
+  const seconds = Math.max(...ends) - Math.min(...starts);
+  expectWhole(extents.some(({track}) => track.isVideo));
+  expectWhole(seconds > 0 && seconds < Infinity);
+  return Math.round(seconds * SECOND);
 }
 
 /**
- * How long an MP4's video plays, in ms. Throws `brokenFile` for one that is
- * cut off or has no video, and for what is no MP4.
+ * How long an MP4 plays, in ms. Its sound counts too, because a recording can
+ * begin with sound, seconds before its first keyframe. Throws `brokenFile` for
+ * one that is cut off or has no video, and for what is no MP4.
  */
 export const readMp4Length = (size: number, read: ReadBytes): Promise<number> =>
   lengthOf(new BoxReader(size, read)).catch(error => {

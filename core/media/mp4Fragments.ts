@@ -1,5 +1,5 @@
-import {type Box, type BoxReader, uint64} from './boxReader';
-import {hasLongTimes, sumOf, type VideoTrack} from './mp4Track';
+import type {Box, BoxReader} from './boxReader';
+import {sumOf, timeAt, type Track} from './mp4Track';
 
 /** Decoding one read of this size holds up a phone for about 20 ms. */
 export const SEARCH_STEP_BYTES = 262_144;
@@ -28,11 +28,11 @@ function ticksOfRun(run: DataView, sampleTicks: number): number {
     : samples * sampleTicks;
 }
 
-/** How long a fragment's video lasts, if it has any, and when it starts, if it says. */
+/** How long a track lasts in a fragment, if it is there, and when it starts, if it says. */
 export async function readFragment(
   file: BoxReader,
   moof: Box,
-  track: VideoTrack,
+  track: Track,
 ): Promise<{start?: number; ticks: number} | undefined> {
   for (const traf of await file.children(moof, 'traf')) {
     const header = await file.get(traf, 'tfhd');
@@ -49,18 +49,16 @@ export async function readFragment(
         ticks += ticksOfRun(await file.content(trun), sampleTicks);
       }
       const time = await file.find(traf, 'tfdt');
-      const start =
-        time && (hasLongTimes(time) ? uint64(time, 4) : time.getUint32(4));
-      return {start, ticks};
+      return {start: time && timeAt(time, 4), ticks};
     }
   }
   return undefined;
 }
 
-/** Searches back from the file's end for the last fragment with video, as far as `limit`. */
+/** Searches back from the file's end for the last fragment of a track, as far as `limit`. */
 export async function lastFragmentOffset(
   file: BoxReader,
-  track: VideoTrack,
+  track: Track,
   limit: number,
 ): Promise<number> {
   for (let end = file.size; end > limit; end -= SEARCH_STEP_BYTES) {

@@ -1,24 +1,32 @@
-import {ProblemError} from '../problem';
-import type {Box, BoxReader} from './boxReader';
+import {type Box, type BoxReader, uint64} from './boxReader';
 
-/** What `moov` says of the video. Its times are in ticks. */
-export interface VideoTrack {
+/** What `moov` says of the video or the sound. Its times are in ticks. */
+export interface Track {
   id: number;
+  isVideo: boolean;
   ticksPerSecond: number;
   /** The length of the samples that `moov` itself lists. Fragments add to it. */
   ticks: number;
   /** The lead-in from a keyframe that players decode, but do not show. */
   hiddenTicks: number;
+  /** How long after the file's start it begins. */
+  delaySeconds: number;
   /** The length of a sample whose fragment states none. */
   defaultSampleTicks: number;
 }
 
+/** These are the handler types `vide` and `soun`. */
+const VIDEO = 0x76696465;
+const SOUND = 0x736f756e;
 const TABLES = 'mdia/minf/stbl';
 
 /** Version 1 of a box has times of 64 bits. */
-export const hasLongTimes = (box: DataView): boolean => box.getUint8(0) === 1;
+const hasLongTimes = (box: DataView): boolean => box.getUint8(0) === 1;
 
-/** The field of `tkhd` or `mdhd` that follows its two dates. */
+export const timeAt = (box: DataView, at: number): number =>
+  hasLongTimes(box) ? uint64(box, at) : box.getUint32(at);
+
+/** The field of a header that follows its two dates. */
 const afterDates = (box: DataView): number =>
   box.getUint32(hasLongTimes(box) ? 20 : 12);
 
@@ -30,19 +38,29 @@ export function sumOf(count: number, term: (index: number) => number): number {
   return sum;
 }
 
-/** Only where an edit begins is read, because MediaMTX overstates its length. */
-async function hiddenTicksOf(file: BoxReader, trak: Box): Promise<number> {
+/** Only where the shown part begins is read, because MediaMTX overstates its length. */
+async function readEdits(
+  file: BoxReader,
+  moov: Box,
+  trak: Box,
+): Promise<Pick<Track, 'hiddenTicks' | 'delaySeconds'>> {
   const edits = await file.find(trak, 'edts/elst');
   if (!edits?.getUint32(4)) {
-    return 0;
+    return {hiddenTicks: 0, delaySeconds: 0};
   }
   const startOf = (index: number): number =>
     edits.getInt32((hasLongTimes(edits) ? 20 : 12) * (index + 1));
-  // A first edit that starts at -1 only delays the track.
-  const start = startOf(startOf(0) < 0 && edits.getUint32(4) > 1 ? 1 : 0);
+  // A first edit that starts at -1 delays the track by its length.
+  const delayed = startOf(0) < 0 && edits.getUint32(4) > 1;
   // Reordered frames are all shown late, and an edit that undoes this hides none.
-  const delays = await file.find(trak, `${TABLES}/ctts`);
-  return Math.max(start - (delays?.getUint32(4) ? delays.getInt32(12) : 0), 0);
+  const offsets = await file.find(trak, `${TABLES}/ctts`);
+  const reordering = offsets?.getUint32(4) ? offsets.getInt32(12) : 0;
+  return {
+    hiddenTicks: Math.max(startOf(delayed ? 1 : 0) - reordering, 0),
+    delaySeconds: delayed
+      ? timeAt(edits, 8) / afterDates(await file.get(moov, 'mvhd'))
+      : 0,
+  };
 }
 
 async function defaultSampleTicksOf(
@@ -60,29 +78,27 @@ async function defaultSampleTicksOf(
   return 0;
 }
 
-export async function readVideoTrack(
-  file: BoxReader,
-  moov: Box,
-): Promise<VideoTrack> {
-  const vide = 0x76696465;
+export async function readTracks(file: BoxReader, moov: Box): Promise<Track[]> {
+  const tracks: Track[] = [];
   for (const trak of await file.children(moov, 'trak')) {
-    if ((await file.get(trak, 'mdia/hdlr')).getUint32(8) === vide) {
+    const handler = (await file.get(trak, 'mdia/hdlr')).getUint32(8);
+    if (handler === VIDEO || handler === SOUND) {
       const id = afterDates(await file.get(trak, 'tkhd'));
-      const ticksPerSecond = afterDates(await file.get(trak, 'mdia/mdhd'));
       const runs = await file.get(trak, `${TABLES}/stts`);
-      return {
+      tracks.push({
         id,
-        ticksPerSecond,
+        isVideo: handler === VIDEO,
+        ticksPerSecond: afterDates(await file.get(trak, 'mdia/mdhd')),
         ticks: sumOf(
           runs.getUint32(4),
           run => runs.getUint32(8 + 8 * run) * runs.getUint32(12 + 8 * run),
         ),
-        hiddenTicks: await hiddenTicksOf(file, trak),
+        ...(await readEdits(file, moov, trak)),
         defaultSampleTicks: await defaultSampleTicksOf(file, moov, id),
-      };
+      });
     }
   }
-  throw new ProblemError('brokenFile');
+  return tracks;
 }
 
 /** The size of all the samples that `moov` lists. */
