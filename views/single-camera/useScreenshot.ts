@@ -1,6 +1,7 @@
 import {useSave} from '../../components/useSave';
 import type {LiveFeed} from '../../components/video/useLiveFeed';
 import type {Camera} from '../../core/model';
+import {useServices} from '../../helpers/services';
 
 const NOT_LIVE = ['frozen', 'delayed', 'offline'];
 
@@ -10,13 +11,19 @@ export function useScreenshot(
   {showsVideo, stream, still, status}: LiveFeed,
 ): {disabled: boolean; onPress(): void} {
   const save = useSave();
+  const {steeringSnapshot} = useServices();
   const pictureAt = (): number | undefined =>
     showsVideo ? stream.pictureAt : still?.at;
   return {
     disabled: pictureAt() === undefined,
     onPress() {
       const at = pictureAt();
-      if (at !== undefined) {
+      // While the user steers, a newer snapshot lies over the video.
+      const shown = steeringSnapshot.get();
+      if (shown) {
+        const frame = {jpeg: shown.jpeg, at: Math.round(shown.latestAt)};
+        save.still(camera, {at: frame.at, capture: async () => frame});
+      } else if (at !== undefined) {
         save.still(camera, {
           at,
           capture: () => stream.capture(),
