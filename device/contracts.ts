@@ -62,12 +62,6 @@ export interface Haptics {
 /** Props that call `run` when a screen reader or a keyboard activates a view. */
 export type OnActivation = (run: () => void) => ViewProps;
 
-export interface Feel {
-  tick(): void;
-  /** Props that call `run` when a screen reader or a keyboard activates a view. */
-  activation(run: () => void): ViewProps;
-}
-
 export interface MomentPickerProps {
   mode: 'date' | 'time';
   /** `2027-01-06` or `22:00`. */
