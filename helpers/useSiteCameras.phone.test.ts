@@ -32,10 +32,14 @@ test('a poll of an unchanged list is neither parsed nor rendered', async () => {
     // Every screen and tile words something when it renders.
     const worded = jest.spyOn(intl, 'formatMessage');
     const parsed = jest.spyOn(JSON, 'parse');
-    await poll();
-    await poll();
+    // The hidden screens are first drawn a little later, whatever the polls do.
+    await eventually(async () => {
+      worded.mockClear();
+      await poll();
+      await poll();
+      expect(worded).not.toHaveBeenCalled();
+    });
     expect(parsed).not.toHaveBeenCalledWith(list);
-    expect(worded).not.toHaveBeenCalled();
 
     list = list.replace('Gate', 'Yard');
     await poll();

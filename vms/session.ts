@@ -1,5 +1,4 @@
-import {backoffDelay} from '../core/backoff';
-import {type Cancel, type Clock, HOUR} from '../core/clock';
+import type {Cancel, Clock} from '../core/clock';
 import {Log} from '../core/log';
 import {Observable} from '../core/observable';
 import {ProblemError, toProblem} from '../core/problem';
@@ -8,9 +7,9 @@ import type {Call} from './contract';
 import type {Credentials} from './credentials';
 import {Holds} from './holds';
 import {type Paths, pathsOf} from './paths';
-import {Renewal} from './renewal';
 import {expectSuccess} from './replies';
 import {ServerClock} from './serverClock';
+import {TokenKeeper} from './tokenKeeper';
 import type {HttpReply, HttpRequest, Transport} from './transport';
 
 /**
@@ -28,7 +27,7 @@ export interface SessionHooks {
 
 /** The signed-in server, its tokens, and every request that needs them. */
 export class Session {
-  readonly credentials = new Observable<Credentials | null>(null);
+  readonly credentials: Observable<Credentials | null>;
   hooks: SessionHooks = {expired() {}, forbidden() {}};
   /** The last reply to each list call, with what was read from it. */
   readonly lastLists = new Map<
@@ -38,9 +37,7 @@ export class Session {
   /** Changes at each sign-in and sign-out, so that late replies can be dropped. */
   private generation = 0;
   private readonly answers = new Observable(0);
-  private renewal?: Renewal;
-  private renewalFailures = 0;
-  private cancelRenewalTimer?: Cancel;
+  private readonly tokens: TokenKeeper;
   private serverClock: ServerClock;
   private readonly holds = new Holds();
   private knownPaths?: Paths;
@@ -51,11 +48,16 @@ export class Session {
     private readonly log = new Log(clock),
   ) {
     this.serverClock = new ServerClock(clock);
+    this.tokens = new TokenKeeper(transport, clock, log, () => {
+      this.hooks.expired();
+      this.end();
+    });
+    this.credentials = this.tokens.credentials;
   }
 
   begin(credentials: Credentials): void {
     this.reset();
-    this.adopt(credentials);
+    this.tokens.set(credentials);
   }
 
   /** Records whose the tokens are, so that they are never restored for another user. */
@@ -65,11 +67,11 @@ export class Session {
 
   end(): void {
     this.reset();
-    this.credentials.set(null);
+    this.tokens.set(null);
   }
 
   get serverUrl(): string {
-    return this.current.serverUrl;
+    return this.tokens.current.serverUrl;
   }
 
   get paths(): Paths {
@@ -90,7 +92,7 @@ export class Session {
   /** The bearer header, for the server's own origin and for no other. */
   authorize(url: string): Record<string, string> {
     return this.isOwn(url)
-      ? {Authorization: `Bearer ${this.current.accessToken}`}
+      ? {Authorization: `Bearer ${this.tokens.current.accessToken}`}
       : {};
   }
 
@@ -142,16 +144,12 @@ export class Session {
     if (!this.isOwn(url)) {
       return attempt();
     }
-    if (this.clock.now() >= this.current.accessExpiresAt) {
+    if (this.clock.now() >= this.tokens.current.accessExpiresAt) {
       await this.renew();
-    } else if (
-      this.clock.now() >= this.current.renewAt &&
-      !this.renewalFailures
-    ) {
-      // The timer is late: it does not count the time that a phone is asleep.
-      this.renewAfter(0);
+    } else {
+      this.tokens.renewIfDue();
     }
-    const {accessToken} = this.current;
+    const {accessToken} = this.tokens.current;
     let reply = await attempt();
     if (reply.status === 401) {
       this.assertSame(generation);
@@ -171,16 +169,8 @@ export class Session {
    * A caller that cannot sit out a lost request gives `patienceMs`: once the
    * refresh is that old another is sent beside it, and the first token wins.
    */
-  async renew(
-    stale = this.current.accessToken,
-    patienceMs = Infinity,
-  ): Promise<void> {
-    if (stale !== this.current.accessToken) {
-      return;
-    }
-    const renewal = (this.renewal ??= this.newRenewal());
-    renewal.urge(patienceMs);
-    await renewal.done;
+  renew(stale?: string, patienceMs?: number): Promise<void> {
+    return this.tokens.renew(stale, patienceMs);
   }
 
   /** Runs the reading of a reply. A failure is logged, and a late result dropped. */
@@ -198,14 +188,6 @@ export class Session {
   /** Keeps ordinary calls waiting, so that urgent ones find a free connection. */
   holdBack(): Cancel {
     return this.holds.add();
-  }
-
-  private get current(): Credentials {
-    const credentials = this.credentials.get();
-    if (!credentials) {
-      throw new ProblemError('cancelled');
-    }
-    return credentials;
   }
 
   private async send(request: HttpRequest): Promise<HttpReply> {
@@ -226,43 +208,6 @@ export class Session {
     return reply;
   }
 
-  private newRenewal(): Renewal {
-    return new Renewal(this.transport, this.clock, this.current, {
-      renewed: credentials => {
-        this.renewal = undefined;
-        this.log.add('session', 'renewed');
-        this.adopt({...credentials, userId: this.current.userId});
-      },
-      refused: () => {
-        this.log.add('session', 'expired');
-        this.hooks.expired();
-        this.end();
-      },
-      failed: () => {
-        this.renewal = undefined;
-        this.log.add('session', 'could not be renewed');
-        this.renewAfter(backoffDelay(this.renewalFailures++));
-      },
-    });
-  }
-
-  private adopt(credentials: Credentials): void {
-    this.renewalFailures = 0;
-    // Capped, because a timer of more than 24 days fires at once.
-    this.renewAfter(
-      Math.min(credentials.renewAt - this.clock.now(), 24 * HOUR),
-    );
-    this.credentials.set(credentials);
-  }
-
-  private renewAfter(delayMs: number): void {
-    this.cancelRenewalTimer?.();
-    this.cancelRenewalTimer = this.clock.after(Math.max(delayMs, 0), () => {
-      // A failure schedules its own retry, and a refusal calls `expired`.
-      this.renew().catch(() => {});
-    });
-  }
-
   private assertSame(generation: number): void {
     if (generation !== this.generation) {
       throw new ProblemError('cancelled');
@@ -271,11 +216,8 @@ export class Session {
 
   private reset(): void {
     this.generation++;
-    this.renewal?.cancel();
-    this.renewal = undefined;
     this.knownPaths = undefined;
     this.lastLists.clear();
     this.serverClock = new ServerClock(this.clock);
-    this.cancelRenewalTimer?.();
   }
 }
