@@ -32,7 +32,7 @@ test('a redirected download keeps the token on the server’s origin, and only t
     () => {},
   );
 
-  const lengthMs = await downloadClip(
+  const {lengthMs} = await downloadClip(
     {...account, tempFiles, countBytes() {}},
     job,
     {start: 0, end: 2000},

@@ -1,6 +1,6 @@
 import type {Clock} from '../core/clock';
 import type {DownloadReply, TempFiles} from '../core/media/files';
-import {readMp4Length} from '../core/media/mp4';
+import {type Mp4, readMp4} from '../core/media/mp4';
 import {watchDownload} from '../core/media/watchDownload';
 import type {Span} from '../core/model';
 import {ProblemError} from '../core/problem';
@@ -51,12 +51,12 @@ async function download(
     : reply;
 }
 
-/** Downloads a range to the job's temporary file, and gives its length. Throws unless it is a whole MP4. */
+/** Downloads a range to the job's temporary file, and throws unless it is a whole MP4. */
 export async function downloadClip(
   deps: DownloadDependencies,
   job: SaveJob,
   range: Span,
-): Promise<number> {
+): Promise<Mp4> {
   const {tempFiles, session} = deps;
   const url = session.paths.clip(job.item.cameraId, range);
   const {status, contentLength} = await session.withToken(url, () =>
@@ -71,7 +71,7 @@ export async function downloadClip(
   if (size !== (contentLength ?? size)) {
     throw new ProblemError('brokenFile');
   }
-  return readMp4Length(size, (offset, length) => {
+  return readMp4(size, (offset, length) => {
     job.throwIfStopped();
     return tempFiles.read(job.tempName, offset, length);
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {settle} from '../testing/fakeClock';
-import {SaveRig} from './saver.test.kit';
+import {clipOf, SaveRig} from './saver.test.kit';
 
 const DONE = {kind: 'done'};
 const incomplete = (saved, total) => ({
@@ -161,6 +161,22 @@ test.each([
   await rig.saveClip(0, 1800);
   expect(rig.asked).toHaveLength(times);
   expect(rig.status).toMatchObject({kind: 'failed', problem: {status}});
+});
+
+test('sound before a first keyframe is not missing footage, and sound alone is no clip', async () => {
+  const sound = seconds => {
+    const body = clipOf(seconds);
+    body.write('soun', body.indexOf('vide', body.indexOf('hdlr')));
+    return {status: 200, body};
+  };
+  const rig = new SaveRig(GAPPED, (start, end) =>
+    start ? sound(end - start) : 19,
+  );
+  await rig.saveClip(0, 28);
+  expect([rig.files, rig.status]).toEqual([['000000 19'], DONE]);
+  for (const end of [28, 70]) {
+    expect((await rig.saveClip(25, end)).problem).toEqual({kind: 'badStream'});
+  }
 });
 
 test('a refusal keeps the server’s reason', async () => {

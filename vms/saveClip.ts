@@ -1,6 +1,7 @@
 import {SECOND} from '../core/clock';
 import {
   type ClipRecording,
+  KEYFRAME_INTERVAL_MS,
   missingMs,
   partFrom,
   TOLERANCE_MS,
@@ -41,32 +42,36 @@ async function listRecordings(
   return items.map(span => ({...span, savedTo: span.start}));
 }
 
-/** Saves one file, unless it holds nothing new, and gives the recordings as they then stand. */
+/** Saves one file, unless it holds no new video, and gives the recordings as they then stand. */
 async function savePart(
   deps: ClipDependencies,
   job: SaveJob,
   before: ClipRecording[],
   part: Span,
 ): Promise<ClipRecording[]> {
-  const footageMs = await downloadClip(deps, job, part);
-  const after = withPartSaved(before, part, footageMs);
-  if (missingMs(after) < missingMs(before)) {
-    const file = {...(await deps.folder.add(job, part.start)), footageMs};
-    const recordings = missingMs(after) > TOLERANCE_MS ? after : undefined;
-    if (job.item.status === 'done') {
-      job.update(
-        {recordings, partialUri: undefined},
-        {
-          ...job.item,
-          ...file,
-          id: deps.newId(),
-          saveId: saveIdOf(job.item),
-          recordings: undefined,
-        },
-      );
-    } else {
-      job.update({...file, recordings});
-    }
+  const {lengthMs, hasVideo} = await downloadClip(deps, job, part);
+  // Sound alone is all that a recording holds until its first keyframe.
+  if (!hasVideo && lengthMs > KEYFRAME_INTERVAL_MS) {
+    throw new ProblemError('badStream');
+  }
+  const after = withPartSaved(before, part, lengthMs);
+  const recordings = missingMs(after) > TOLERANCE_MS ? after : undefined;
+  const file =
+    hasVideo && missingMs(after) < missingMs(before)
+      ? {...(await deps.folder.add(job, part.start)), footageMs: lengthMs}
+      : undefined;
+  const {item} = job;
+  if (item.status === 'done') {
+    const further = file && {
+      ...item,
+      ...file,
+      id: deps.newId(),
+      saveId: saveIdOf(item),
+      recordings: undefined,
+    };
+    job.update({recordings, partialUri: undefined}, further);
+  } else if (file) {
+    job.update({...file, recordings});
   }
   return after;
 }
@@ -81,7 +86,7 @@ const isOwnFailure = (
   {item}: SaveJob,
 ): boolean =>
   isProblem(error, 'notFound') ||
-  (isProblem(error, 'brokenFile', 'serverError') &&
+  (isProblem(error, 'brokenFile', 'badStream', 'serverError') &&
     (item.status === 'done' || end - start <= TOLERANCE_MS));
 
 async function saveParts(
@@ -112,8 +117,8 @@ async function saveParts(
       return;
     }
   }
-  if (failures.length) {
-    throw failures[0];
+  if (failures.length || job.item.status !== 'done') {
+    throw failures[0] ?? new ProblemError('badStream');
   }
 }
 

@@ -30,10 +30,10 @@ export class SaveJob {
     this.tempName = `${item.id}.${EXTENSIONS[item.type]}`;
   }
 
-  /** Stores a change to the item, together with any further parts. */
-  update(fields: Partial<SavedMedia>, ...parts: SavedMedia[]): void {
+  /** Stores a change to the item, together with any further part. */
+  update(fields: Partial<SavedMedia>, further?: SavedMedia): void {
     this.item = {...this.item, ...fields};
-    this.list.put([this.item, ...parts]);
+    this.list.put(further ? [this.item, further] : [this.item]);
   }
 
   reportBytes(bytes: number, total?: number): void {

@@ -14,14 +14,14 @@ export const timeAt = (seconds: number): number =>
 
 const ONE_FRAME = makeMp4(0.1, '-video_track_timescale 1000 -bf 0');
 
-function clipOf(seconds: number): Buffer {
+export function clipOf(seconds: number): Buffer {
   const clip = Buffer.from(ONE_FRAME);
   clip.writeUInt32BE(Math.round(seconds * 1000), clip.indexOf('stts') + 16);
   return clip;
 }
 
-/** The seconds of video that come, or a refusal, or no answer. */
-type Export = number | {status: number; body?: string} | 'hang';
+/** The seconds of video that come, or a reply, or no answer. */
+type Export = number | {status: number; body?: string | Buffer} | 'hang';
 
 /** A saver on a disk in memory, with a server that the test describes. */
 export class SaveRig {

@@ -10,8 +10,8 @@ export interface ClipRecording extends Span {
 export const TOLERANCE_MS = SECOND;
 /** A file within a few frames of what was asked for has no lead-in. */
 const FEW_FRAMES_MS = 300;
-/** An export may begin at a keyframe this long before the time asked for. */
-const LONGEST_LEAD_IN_MS = 10 * SECOND;
+/** Keyframes may be this far apart, and an export may begin at the one before the time asked for. */
+export const KEYFRAME_INTERVAL_MS = 10 * SECOND;
 
 export const missingMs = (recordings: ClipRecording[]): number =>
   recordings.reduce((sum, {savedTo, end}) => sum + end - savedTo, 0);
@@ -33,7 +33,7 @@ export function partFrom(
   }
   // The part before may have had a lead-in, and so have ended before `savedTo`.
   return {
-    start: Math.max(first.start, first.savedTo - LONGEST_LEAD_IN_MS),
+    start: Math.max(first.start, first.savedTo - KEYFRAME_INTERVAL_MS),
     end,
   };
 }
@@ -77,7 +77,7 @@ function reachOf(recordings: Span[], part: Span, lengthMs: number): number {
     ? atLongGaps
     : [...endings.slice(0, 1), ...atLongGaps];
   return (
-    likely.find(fits(TOLERANCE_MS, LONGEST_LEAD_IN_MS))?.at ??
+    likely.find(fits(TOLERANCE_MS, KEYFRAME_INTERVAL_MS))?.at ??
     Math.min(part.start + lengthMs, part.end)
   );
 }

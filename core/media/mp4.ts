@@ -8,6 +8,12 @@ import {
 } from './mp4Fragments';
 import {listedBytes, readTracks, type Track} from './mp4Track';
 
+export interface Mp4 {
+  /** Its sound counts too, because a recording can begin with sound, seconds before its first keyframe. */
+  lengthMs: number;
+  hasVideo: boolean;
+}
+
 /** So many fragments tell how large the rest are likely to be. */
 const SAMPLED_FRAGMENTS = 8;
 
@@ -83,7 +89,7 @@ async function extentsOf(
 const secondsAt = (ticks: number, track: Track): number =>
   track.delaySeconds + ticks / track.ticksPerSecond;
 
-async function lengthOf(file: BoxReader): Promise<number> {
+async function describe(file: BoxReader): Promise<Mp4> {
   const boxes = await leadingBoxes(file);
   const moov = boxes.find(({type}) => type === 'moov');
   const last = boxes[boxes.length - 1];
@@ -101,18 +107,26 @@ async function lengthOf(file: BoxReader): Promise<number> {
     secondsAt(end - track.hiddenTicks, track),
   );
   const seconds = Math.max(...ends) - Math.min(...starts);
-  expectWhole(extents.some(({track}) => track.isVideo));
   expectWhole(seconds > 0 && seconds < Infinity);
-  return Math.round(seconds * SECOND);
+  return {
+    lengthMs: Math.round(seconds * SECOND),
+    hasVideo: extents.some(({track}) => track.isVideo),
+  };
 }
 
-/**
- * How long an MP4 plays, in ms. Its sound counts too, because a recording can
- * begin with sound, seconds before its first keyframe. Throws `brokenFile` for
- * one that is cut off or has no video, and for what is no MP4.
- */
-export const readMp4Length = (size: number, read: ReadBytes): Promise<number> =>
-  lengthOf(new BoxReader(size, read)).catch(error => {
+/** Throws `brokenFile` for an MP4 that is cut off, and for what is no MP4. */
+export const readMp4 = (size: number, read: ReadBytes): Promise<Mp4> =>
+  describe(new BoxReader(size, read)).catch(error => {
     // A box that is shorter than its fields ends in a read out of range.
     throw error instanceof RangeError ? new ProblemError('brokenFile') : error;
   });
+
+/** The length in ms of an MP4 that must have video. */
+export async function readMp4Length(
+  size: number,
+  read: ReadBytes,
+): Promise<number> {
+  const {lengthMs, hasVideo} = await readMp4(size, read);
+  expectWhole(hasVideo);
+  return lengthMs;
+}
