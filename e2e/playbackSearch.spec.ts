@@ -1,3 +1,4 @@
+import {footageOnScreen} from '../testing/browser/footage';
 import {expect, fillPeriod, openPlayback, test} from './fixtures';
 import {
   clock,
@@ -159,4 +160,20 @@ test('without the right, the tab explains and asks nothing', async ({
     phone.text(/^Your account cannot view recordings/),
   ).toBeVisible();
   expect(control.requests({call: 'recordings'})).toEqual([]);
+});
+
+test("an offline camera's last recording opens, from 23 hours ago", async ({
+  phone,
+  control,
+}) => {
+  const end = Date.now() - 23 * 3_600_000;
+  control.setRecordings('c2', [{start: end - 600_000, end}]);
+  control.setOnline('c2', false);
+  await phone.openGrid();
+  await phone.named('Tills').tap();
+  await phone.tap('Play last recording');
+  await expect(clock(phone)).toBeVisible();
+  await untilPlaying(phone);
+  const left = end - (await footageOnScreen(phone, control, 'c2'));
+  expect(Math.abs(left - 20_000)).toBeLessThan(15_000);
 });

@@ -4,7 +4,7 @@ import {Observable} from '../observable';
 import {toProblem} from '../problem';
 import {allUntil} from './range';
 import type {RecordingList} from './recordingList';
-import {holds, indexFrom, mergeSpans, spanFrom} from './spans';
+import {holds, indexFrom, joinFiles, mergeSpans, spanFrom} from './spans';
 
 /** Outside the period, a request reaches this far each way. */
 const AROUND_MS = 2 * HOUR;
@@ -13,11 +13,34 @@ const OVERLAP_MS = 5 * MINUTE;
 const ALL_TIME = allUntil(Infinity);
 
 export interface LoadedList extends RecordingList {
+  /** The files, with those a moment apart joined. */
+  recordings: Span[];
   /** The most entries of one reply that could not be read. */
   skipped: number;
 }
 
-export const NOT_LOADED: LoadedList = {files: [], covered: [], skipped: 0};
+export const NOT_LOADED: LoadedList = {
+  files: [],
+  recordings: [],
+  covered: [],
+  skipped: 0,
+};
+
+function extend(
+  list: LoadedList,
+  range: Span,
+  reply: Listing<Span>,
+): LoadedList {
+  const files = list.files.length
+    ? mergeSpans([...list.files, ...reply.items], ALL_TIME)
+    : reply.items;
+  return {
+    files,
+    recordings: joinFiles(files),
+    covered: mergeSpans([...list.covered, range], ALL_TIME),
+    skipped: Math.max(list.skipped, reply.skipped),
+  };
+}
 
 interface Parts {
   now(): number;
@@ -70,11 +93,7 @@ export class ListLoader {
     this.loading.add(cameraId);
     this.lastAsked.set(cameraId, time);
     const next = await this.parts.fetch(cameraId, range).then(
-      ({items, skipped}): LoadedList => ({
-        files: mergeSpans([...list.files, ...items], ALL_TIME),
-        covered: mergeSpans([...list.covered, range], ALL_TIME),
-        skipped: Math.max(list.skipped, skipped),
-      }),
+      reply => extend(list, range, reply),
       (error): LoadedList => ({...list, problem: toProblem(error)}),
     );
     this.loading.delete(cameraId);

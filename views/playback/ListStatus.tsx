@@ -43,7 +43,7 @@ export const SearchOutcome: FC<Props> = ({lanes, onRetry}) => {
   const problems = lanes.flatMap(({list}) => list.problem ?? []);
   useRetry(problems[0], onRetry);
 
-  if (lanes.some(({list}) => list === NOT_LOADED)) {
+  if (lanes.some(({list}) => list === NOT_LOADED || list.files.length)) {
     return <Pending problem={undefined} onRetry={onRetry} />;
   }
   if (problems.length === lanes.length) {

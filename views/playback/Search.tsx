@@ -1,4 +1,4 @@
-import {type FC, useEffect, useMemo, useState} from 'react';
+import {type FC, useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {Screen} from '../../components/Screen';
 import {SECOND} from '../../core/clock';
 import type {Camera} from '../../core/model';
@@ -55,6 +55,8 @@ export const Search: FC = () => {
   const cameras = useChosenCameras(chosenIds);
   const cameraIds = cameras.map(({id}) => id);
   const lanes = useLanes(cameras, query?.loader);
+  // Reading a long list and mounting the players in one task would freeze the screen.
+  const found = useDeferredValue(query?.loader.hasFootage && query);
 
   const closeDialog = (): void => setDialog(undefined);
 
@@ -83,7 +85,7 @@ export const Search: FC = () => {
 
   return (
     <>
-      {query?.loader.hasFootage ? (
+      {query && found === query ? (
         <Review
           key={query.serial}
           lanes={lanes}

@@ -1,19 +1,17 @@
 import {useEffect, useMemo} from 'react';
-import type {Camera, Span} from '../../core/model';
+import type {Camera} from '../../core/model';
 import {Observable} from '../../core/observable';
 import {
   type ListLoader,
   type LoadedList,
   NOT_LOADED,
 } from '../../core/playback/listLoader';
-import {joinFiles} from '../../core/playback/spans';
 import {useValue} from '../../helpers/services';
 
 /** A camera's row of the timeline. */
 export interface Lane {
   camera: Camera;
   list: LoadedList;
-  recordings: Span[];
 }
 
 const NO_LISTS = new Observable(new Map<string, LoadedList>());
@@ -29,10 +27,10 @@ export function useLanes(cameras: Camera[], loader?: ListLoader): Lane[] {
   }, [cameras, loader, lists]);
   return useMemo(
     () =>
-      cameras.map(camera => {
-        const list = lists.get(camera.id) ?? NOT_LOADED;
-        return {camera, list, recordings: joinFiles(list.files)};
-      }),
+      cameras.map(camera => ({
+        camera,
+        list: lists.get(camera.id) ?? NOT_LOADED,
+      })),
     [cameras, lists],
   );
 }

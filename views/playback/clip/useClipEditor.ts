@@ -77,8 +77,8 @@ export function useClipEditor({
   }
 
   const {range} = marked;
-  const footageOf = ({recordings, list}: Lane): number =>
-    footageIn(range, recordings, list.covered);
+  const footageOf = ({list}: Lane): number =>
+    footageIn(range, list.recordings, list.covered);
   const footageMs = footageOf(selected);
   const hasGap = lengthOf(range) - footageMs >= SECOND;
   const recorded = lanes.filter(lane => footageOf(lane) > 0);

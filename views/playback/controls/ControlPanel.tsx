@@ -1,6 +1,7 @@
 import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {UnknownZoneBanner} from '../../../components/UnknownZoneBanner';
 import {useSideways} from '../../../helpers/useSideways';
 
 /** With large text the panel scrolls, so that the picture keeps some of the screen. */
@@ -39,6 +40,7 @@ export const ControlPanel: FC<PropsWithChildren<Record<Part, ReactNode>>> = ({
   );
   return (
     <>
+      <UnknownZoneBanner />
       {warnings}
       <ScrollView
         alwaysBounceVertical={false}

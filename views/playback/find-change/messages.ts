@@ -2,7 +2,7 @@ export const messages = {
   scope: 'findChange',
   english: {
     title: 'Find a change',
-    subtitle: '{camera}, {from} to {to}',
+    subtitle: '{from} to {to}, {camera}',
     hint: 'Tap the first still that looks different',
     still: 'Still at {time}',
     enlarge: 'Enlarge {time}',

@@ -1,4 +1,4 @@
-import type {FC, ReactNode} from 'react';
+import {type FC, type ReactNode, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Group} from '../../../components/forms/Group';
@@ -35,9 +35,17 @@ export const SearchPage: FC<Props> = ({
 }) => {
   const say = useText(messages);
   const {text} = useTheme();
+  const scroll = useRef<ScrollView>(null);
+
+  const submit = (): void => {
+    form.submit();
+    // The outcome appears above the inputs, which may have been scrolled.
+    scroll.current?.scrollTo({y: 0});
+  };
+
   return (
     <View style={styles.page}>
-      <ScrollView style={styles.inputs}>
+      <ScrollView ref={scroll} style={styles.inputs}>
         <UnknownZoneBanner />
         {outcome && <View style={styles.outcome}>{outcome}</View>}
         <ListRow
@@ -51,7 +59,7 @@ export const SearchPage: FC<Props> = ({
       </ScrollView>
       <PeriodRefusal form={form} />
       <Group>
-        <Button kind="filled" label={say('show')} onPress={form.submit} />
+        <Button kind="filled" label={say('show')} onPress={submit} />
       </Group>
     </View>
   );

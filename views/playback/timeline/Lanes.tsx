@@ -12,7 +12,7 @@ import type {Lane} from '../useLanes';
 import {LANE_GAP, RULER_HEIGHT} from './metrics';
 
 const TICK_WIDTH = 56;
-const ROOM_FOR_GAP_LABEL = {width: 76, height: 12};
+const ROOM_FOR_GAP_LABEL = 76;
 
 const useLook = themed(theme => ({
   lanes: {pointerEvents: 'none', userSelect: 'none', gap: LANE_GAP},
@@ -41,6 +41,11 @@ interface Scale {
   width: number;
 }
 
+interface RowProps extends Scale {
+  height: number;
+  labelGaps: boolean;
+}
+
 const Ruler: FC<Scale> = ({view, width}) => {
   const styles = useLook();
   const zone = useAppSelector(selectZone);
@@ -63,23 +68,20 @@ const Ruler: FC<Scale> = ({view, width}) => {
 };
 
 /** Only what the server has listed can be a gap. A thinner bar is a run of recordings with small gaps. */
-const LaneRow: FC<Scale & {lane: Lane; height: number}> = ({
+const LaneRow: FC<RowProps & {lane: Lane}> = ({
   lane,
   view,
   width,
   height,
+  labelGaps,
 }) => {
   const styles = useLook();
   const say = useText(messages);
-  const bars = barsOf(lane.recordings, view, width);
+  const bars = barsOf(lane.list.recordings, view, width);
   const listed = barsOf(lane.list.covered, view, width);
-  const labelled = listed
+  const labelled = (labelGaps ? listed : [])
     .flatMap(stretch => gapsOf(bars, stretch))
-    .filter(
-      gap =>
-        gap.width >= ROOM_FOR_GAP_LABEL.width &&
-        height >= ROOM_FOR_GAP_LABEL.height,
-    );
+    .filter(gap => gap.width >= ROOM_FOR_GAP_LABEL);
   return (
     <View style={[styles.lane, {height}]}>
       {listed.map((bar, index) => (
@@ -115,13 +117,11 @@ const LaneRow: FC<Scale & {lane: Lane; height: number}> = ({
 };
 
 /** The ruler, and a lane for each camera. */
-export const Lanes = memo(
-  ({lanes, height, ...scale}: Scale & {lanes: Lane[]; height: number}) => (
-    <View style={useLook().lanes}>
-      <Ruler {...scale} />
-      {lanes.map(lane => (
-        <LaneRow key={lane.camera.id} {...scale} lane={lane} height={height} />
-      ))}
-    </View>
-  ),
-);
+export const Lanes = memo(({lanes, ...row}: RowProps & {lanes: Lane[]}) => (
+  <View style={useLook().lanes}>
+    <Ruler view={row.view} width={row.width} />
+    {lanes.map(lane => (
+      <LaneRow key={lane.camera.id} {...row} lane={lane} />
+    ))}
+  </View>
+));

@@ -72,6 +72,7 @@ export const Timeline: FC<Props> = ({loader, selected, ...track}) => {
               view={shown}
               width={size.width}
               height={height}
+              labelGaps={!track.clip && (named || lanes.length === 1)}
             />
           </Track>
         )}

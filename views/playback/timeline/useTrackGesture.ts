@@ -55,7 +55,7 @@ export function useTrackGesture(props: TrackProps): ComposedGesture {
       wholeSecond(timeAt(x, view.get(), latest.current.width));
     const target = (x: number): number => {
       const {lanes, width} = latest.current;
-      const recordings = lanes.map(lane => lane.recordings);
+      const recordings = lanes.map(({list}) => list.recordings);
       return tapTarget(under(x), recordings, view.get(), width);
     };
 
