@@ -44,7 +44,11 @@ function extend(
 
 interface Parts {
   now(): number;
-  fetch(cameraId: string, range: Span): Promise<Listing<Span>>;
+  fetch(
+    cameraId: string,
+    range: Span,
+    signal: AbortSignal,
+  ): Promise<Listing<Span>>;
 }
 
 /**
@@ -53,6 +57,7 @@ interface Parts {
  */
 export class ListLoader {
   readonly lists = new Observable(new Map<string, LoadedList>());
+  private readonly requests = new AbortController();
   private readonly loading = new Set<string>();
   private readonly lastAsked = new Map<string, number>();
 
@@ -92,13 +97,17 @@ export class ListLoader {
     }
     this.loading.add(cameraId);
     this.lastAsked.set(cameraId, time);
-    const next = await this.parts.fetch(cameraId, range).then(
-      reply => extend(list, range, reply),
-      (error): LoadedList => ({...list, problem: toProblem(error)}),
-    );
+    const next = await this.parts
+      .fetch(cameraId, range, this.requests.signal)
+      .then(
+        reply => extend(list, range, reply),
+        (error): LoadedList => ({...list, problem: toProblem(error)}),
+      );
     this.loading.delete(cameraId);
     this.lists.set(new Map(this.lists.get()).set(cameraId, next));
   };
+
+  abort = (): void => this.requests.abort();
 
   private listOf(cameraId: string): LoadedList {
     return this.lists.get().get(cameraId) ?? NOT_LOADED;

@@ -57,13 +57,14 @@ export const Search: FC = () => {
   const lanes = useLanes(cameras, query?.loader);
   // Reading a long list and mounting the players in one task would freeze the screen.
   const found = useDeferredValue(query?.loader.hasFootage && query);
+  useEffect(() => query?.loader.abort, [query]);
 
   const closeDialog = (): void => setDialog(undefined);
 
   const form = usePeriodForm((period, startAt = period.start) => {
     const loader = new ListLoader(period, {
       now: session.serverNow,
-      fetch: (cameraId, range) => fetchRecordings(session, cameraId, range),
+      fetch: (...asked) => fetchRecordings(session, ...asked),
     });
     setChosenIds(ids => ids ?? cameraIds);
     setQuery(last => ({serial: (last?.serial ?? 0) + 1, loader, startAt}));
