@@ -1,32 +1,17 @@
 import {SECOND} from '../clock';
 import type {Span} from '../model';
 import {Observable} from '../observable';
-import {type Mount, shoot, type Shot, type Still} from '../player';
-import type {Problem} from '../problem';
+import {type Mount, shoot, type Shot} from '../player';
 import type {StreamSource} from '../stream/streamSource';
 import type {PlayerServices} from '../stream/streamState';
+import {type CameraStatus, FIRST_VIEW, statusOf} from './cameraView';
 import {type FetchStill, PlaybackStills} from './playbackStills';
 import {RecordingIndex, type RecordingList} from './recordingList';
 import {RecordingPlayer} from './recordingPlayer';
 import {SHORTEST_GAP_MS} from './spans';
 import {WindowPlanner} from './windowPlanner';
 
-interface CameraView {
-  /**
-   * `ended` shows a recording's last picture, `broken` is footage that will not
-   * play, and `waiting` is for a server or link that fails.
-   */
-  status: 'gap' | 'loading' | 'ready' | 'ended' | 'broken' | 'waiting';
-  problem?: Problem;
-  hasPicture: boolean;
-  mount: Mount | null;
-  /** The picture of the moment sought, until the player has it. */
-  still: Still | null;
-  paused: boolean;
-  rate: number;
-}
-
-export interface CameraParts {
+interface Parts {
   services: PlayerServices;
   serverNow(): number;
   loadList(time: number): void;
@@ -35,32 +20,26 @@ export interface CameraParts {
   stillAt: FetchStill;
 }
 
+const BUFFERING_AFTER_MS = 2 * SECOND;
 const LATE_AFTER_MS = 5 * SECOND;
 /** The next window is read this long, in real time, before the player's ends. */
 const PREFETCH_AHEAD_MS = 5 * SECOND;
 
 /** One camera in a playback. It goes where the playback's clock is, one window after another. */
 export class CameraPlayback {
-  readonly view = new Observable<CameraView>({
-    status: 'loading',
-    hasPicture: false,
-    mount: null,
-    still: null,
-    paused: true,
-    rate: 1,
-  });
+  readonly view = new Observable(FIRST_VIEW);
   readonly index: RecordingIndex;
   /** Called when the player has news that the clock may be waiting for. */
   onChange = (): void => {};
   private readonly planner: WindowPlanner;
   private readonly player: RecordingPlayer;
   private readonly stills: PlaybackStills;
-  /** The time of a picture that stays up during a small step, in place of "Loading". */
-  private heldPictureAt?: number;
+  /** The picture that stays up during a step or a change of window, in place of "Loading". */
+  private held?: {at: number; mount: Mount};
 
   constructor(
     readonly id: string,
-    private readonly parts: CameraParts,
+    private readonly parts: Parts,
   ) {
     const {services, serverNow, loadList, stillAt, source} = parts;
     this.index = new RecordingIndex({now: serverNow}, loadList);
@@ -83,24 +62,8 @@ export class CameraPlayback {
     });
   }
 
-  get status(): CameraView['status'] {
-    const {phase} = this.player;
-    const {index, time} = this;
-    switch (phase.name) {
-      case 'seeking':
-        return phase.problem ? 'waiting' : 'loading';
-      case 'showing':
-        return 'ready';
-      case 'ended':
-        return index.isRecorded(time) ? 'ready' : 'ended';
-    }
-    if (index.isRecorded(time)) {
-      return this.planner.pastBroken(time) > time ? 'broken' : 'loading';
-    }
-    if (index.isListed(time)) {
-      return 'gap';
-    }
-    return index.list.problem ? 'waiting' : 'loading';
+  get status(): CameraStatus['status'] {
+    return statusOf(this.player, this.index, this.planner).status;
   }
 
   /** The time on the picture, or the time that it is being taken to. */
@@ -118,21 +81,19 @@ export class CameraPlayback {
 
   /** It has no list yet, or has been loading for so long that the others should not wait. */
   get isLate(): boolean {
-    const {phase} = this.player;
-    const now = this.parts.services.clock.now();
-    return phase.name === 'seeking'
-      ? now - phase.since > LATE_AFTER_MS
-      : phase.name === 'stopped';
+    const {phase, waitedMs} = this.player;
+    return phase.name === 'stopped' || waitedMs > LATE_AFTER_MS;
   }
 
   /** The time of what is on screen, which during a step is still the last picture. */
   get pictureAt(): number {
-    return this.stills.shown?.at ?? this.heldPictureAt ?? this.player.pictureAt;
+    return this.stills.shown?.at ?? this.held?.at ?? this.player.pictureAt;
   }
 
   async capture(): Promise<Shot | null> {
-    const isOnPlayer = this.player.phase.name !== 'seeking';
-    return isOnPlayer ? shoot(this.view.get().mount, this.pictureAt) : null;
+    return this.player.hasPicture
+      ? shoot(this.view.get().mount, this.pictureAt)
+      : null;
   }
 
   /** The first moment from `time` on that this camera may be able to show. */
@@ -153,15 +114,20 @@ export class CameraPlayback {
   follow(clockTime: number): void {
     const {player, planner, index} = this;
     const time = index.onFile(clockTime);
+    const {paused, rate} = player.motion;
     const ahead = time - player.time;
-    if (player.holds(time)) {
+    if (player.window.holds(time)) {
       if (ahead > SECOND) {
         // The clock has gone on without this camera.
         this.stills.hide();
         player.retarget(time);
-      } else if (player.isEndingWithin(PREFETCH_AHEAD_MS)) {
-        const next = index.onFile(this.nextPossible(player.end));
-        this.prefetch(planner.from(next), next);
+      } else if (
+        !paused &&
+        player.hasPicture &&
+        player.window.end - time < PREFETCH_AHEAD_MS * rate
+      ) {
+        const next = index.onFile(this.nextPossible(player.window.end));
+        this.prefetch(planner.from(next));
       }
     } else if (
       player.phase.name !== 'ended' ||
@@ -169,31 +135,30 @@ export class CameraPlayback {
     ) {
       this.jump(time);
     } else if (index.isRecorded(time)) {
-      this.heldPictureAt = this.pictureAt;
+      this.holdPicture();
       this.open(planner.from(time), time);
     }
   }
 
   /** Goes to `time` behind a still, which comes sooner than video. */
   jump(time: number): void {
-    this.heldPictureAt = undefined;
+    this.held = undefined;
     this.goTo(time);
   }
 
   /** Goes a short way, and leaves the last picture up meanwhile. */
   step(time: number): void {
-    this.heldPictureAt = this.view.get().hasPicture
-      ? this.pictureAt
-      : undefined;
+    this.holdPicture();
     this.goTo(time);
   }
 
   prepare(clockTime: number): void {
     const time = this.index.onFile(clockTime);
-    if (this.player.holds(time)) {
+    if (this.index.isRecorded(time)) {
       this.stills.prefetch(time);
-    } else {
-      this.prefetch(this.planner.around(time), time);
+    }
+    if (!this.player.window.holds(time)) {
+      this.prefetch(this.planner.around(time));
     }
   }
 
@@ -231,19 +196,17 @@ export class CameraPlayback {
 
   private goTo(clockTime: number): void {
     const time = this.index.onFile(clockTime);
-    if (!this.player.holds(time)) {
+    if (!this.player.window.holds(time)) {
       return this.open(this.planner.around(time), time);
     }
-    if (this.heldPictureAt === undefined) {
-      this.stills.show(time);
-    }
+    this.showStill(time);
     this.player.seek(time);
     this.publish();
   }
 
   private open(window: Span | undefined, time: number): void {
     if (window) {
-      this.stills.show(time);
+      this.showStill(time);
       this.player.open(window, time);
     } else {
       this.stills.hide();
@@ -252,9 +215,22 @@ export class CameraPlayback {
     this.publish();
   }
 
-  private prefetch(window: Span | undefined, time: number): void {
+  private holdPicture(): void {
+    const {hasPicture, pictureAt, streamState} = this.player;
+    if (hasPicture && streamState.mount) {
+      this.held = {at: pictureAt, mount: streamState.mount};
+    }
+  }
+
+  /** Covers the wait for video with a still, unless the last picture does that. */
+  private showStill(time: number): void {
+    if (!this.held) {
+      this.stills.show(time);
+    }
+  }
+
+  private prefetch(window?: Span): void {
     if (window) {
-      this.stills.prefetch(time);
       this.parts.prefetch(window, this.player.minWidth);
     }
   }
@@ -270,21 +246,22 @@ export class CameraPlayback {
   }
 
   private publish(): void {
-    const {status, stills} = this;
-    const {phase, motion, streamState} = this.player;
-    if (phase.name !== 'seeking' || phase.problem || this.isLate) {
-      this.heldPictureAt = undefined;
+    const {player, index, planner} = this;
+    const {hasPicture, motion, streamState, waitedMs} = player;
+    const status = statusOf(player, index, planner);
+    const still = this.stills.shown;
+    if (status.status !== 'loading' || this.isLate) {
+      this.held = undefined;
     }
-    const onPlayer = status === 'ready' || status === 'ended';
-    const problem =
-      phase.name === 'seeking' ? phase.problem : this.index.list.problem;
+    const heldMount = this.held?.mount ?? null;
     this.view.update({
-      status,
-      problem: status === 'waiting' ? problem : undefined,
-      hasPicture:
-        onPlayer || stills.shown !== null || this.heldPictureAt !== undefined,
+      problem: undefined,
+      ...status,
+      hasPicture: hasPicture || still !== null || this.held !== undefined,
+      buffering: waitedMs > BUFFERING_AFTER_MS,
       mount: streamState.mount,
-      still: stills.shown,
+      lastMount: heldMount === streamState.mount ? null : heldMount,
+      still,
       paused: motion.paused || !streamState.player,
       rate: motion.rate,
     });

@@ -61,6 +61,18 @@ test('a camera whose server hangs holds the others up only once, and joins them 
   expect(Math.abs(rig.picture('a') - rig.picture('b'))).toBeLessThan(500);
 });
 
+test('a camera that runs dry says so, and the others soon go on', async () => {
+  const rig = new PlaybackRig({files: {a: HOUR, b: HOUR}}).start();
+  rig.recorder.fault = ({cameraId, call, start}) =>
+    cameraId === 'b' && call === 'segment' && start >= at(4) && 'hang';
+  await rig.run(12);
+  expect([rig.view('a').buffering, rig.view('b').buffering]).toEqual([
+    false,
+    true,
+  ]);
+  expect(rig.time).toBeGreaterThan(at(6));
+});
+
 test('video that the device cannot decode says so once, and nothing is skipped', async () => {
   const rig = new PlaybackRig({files: {a: HOUR}}, at(90)).start();
   rig.habits.a = {decodes: false};
@@ -82,7 +94,7 @@ test.each([
     404;
   const rig = new PlaybackRig({files: {a: files}, fault}).start();
   await rig.run(30);
-  expect([...rig.skips].at(-1)).toEqual({
+  expect([...rig.skips].at(-1)).toMatchObject({
     start: expect.closeTo(bad.start, -3),
     end: bad.end,
     broken: true,

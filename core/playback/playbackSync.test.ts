@@ -68,7 +68,9 @@ test('play goes on into the next window and the next list, with a picture throug
   const rig = new PlaybackRig({files: {a: [span(0, 9000)]}}).start();
   rig.playback.setSpeed(8);
   await rig.run(1);
-  await rig.run(480, () => expect(rig.view().hasPicture).toBe(true));
+  await rig.run(480, () =>
+    expect(rig.view().hasPicture && rig.isDrawn()).toBe(true),
+  );
   expect(rig.time).toBeGreaterThan(at(3810));
   expect(Math.abs(rig.time - rig.picture())).toBeLessThan(1000);
   expect(rig.counts).toMatchObject({mounts: 8, lists: 2});
@@ -85,7 +87,7 @@ test("play waits at a growing recording's end, and goes on by itself", async () 
   await rig.run(1);
   await rig.run(59, () => {
     ends.add(rig.playback.state.get().atEnd);
-    expect(rig.view().hasPicture).toBe(true);
+    expect(rig.view().hasPicture && rig.isDrawn()).toBe(true);
     expect(rig.time).toBeLessThanOrEqual(rig.clock.now());
   });
   expect(rig.time).toBeGreaterThan(at(NOON + 55));
@@ -294,7 +296,7 @@ test('scrubbing shows stills, and loads no video until the finger lifts', async 
   expect(rig.counts.stills).toBeLessThan(4 * 25);
 
   rig.playback.seek(at(finger));
-  expect(rig.view().hasPicture).toBe(true);
+  expect(rig.view().hasPicture && rig.isDrawn()).toBe(true);
   await rig.run(2);
   expect(rig.picture()).toBeGreaterThan(at(finger + 1));
 });

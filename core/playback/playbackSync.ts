@@ -1,18 +1,18 @@
 import {type Cancel, type Clock, every, SECOND} from '../clock';
-import type {Span} from '../model';
 import {Observable} from '../observable';
 import type {CameraPlayback} from './cameraPlayback';
 import {footageStep} from './footageStep';
-import {LONGEST_GAP_MS, nextFootage} from './gaps';
-import {keepInStep, pacesetters} from './pacing';
+import {
+  isTooSoon,
+  nextFootage,
+  noticeOf,
+  requestLists,
+  type Skip,
+} from './gaps';
+import {catchUp, keepInStep, needsSeeks, nextSeek, timeReached} from './pacing';
 import type {RecordingList} from './recordingList';
-import {clamp, SHORTEST_GAP_MS} from './spans';
-import {type Speed, SUREST_RATE} from './speeds';
-
-interface Skip extends Span {
-  /** It was footage that would not play, rather than a gap. */
-  broken: boolean;
-}
+import {clamp} from './spans';
+import type {Speed} from './speeds';
 
 interface PlayState {
   playing: boolean;
@@ -41,11 +41,6 @@ const TICK_MS = 50;
 const SKIP_NOTICE_MS = 8 * SECOND;
 /** Lists are loaded this far ahead of play, in real time. */
 const LIST_AHEAD_MS = 10 * SECOND;
-/** Bad footage is passed no faster than this, since each skip costs requests. */
-const BROKEN_PACE_MS = SECOND / 2;
-const STEP_MS = SECOND / 2;
-/** A step that took longer than this does not make the next one larger still. */
-const LONGEST_STEP_MS = 3 * SECOND;
 
 /**
  * One clock for up to four cameras. The clock is the slowest picture's own
@@ -64,7 +59,6 @@ export class PlaybackSync {
   /** Where the cameras are sent. While stepping, `time` follows once they arrive. */
   private target: number;
   private steppedAt = 0;
-  private skippedAt = 0;
   /** A step that waits for the lists to reach the time `to`. */
   private pendingStep?: {from: number; ms: number; to: number};
   private stopTicking?: Cancel;
@@ -207,18 +201,24 @@ export class PlaybackSync {
     const cameras = this.attached;
     const {playing, speed, scrubbing} = this.state.get();
     if (scrubbing) {
-      this.requestLists(this.target);
+      requestLists(cameras, {start: this.target, end: this.target});
       cameras.forEach(camera => camera.scrub(this.target));
     } else if (cameras.length) {
       this.finishStep();
-      this.readClock();
-      this.crossGap();
+      catchUp(cameras, this.target);
+      const reached = timeReached(cameras, this.target);
+      if (reached !== undefined) {
+        this.time.set((this.target = reached));
+      }
+      this.crossGap(cameras);
       cameras.forEach(camera => camera.follow(this.target));
-      const bySeeks =
-        speed > SUREST_RATE &&
-        pacesetters(cameras).some(camera => !camera.canPlayFast);
-      if (playing && bySeeks) {
-        this.advanceBySeek(speed);
+      const bySeeks = playing && needsSeeks(cameras, speed);
+      const now = this.parts.clock.now();
+      const next =
+        bySeeks && nextSeek(cameras, this.target, now - this.steppedAt, speed);
+      if (next) {
+        [this.target, this.steppedAt] = [next, now];
+        cameras.forEach(camera => camera.step(next));
       }
       keepInStep(cameras, playing && !bySeeks, speed);
     }
@@ -244,74 +244,27 @@ export class PlaybackSync {
     }
   }
 
-  private readClock(): void {
-    // A late camera arrives where the clock was, and must not pull it back.
-    pacesetters(this.attached)
-      .filter(
-        ({status, time}) => status === 'ready' && this.target - time > SECOND,
-      )
-      .forEach(camera => camera.jump(this.target));
-    const active = pacesetters(this.attached);
-    if (active.every(({status}) => status === 'ready')) {
-      const ended = this.attached.filter(({status}) => status === 'ended');
-      const reached = active.length
-        ? Math.min(...active.map(({time}) => time))
-        : Math.max(...ended.map(({time}) => time));
-      this.target = Math.max(this.target, reached);
-      this.time.set(this.target);
-    }
-  }
-
-  /** Asks for whatever the lists lack between the clock and `until`. */
-  private requestLists(until: number): void {
-    for (const {index} of this.attached) {
-      const edge = index.listedUntil(this.target);
-      if (edge <= Math.min(until, this.target + LONGEST_GAP_MS)) {
-        index.request(edge);
-      }
-    }
-  }
-
   /** Skips what no camera can show. */
-  private crossGap(): void {
+  private crossGap(cameras: CameraPlayback[]): void {
     const {playing, speed, skipped: last} = this.state.get();
-    const [start, now] = [this.target, this.parts.clock.now()];
-    const {kind, at: end} = nextFootage(
-      this.attached,
+    const [start, at] = [this.target, this.parts.clock.now()];
+    const {kind, at: end} = nextFootage(cameras, start, this.parts.serverNow());
+    requestLists(cameras, {
       start,
-      this.parts.serverNow(),
-    );
-    this.requestLists(playing ? end + LIST_AHEAD_MS * speed : start);
-    let skipped = now - this.skippedAt > SKIP_NOTICE_MS ? null : last;
-    const broken = this.attached.some(({status}) => status === 'broken');
-    const tooSoon = broken && now - this.skippedAt < BROKEN_PACE_MS;
-    if (playing && kind === 'recorded' && end > start && !tooSoon) {
-      const goesOn = broken && last?.broken && start - last.end < SECOND;
-      if (end - start >= SHORTEST_GAP_MS || goesOn) {
-        skipped = {start: goesOn ? last.start : start, end, broken};
-        this.skippedAt = now;
-      }
+      end: playing ? end + LIST_AHEAD_MS * speed : start,
+    });
+    const broken = cameras.some(({status}) => status === 'broken');
+    const skip = {start, end, broken, at};
+    let skipped = last && at - last.at < SKIP_NOTICE_MS ? last : null;
+    if (
+      playing &&
+      kind === 'recorded' &&
+      end > start &&
+      !isTooSoon(skip, last)
+    ) {
+      skipped = noticeOf(skip, last);
       this.jump(end);
     }
     this.state.update({atEnd: kind === 'end', skipped});
-  }
-
-  /** Where a player cannot run that fast, time advances by seeks instead. */
-  private advanceBySeek(speed: Speed): void {
-    const elapsed = this.parts.clock.now() - this.steppedAt;
-    const active = pacesetters(this.attached);
-    if (
-      elapsed >= STEP_MS &&
-      active.length &&
-      active.every(({status}) => status === 'ready')
-    ) {
-      this.steppedAt += elapsed;
-      const stride = Math.min(elapsed, LONGEST_STEP_MS) * speed;
-      const end = Math.max(
-        ...active.map(({index, time}) => index.recordedUntil(time)),
-      );
-      this.target = Math.min(this.target + stride, end - 1);
-      this.attached.forEach(camera => camera.step(this.target));
-    }
   }
 }

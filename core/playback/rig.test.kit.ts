@@ -71,6 +71,12 @@ export class PlaybackRig extends StreamRig {
 
   picture = (id = 'a'): number => this.players[id]?.takenAt ?? NaN;
 
+  /** Whether the tile really draws a picture, whatever its view claims. */
+  isDrawn(id = 'a'): boolean {
+    const {lastMount, still} = this.view(id);
+    return Boolean(lastMount || still || this.picture(id));
+  }
+
   start(): this {
     this.show(Object.keys(this.recorder.files));
     this.playback.attach();

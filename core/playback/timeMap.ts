@@ -94,11 +94,6 @@ export class TimeMap {
     );
   }
 
-  /** The time at which the playlist runs out. */
-  get end(): number {
-    return this.timeAt(this.length / SECOND);
-  }
-
   timeAt(seconds: number): number {
     const position = seconds * SECOND;
     const [anchor] = this.around('position', position);

@@ -41,7 +41,7 @@ test.each(['stops', 'refuses'])(
     const seen = new Set();
     await rig.run(0.5);
     await rig.run(60, () => {
-      expect(rig.view().hasPicture).toBe(true);
+      expect(rig.view().hasPicture && rig.isDrawn()).toBe(true);
       seen.add(Math.floor((rig.picture() - at(0)) / 1000));
     });
     expect([...seen]).toEqual(

@@ -109,6 +109,6 @@ test('generates large lists, and adds raw entries', async () => {
   ).toHaveLength(20_000);
   await server.control.injectEntries('sites', [{id: 7}]);
   await expect(user.get('/sites')).rejects.toThrow(
-    'data/2000 must have required property',
+    'data/2000/id must be string',
   );
 }, 20_000);

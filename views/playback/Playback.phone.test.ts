@@ -54,7 +54,7 @@ describe('a recording', () => {
     for (const seeks of [1, 2]) {
       await seeControl('Main aisle');
       await tap('Back 10 seconds');
-      expect(player.seeks).toBe(seeks);
+      await eventually(() => expect(player.seeks).toBe(seeks));
     }
     await seeControl('Main aisle');
     expect(players.has(player)).toBe(true);

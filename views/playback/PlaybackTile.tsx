@@ -1,6 +1,11 @@
 import type {FC} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {NameStrip, StatusOverlay} from '../../components/video/Overlays';
+import {
+  Chip,
+  Chips,
+  NameStrip,
+  StatusOverlay,
+} from '../../components/video/Overlays';
 import {Picture} from '../../components/video/Picture';
 import {PlayerMount} from '../../components/video/PlayerMount';
 import {Zoom} from '../../components/video/Zoom';
@@ -52,13 +57,21 @@ export const PlaybackTile: FC<Props> = ({
 }) => {
   const say = useText(tileMessages);
   const explain = useProblemText();
-  const {status, problem, mount, still, paused, rate, hasPicture} = useValue(
-    camera.view,
-  );
+  const {
+    status,
+    problem,
+    mount,
+    lastMount,
+    still,
+    paused,
+    rate,
+    hasPicture,
+    buffering,
+  } = useValue(camera.view);
 
   let trouble: string | undefined;
-  if (status === 'waiting') {
-    trouble = explain(problem ?? {kind: 'unreachable'});
+  if (problem) {
+    trouble = explain(problem);
   } else if (!hasPicture) {
     // Until the player arrives, its old picture is not of the time on the clock.
     trouble = say(status === 'gap' || status === 'broken' ? status : 'loading');
@@ -77,11 +90,26 @@ export const PlaybackTile: FC<Props> = ({
       onAccessibilityTap={onPress}
       style={[styles.tile, frame]}>
       <Zoom disabled={!zoomable} onTap={onPress}>
-        {mount && <PlayerMount mount={mount} paused={paused} rate={rate} />}
+        {[mount, lastMount].map(
+          one =>
+            one && (
+              <PlayerMount
+                key={one.key}
+                mount={one}
+                paused={paused || one === lastMount}
+                rate={rate}
+              />
+            ),
+        )}
         {still && <Picture uri={still.uri} />}
       </Zoom>
       {trouble !== undefined && (
         <StatusOverlay text={trouble} width={frame.width} />
+      )}
+      {buffering && !trouble && (
+        <Chips>
+          <Chip text={say('loading')} tone="grey" />
+        </Chips>
       )}
       <View style={{top: nameTop}}>
         <NameStrip name={name} width={frame.width} />
