@@ -13,7 +13,6 @@ import type {StillSource} from '../vms/saveStill';
 import {messages} from './saving/messages';
 import {useShare} from './saving/useShare';
 import {useShortfallText} from './saving/useShortfallText';
-import {useToast} from './Toast';
 
 interface PictureOnScreen {
   at: number;
@@ -34,12 +33,11 @@ const NO_PICTURE_HELPS = ['noFolderAccess', 'noSpace', 'unreachable'];
 
 /** Saves evidence, and tells the outcome on whichever screen is then in front. */
 export function useSave(): Save {
-  const {saver} = useServices();
+  const {saver, toast} = useServices();
   const {getState} = useStore<State>();
   const say = useText(messages);
   const shortfallText = useShortfallText();
   const share = useShare();
-  const toast = useToast();
 
   return useMemo(() => {
     /** The items as they now stand. They may have been deleted, or their user have signed out. */
@@ -65,7 +63,8 @@ export function useSave(): Save {
       if (!items[0]) {
         return;
       }
-      toast({text: say('saving')});
+      const saving = {text: say('saving')};
+      toast.set(saving);
       const ended = latest(
         await Promise.all(items.map(item => saver.save(item, source))),
       );
@@ -80,7 +79,7 @@ export function useSave(): Save {
           live && !NO_PICTURE_HELPS.includes(first.problem?.kind ?? '')
             ? again('saveCurrent', lacking, {kind: 'current'})
             : again('retry', lacking, source);
-        toast({
+        toast.set({
           text: say(files.length ? 'partlySaved' : 'notSaved', {
             type: first.type,
             cameras: lacking.map(item => item.cameraName).join(', '),
@@ -90,11 +89,13 @@ export function useSave(): Save {
         });
       } else if (ended.length) {
         const count = files.length;
-        toast({
+        toast.set({
           text: say('saved'),
           detail: count > 1 ? say('files', {count}) : undefined,
           actions: sharing,
         });
+      } else if (toast.get() === saving) {
+        toast.set(null);
       }
     }
 

@@ -32,12 +32,13 @@ const useLook = themed(theme => ({
   },
   pressed: {backgroundColor: theme.pressed},
   thumbnail: {
-    width: 88,
-    height: 50,
+    width: 72,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: chrome.black,
   },
+  badge: {borderRadius: 10, backgroundColor: chrome.strip},
   words: {flex: 1, gap: 2},
   name: {color: theme.text, fontSize: 16},
   detail: {color: theme.quietText, fontSize: 13},
@@ -66,6 +67,7 @@ const Row: FC<Props> = ({item, actions}) => {
   const clipThumbnail = useSavedFile(item.thumbnailUri);
   const thumbnail = type === 'image' ? file : clipThumbnail;
   const hasFile = item.fileUri !== undefined && file !== null;
+  const canRetry = status.kind === 'failed' || status.kind === 'incomplete';
   const lines = useStatusLines(item, status, file === null);
   const moment = momentText(item.capturedAt, item.timeZone);
 
@@ -91,7 +93,7 @@ const Row: FC<Props> = ({item, actions}) => {
           <View style={styles.thumbnail}>
             {thumbnail && <Picture uri={thumbnail} />}
             {(type === 'video' || !thumbnail) && (
-              <View>
+              <View style={styles.badge}>
                 <Icon name={type === 'video' ? 'play-circle' : 'picture'} />
               </View>
             )}
@@ -120,7 +122,7 @@ const Row: FC<Props> = ({item, actions}) => {
             )}
           </View>
         </Pressable>
-        {hasFile && (
+        {hasFile && !canRetry && (
           <IconButton
             icon="share-alt"
             color={text}
@@ -128,7 +130,7 @@ const Row: FC<Props> = ({item, actions}) => {
             onPress={onShare}
           />
         )}
-        {(status.kind === 'failed' || status.kind === 'incomplete') && (
+        {canRetry && (
           <IconButton
             icon="reload"
             color={text}
