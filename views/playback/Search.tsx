@@ -1,18 +1,15 @@
 import {type FC, useDeferredValue, useEffect, useMemo, useState} from 'react';
-import {Screen} from '../../components/Screen';
 import {SECOND} from '../../core/clock';
 import type {Camera} from '../../core/model';
 import {ListLoader} from '../../core/playback/listLoader';
 import {lastHour} from '../../core/playback/range';
 import {useServices} from '../../helpers/services';
-import {useText} from '../../helpers/text';
 import {useLatest} from '../../helpers/useLatest';
 import {useAppSelector} from '../../store/hooks';
 import {selectSiteCameras, selectVisibleCameras} from '../../store/selectors';
 import {selectPlaybackRequest} from '../../store/view';
 import {fetchRecordings} from '../../vms/catalog';
 import {SearchOutcome} from './ListStatus';
-import {messages} from './messages';
 import {Review} from './Review';
 import {CameraChooser} from './search/CameraChooser';
 import {PeriodDialog} from './search/PeriodDialog';
@@ -45,7 +42,6 @@ function useChosenCameras(ids: string[] | undefined): Camera[] {
 
 /** What to play: the form until a search finds footage, and then the footage. */
 export const Search: FC = () => {
-  const say = useText(messages);
   const {session} = useServices();
   const siteCameras = useAppSelector(selectSiteCameras);
   const request = useAppSelector(selectPlaybackRequest);
@@ -97,18 +93,16 @@ export const Search: FC = () => {
           onChooseCameras={() => setDialog('cameras')}
         />
       ) : (
-        <Screen title={say('title')}>
-          <SearchPage
-            form={form}
-            cameraNames={namesOf(lanes)}
-            outcome={
-              query && (
-                <SearchOutcome lanes={lanes} onRetry={query.loader.retry} />
-              )
-            }
-            onChooseCameras={() => setDialog('cameras')}
-          />
-        </Screen>
+        <SearchPage
+          form={form}
+          cameraNames={namesOf(lanes)}
+          outcome={
+            query && (
+              <SearchOutcome lanes={lanes} onRetry={query.loader.retry} />
+            )
+          }
+          onChooseCameras={() => setDialog('cameras')}
+        />
       )}
       {dialog === 'period' && (
         <PeriodDialog form={form} onCancel={closeDialog} />

@@ -4,9 +4,12 @@ import {Button} from '../../../components/Button';
 import {Group} from '../../../components/forms/Group';
 import {Icon} from '../../../components/icons/Icon';
 import {ListRow} from '../../../components/ListRow';
+import {Screen} from '../../../components/Screen';
 import {UnknownZoneBanner} from '../../../components/UnknownZoneBanner';
 import {useText} from '../../../helpers/text';
-import {useTheme} from '../../../helpers/theme';
+import {AlwaysDark, useTheme} from '../../../helpers/theme';
+import {messages as playbackMessages} from '../messages';
+import {useLowScreen} from '../useLowScreen';
 import {messages} from './messages';
 import {PeriodInputs} from './PeriodInputs';
 import {PeriodRefusal} from './PeriodRefusal';
@@ -35,6 +38,8 @@ export const SearchPage: FC<Props> = ({
 }) => {
   const say = useText(messages);
   const {text} = useTheme();
+  const title = useText(playbackMessages)('title');
+  const low = useLowScreen();
   const scroll = useRef<ScrollView>(null);
 
   const submit = (): void => {
@@ -44,23 +49,35 @@ export const SearchPage: FC<Props> = ({
   };
 
   return (
-    <View style={styles.page}>
-      <ScrollView ref={scroll} style={styles.inputs}>
-        <UnknownZoneBanner />
-        {outcome && <View style={styles.outcome}>{outcome}</View>}
-        <ListRow
-          icon="video-camera"
-          title={say('cameras')}
-          detail={cameraNames}
-          onPress={onChooseCameras}>
-          <Icon name="right" size={14} color={text} />
-        </ListRow>
-        <PeriodInputs form={form} />
-      </ScrollView>
-      <PeriodRefusal form={form} />
-      <Group>
-        <Button kind="filled" label={say('show')} onPress={submit} />
-      </Group>
-    </View>
+    <Screen
+      title={title}
+      actions={
+        low && (
+          <AlwaysDark>
+            <Button label={say('show')} onPress={submit} />
+          </AlwaysDark>
+        )
+      }>
+      <View style={styles.page}>
+        <ScrollView ref={scroll} style={styles.inputs}>
+          <UnknownZoneBanner />
+          {outcome && <View style={styles.outcome}>{outcome}</View>}
+          <ListRow
+            icon="video-camera"
+            title={say('cameras')}
+            detail={cameraNames}
+            onPress={onChooseCameras}>
+            <Icon name="right" size={14} color={text} />
+          </ListRow>
+          <PeriodInputs form={form} />
+        </ScrollView>
+        <PeriodRefusal form={form} />
+        {!low && (
+          <Group>
+            <Button kind="filled" label={say('show')} onPress={submit} />
+          </Group>
+        )}
+      </View>
+    </Screen>
   );
 };

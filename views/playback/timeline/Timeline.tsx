@@ -1,20 +1,16 @@
 import {type FC, useEffect, useMemo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {ListLoader} from '../../../core/playback/listLoader';
 import {untilNow} from '../../../core/playback/range';
 import {useServices, useValue} from '../../../helpers/services';
 import {chrome} from '../../../helpers/theme';
-import {useSideways} from '../../../helpers/useSideways';
 import {useSize} from '../../../helpers/useSize';
 import type {Lane} from '../useLanes';
+import {useLowScreen} from '../useLowScreen';
 import {Lanes} from './Lanes';
 import {LANE_GAP, laneHeight, RULER_HEIGHT} from './metrics';
 import {Track} from './Track';
 import type {TrackProps} from './useTrackGesture';
-
-/** On a sideways screen lower than this, the lanes are thin and have no names. */
-const LOW_SCREEN = 500;
 
 const styles = StyleSheet.create({
   timeline: {flexDirection: 'row', marginHorizontal: 16},
@@ -34,8 +30,7 @@ export const Timeline: FC<Props> = ({loader, selected, ...track}) => {
   const {lanes, view} = track;
   const {serverNow} = useServices().session;
   const [size, onLayout] = useSize();
-  const screen = useSafeAreaFrame();
-  const low = useSideways() && screen.height < LOW_SCREEN;
+  const low = useLowScreen();
   const named = lanes.length > 1 && !low;
   const height = laneHeight(lanes.length, named);
   const shown = useValue(view);
