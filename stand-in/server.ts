@@ -107,7 +107,7 @@ export async function startStandIn(
   const cameras = [...state.cameras.values()];
   const recorder = await startRecorder(cameras, ffmpeg, options);
   if (recorder) {
-    recorderRoutes(app, recorder, ffmpeg);
+    recorderRoutes(app, recorder);
   }
 
   async function close(): Promise<void> {

@@ -1,7 +1,8 @@
 import {expect, until} from '../fixtures';
 import {ffprobe, FOOTAGE, recordings, test} from './fixtures';
+import {withSound} from './footage';
 
-const LEAST_SECONDS = 8;
+const LEAST_SECONDS = 12;
 
 const wallClock = time =>
   new Date(time).toLocaleTimeString('en-GB', {timeZone: 'Europe/London'});
@@ -14,6 +15,9 @@ test('a camera that restarts twice is watched, played and saved whole', async ({
 }) => {
   const frames = async () => (await phone.videos())[0]?.frames ?? 0;
   const moves = async () => until(frames).toBeGreaterThan((await frames()) + 5);
+  const footage = process.env.FOOTAGE
+    ? FOOTAGE
+    : await withSound(test.info().outputPath('footage.mp4'));
   const downloads = [];
   page.on('download', file => downloads.push(file));
 
@@ -21,7 +25,7 @@ test('a camera that restarts twice is watched, played and saved whole', async ({
     await phone.openGrid();
     await phone.named('Gate').tap();
     for (const run of [0, 1, 2]) {
-      const publisher = await camera.publish(FOOTAGE);
+      const publisher = await camera.publish(footage);
       await expect(phone.control('Gate, Live')).toBeVisible();
       await moves();
       await expect
@@ -39,7 +43,8 @@ test('a camera that restarts twice is watched, played and saved whole', async ({
     await phone.tab('Playback');
     await phone.tap('Last hour');
     for (const {start} of recorded) {
-      const early = [2, 3, 4].map(second => wallClock(start + second * 1000));
+      // The first seconds may hold sound alone.
+      const early = [6, 7, 8].map(second => wallClock(start + second * 1000));
       await expect(page.getByRole('timer')).toHaveText(
         new RegExp(early.join('|')),
       );
@@ -51,7 +56,7 @@ test('a camera that restarts twice is watched, played and saved whole', async ({
 
   await test.step('a still is saved at full size', async () => {
     await phone.tap('Go to time');
-    await phone.control('Time').fill(wallClock(recorded[1].start + 4000));
+    await phone.control('Time').fill(wallClock(recorded[1].start + 8000));
     await phone.tap('Go');
     await phone.tap('Screenshot');
     await until(() => downloads).toHaveLength(1);

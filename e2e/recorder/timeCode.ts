@@ -1,23 +1,4 @@
-import {ensureProgram} from '../../scripts/programs';
-import {createFfmpeg} from '../../stand-in/ffmpeg';
-import {FOOTAGE} from './fixtures';
-
-const BITS = 10;
-
-/** Encodes footage whose top edge shows its second in binary, so that a test need not trust the app. */
-export async function withTimeCode(file, {keyframeSeconds}) {
-  const strip = `nullsrc=${BITS}x2:r=1,geq=lum='255*mod(floor(T/pow(2,X)),2)':cb=128:cr=128,scale=400:24:flags=neighbor`;
-  await createFfmpeg(ensureProgram('ffmpeg')).run([
-    ...['-i', FOOTAGE, '-filter_complex'],
-    `[0:v]fps=15,scale=400:224,loop=-1:150,setpts=N/15/TB[picture];${strip}[strip];[picture][strip]overlay`,
-    ...`-an -t 300 -preset ultrafast -g ${keyframeSeconds * 15}`.split(' '),
-    ...'-b:v 200k -maxrate 200k -bufsize 200k -x264-params nal-hrd=cbr'.split(
-      ' ',
-    ),
-    file,
-  ]);
-  return file;
-}
+import {BITS} from './footage';
 
 /** Notes five times a second what Gate's label says, and which second its picture shows. */
 export async function watchPicture(page) {

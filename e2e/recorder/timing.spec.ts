@@ -2,7 +2,8 @@ import {startRelay} from '../../bench/rig/relay';
 import {Phone} from '../../testing/browser/phone';
 import {expect} from '../fixtures';
 import {recordings, test as base} from './fixtures';
-import {secondsIn, watchPicture, withTimeCode} from './timeCode';
+import {withTimeCode} from './footage';
+import {secondsIn, watchPicture} from './timeCode';
 
 const THIN_LINK = {bitsPerSecond: 400_000, roundTripMs: 300};
 const STARVED_LINK = {bitsPerSecond: 40_000, roundTripMs: 300};

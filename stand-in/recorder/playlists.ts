@@ -1,6 +1,5 @@
 import {mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import type {Ffmpeg} from '../ffmpeg';
 import {found} from '../refusal';
 import type {TimeRange} from './archive';
 import type {Recorder} from './recorder';
@@ -20,21 +19,17 @@ type ReadFile = (
 ) => Promise<Buffer>;
 
 /** Has ffmpeg cut exports into HLS: `index.m3u8`, `init.mp4` and `index0.m4s` onward. */
-export function createPlaylists(recorder: Recorder, ffmpeg: Ffmpeg): ReadFile {
+export function createPlaylists(recorder: Recorder): ReadFile {
   const kept = new Map<string, Promise<string>>();
   const remove = (folder: string) => rm(folder, {recursive: true, force: true});
 
   async function cut(cameraId: string, range: TimeRange): Promise<string> {
-    const video = await recorder.archive.export(cameraId, range, 'mp4');
     const folder = await mkdtemp(path.join(recorder.folder, 'playback-'));
     const playlist = path.join(folder, 'index.m3u8');
-    const timestamps = await ffmpeg.run(
-      [
-        ...`-copyts -i pipe:0 ${TO_FIRST_TIMESTAMP} ${TO_HLS}`.split(' '),
-        playlist,
-      ],
-      video,
-    );
+    const timestamps = await recorder.archive.convert(cameraId, range, [
+      ...`-copyts ${TO_FIRST_TIMESTAMP} ${TO_HLS}`.split(' '),
+      playlist,
+    ]);
     // The first keyframe is before `start`, or after it where a recording begins with sound alone.
     const [laterMs] = found(
       /^-?\d+/m.exec(String(timestamps)) ?? undefined,

@@ -101,7 +101,7 @@ export async function startRecorder(
   }
   return {
     cameraIds: cameras.map(({id}) => id),
-    archive: archiveAt(server.playbackUrl),
+    archive: archiveAt(server.playbackUrl, ffmpeg),
     folder: server.folder,
     close,
   };

@@ -1,6 +1,5 @@
 import type {FastifyInstance} from 'fastify';
 import {call} from '../calls';
-import type {Ffmpeg} from '../ffmpeg';
 import {TO_JPEG} from '../footage/library';
 import {PLAYLIST_TYPE, sendVideo} from '../hls';
 import {
@@ -23,14 +22,10 @@ const MAX_CLIP_MINUTES = 30;
 const PRESENT_MS = 1500;
 
 /** Translates the contract for recorded cameras. The router tries these before the drawn cameras' routes. */
-export function recorderRoutes(
-  app: FastifyInstance,
-  recorder: Recorder,
-  ffmpeg: Ffmpeg,
-): void {
+export function recorderRoutes(app: FastifyInstance, recorder: Recorder): void {
   const {archive, cameraIds} = recorder;
   const base = `/cameras/:cameraId(${cameraIds.join('|')})`;
-  const playbackFile = createPlaylists(recorder, ffmpeg);
+  const playbackFile = createPlaylists(recorder);
 
   app.get<RangeQuery>(
     `${base}/recordings`,
@@ -86,18 +81,15 @@ export function recorderRoutes(
       const {at = new Date(Date.now() - PRESENT_MS).toISOString(), width} =
         request.query;
       const end = new Date(Date.parse(at) + 1000).toISOString();
-      // Only the plain format marks the frames before `at` as hidden.
-      const video = await archive.export(
-        request.camera.id,
-        {start: at, end},
-        'mp4',
-      );
       const scale = `scale='min(iw,${width ?? 'iw'})':-2`;
-      const jpeg = await ffmpeg
-        .run(['-i', 'pipe:0', '-vf', scale, ...TO_JPEG], video)
-        .catch(() => undefined);
-      // Until its first keyframe a recording holds sound alone, which ffmpeg refuses.
-      if (!jpeg?.length) {
+      const jpeg = await archive.convert(request.camera.id, {start: at, end}, [
+        '-map',
+        '0:v',
+        '-vf',
+        scale,
+        ...TO_JPEG,
+      ]);
+      if (!jpeg.length) {
         throw noRecording();
       }
       return reply.type('image/jpeg').send(jpeg);
