@@ -1,5 +1,6 @@
 import {expect, until} from '../fixtures';
-import {ffprobe, FOOTAGE, recordings, test} from './fixtures';
+import {ffprobe} from '../saving';
+import {FOOTAGE, recordings, test} from './fixtures';
 import {withSound} from './footage';
 
 const LEAST_SECONDS = 12;
@@ -60,9 +61,9 @@ test('a camera that restarts twice is watched, played and saved whole', async ({
     await phone.tap('Go');
     await phone.tap('Screenshot');
     await until(() => downloads).toHaveLength(1);
-    expect(ffprobe(await downloads.pop().path())).toMatchObject({
+    expect(ffprobe(await downloads.pop().path()).streams[0]).toMatchObject({
       codec_name: 'mjpeg',
-      width: ffprobe(FOOTAGE).width,
+      width: ffprobe(footage).streams.find(({width}) => width).width,
     });
   });
 
@@ -74,11 +75,14 @@ test('a camera that restarts twice is watched, played and saved whole', async ({
     await phone.tab('Media');
     await expect(phone.control(/Clip of/)).toHaveCount(3);
     for (const [index, {start, seconds}] of recorded.entries()) {
-      const inFile = Number(ffprobe(await downloads[index].path()).duration);
+      const {streams} = ffprobe(await downloads[index].path());
+      const inFile = Math.max(...streams.map(({duration}) => duration));
+
       const row = phone.control(new RegExp(`${wallClock(start + 1)}.*Clip of`));
       const [, minutes, rest] = /Clip of (\d+):(\d+)/.exec(
         await row.getAttribute('aria-label'),
       );
+      expect(streams.map(stream => stream.codec_name)).toContain('h264');
       expect(inFile).toBeCloseTo(seconds, 0);
       expect(Math.abs(minutes * 60 + Number(rest) - inFile)).toBeLessThan(1);
     }

@@ -6,7 +6,7 @@ import type {Finding} from './report';
 import {runCheck} from './run';
 import {fetchTransport} from './transport';
 
-/** With the time to close, and the program's own start, this stays within a minute. */
+/** Together these stay within a minute. */
 const CHECK_MS = 45 * SECOND;
 const CLOSING_MS = 10 * SECOND;
 const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGQUIT'];
@@ -39,7 +39,9 @@ command(async () => {
   const [ending, ended] = [new AbortController(), new AbortController()];
   ending.signal.onabort = () =>
     setTimeout(() => ended.abort(), CLOSING_MS).unref();
-  setTimeout(() => ending.abort('late'), CHECK_MS).unref();
+  // The program's own start counts, but the wait at a prompt does not.
+  const usedMs = process.env.VMS_PASSWORD ? performance.now() : 0;
+  setTimeout(() => ending.abort('late'), CHECK_MS - usedMs).unref();
   // None of these may end the process before a camera's stop is confirmed.
   SIGNALS.forEach(name => process.on(name, () => ending.abort('interrupted')));
   process.stdout.on('error', () => ending.abort('interrupted'));
@@ -77,4 +79,7 @@ command(async () => {
     throw new Error('\nThe check was interrupted.');
   }
   console.log('\nNothing that was tried would stop the app.');
+  if (ending.signal.aborted) {
+    console.log('The server was too slow for everything to be tried.');
+  }
 });

@@ -66,7 +66,7 @@ async function step(
   });
 
   controller.step('right', MIN_SPEED);
-  while (controller.owesStop.get() && !lastSignal.aborted) {
+  while ((controller.owesStop.get() || !outcomes.move) && !lastSignal.aborted) {
     await wait(clock, LOOK_EVERY_MS);
   }
 
@@ -85,7 +85,11 @@ async function step(
       : 'Sequence numbers are not enforced, so the app sends a few more stops.';
     report.works('ptzStop', `${name}: the stop was confirmed. ${order}`);
   } else {
-    report.failed('ptzStop', errorOf(stop), {name});
+    // A camera that refused the move is not moving.
+    report.failed('ptzStop', errorOf(stop), {
+      name,
+      costsUsers: move?.kind !== 'refused',
+    });
   }
   controller.dispose();
 }

@@ -101,7 +101,7 @@ export class Report {
       if (result.status === 'rejected') {
         this.failed(subject, result.reason, {
           name: items[index]?.name,
-          othersWork: values.length > 0,
+          costsUsers: !values.length && index === items.length - 1,
         });
       }
     });
@@ -111,7 +111,7 @@ export class Report {
   failed(
     subject: Subject,
     error: unknown,
-    {name, othersWork}: {name?: string; othersWork?: boolean} = {},
+    {name, costsUsers = true}: {name?: string; costsUsers?: boolean} = {},
   ): void {
     const problem = problemOf(error);
     const prefix = name ? `${name}: ` : '';
@@ -128,8 +128,7 @@ export class Report {
     const isAbsent =
       problem.kind === 'noSso' || ABSENT_STATUSES.includes(problem.status ?? 0);
     const cause = problemWords({...problem, detail: hideSecrets(detail)});
-    const {loss = '', stopsApp = false} =
-      (!othersWork && LOSSES[subject]) || {};
+    const {loss = '', stopsApp = false} = (costsUsers && LOSSES[subject]) || {};
     this.add({
       subject,
       verdict: isAbsent ? 'absent' : 'wrong',

@@ -1,6 +1,7 @@
 import {setMaxListeners} from 'node:events';
-import {systemClock as clock} from '../../core/clock';
+import {systemClock as clock, wait} from '../../core/clock';
 import type {User} from '../../core/model';
+import {HOLD_BACK_MS} from '../../core/ptz/timing';
 import {Auth} from '../../vms/auth';
 import type {Call} from '../../vms/contract';
 import {callOf} from '../../vms/paths';
@@ -88,9 +89,12 @@ async function checkCameras(
       'No camera is known to be online, so no call on one was tried.',
     );
   }
+  const steering = checkPtz(context, user.canPtz ? cameras : [], ptzCamera);
+  // As in the app, other requests wait so that they do not delay the stop.
+  await Promise.race([steering, wait(clock, HOLD_BACK_MS)]);
   const footage = checkRecordings(context, user, tried);
   await Promise.all([
-    checkPtz(context, user.canPtz ? cameras : [], ptzCamera),
+    steering,
     checkPresets(context, user, cameras),
     checkLive(context, tried),
     checkSnapshots(context, tried, footage),
