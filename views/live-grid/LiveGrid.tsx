@@ -1,5 +1,9 @@
 import {type FC, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/icons/IconButton';
 import {ListProblems, Pending} from '../../components/LoadStatus';
@@ -31,12 +35,17 @@ const styles = StyleSheet.create({
   pager: {minHeight: TOUCH},
 });
 
+/** A top bar this wide has room for the pager beside the site's name. */
+const WIDE_BAR = 640;
+
 export const LiveGrid: FC = () => {
   const say = useText(messages);
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
   const online = useOnline();
-  const sideways = useSideways();
+  const {left, right} = useSafeAreaInsets();
+  const barWidth = useSafeAreaFrame().width - left - right;
+  const pagerOnTop = useSideways() && barWidth >= WIDE_BAR;
   const site = useAppSelector(state => selectSite(state)?.name ?? '');
   const {loaded, skipped, problem, retry} = useSiteCameras();
   const {size, page, pages, cameras} = useAppSelector(selectGrid);
@@ -70,7 +79,7 @@ export const LiveGrid: FC = () => {
   const actions = (
     <>
       <OfflineButton count={offline.count} onPress={offline.showNext} />
-      {sideways && pager}
+      {pagerOnTop && pager}
       <IconButton
         icon="retweet"
         label={say('cycle')}
@@ -116,7 +125,7 @@ export const LiveGrid: FC = () => {
           )
         }
         footer={
-          !sideways &&
+          !pagerOnTop &&
           (pager || !loaded) && <View style={styles.pager}>{pager}</View>
         }>
         <TileArea

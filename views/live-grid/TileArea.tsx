@@ -70,7 +70,10 @@ export const TileArea: FC<PropsWithChildren<Props>> = ({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        style={[styles.area, {marginTop: covered.top}]}
+        style={[
+          styles.area,
+          {marginTop: covered.top, marginBottom: covered.bottom},
+        ]}
         onLayout={onLayout}
         collapsable={false}>
         <Animated.View style={[StyleSheet.absoluteFill, following]}>
