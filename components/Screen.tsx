@@ -71,14 +71,12 @@ export const Screen: FC<PropsWithChildren<Props>> = ({
   );
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
-  const covering = overlay && !hidden;
-  const covered = useMemo(
-    () => (covering ? {top, bottom} : UNCOVERED),
-    [covering, top, bottom],
-  );
+  const [notice, setNotice] = useState(0);
+  const shown = overlay && !hidden ? {top, bottom} : UNCOVERED;
+  const coveredTop = overlay ? shown.top + notice : 0;
   const context = useMemo(
-    () => ({hidden, toggle, covered}),
-    [hidden, toggle, covered],
+    () => ({hidden, toggle, covered: {top: coveredTop, bottom: shown.bottom}}),
+    [hidden, toggle, coveredTop, shown.bottom],
   );
 
   const topBar = <TopBar {...heading}>{actions}</TopBar>;
@@ -110,7 +108,11 @@ export const Screen: FC<PropsWithChildren<Props>> = ({
                 {topBar}
               </Bar>
             )}
-            <View style={overlay && [styles.notice, {top: covered.top}]}>
+            <View
+              style={overlay && [styles.notice, {top: shown.top}]}
+              onLayout={({nativeEvent}) =>
+                setNotice(nativeEvent.layout.height)
+              }>
               {!drawer && <ToastBar />}
             </View>
             <View style={styles.content}>{children}</View>

@@ -9,7 +9,7 @@ interface Bars {
   hidden: boolean;
   /** Shows the bars, or hides them if they lie over the content. */
   toggle(): void;
-  /** How many dp of the screen's content the bars lie over now. */
+  /** How many dp of the screen's content the bars and a notice lie over now. */
   covered: Covered;
 }
 
