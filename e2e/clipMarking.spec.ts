@@ -75,9 +75,9 @@ test("dragging a clip's edge shows the picture at that edge", async ({
   await phone.tap('Download clip');
   await expectRange(phone, '00:19:00', '00:21:00');
   await phone.fingers.down(await onTimeline(phone, 0.75));
-  await phone.fingers.moveTo(await onTimeline(phone, 0.9));
-  await expect(clock(phone)).toHaveText(/^00:21:3/);
-  const end = await clock(phone).textContent();
+  await phone.fingers.moveTo(await onTimeline(phone, 0.902));
+  const end = '00:21:36';
+  await expect(clock(phone)).toHaveText(end);
   await until(() => timesAsked(control, {call: 'snapshot'}, 'at')).toContain(
     at(end),
   );
