@@ -1,7 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import {displayGoneAt} from '../footage/change';
 import {spawnStandIn, type SpawnedStandIn} from '../spawn';
-import {probe, signIn, type Client} from '../testing/client';
+import {between, probe, signIn, type Client} from '../testing/client';
 
 jest.setTimeout(30_000);
 
@@ -68,6 +68,15 @@ test('the display leaves Main aisle once, and stays away', async () => {
     false,
   ]);
   expect(showsDisplay(await still('c10', goneAt - 1))).toEqual([false]);
+});
+
+test('a clip loses the display at the same second', async () => {
+  const {bytes} = await user.get(
+    `/cameras/c1/clip.mp4?${between(goneAt - 1000, goneAt + 1000)}`,
+  );
+  expect(showsDisplay(bytes)).toEqual(
+    [true, false].flatMap(shown => Array(15).fill(shown)),
+  );
 });
 
 test.each([
