@@ -180,7 +180,7 @@ export class Streams {
       name: `${live ? 'live' : 'recording'} ${cameraId}`,
       live,
       renditions: new Renditions(candidates, read, undecodable),
-      roundTripMs: () => Math.min(...this.roundTrips),
+      roundTripMs: () => (this.roundTrips.length ? Math.min(...this.roundTrips) : 0),
       fetch: requests.fetch,
       address: (rendition, list) =>
         signedIn() && (list || startsEarly())

@@ -39,7 +39,7 @@ const STARVED_FOR_MS = 10 * SECOND;
 const SETTLE_MS = 3 * SECOND;
 /** A cut is deep, so that the starving ends at once. The trial that follows gives back what it can. */
 const KEPT_SHARE = 0.42;
-const USABLE_SHARE = 0.7;
+const USABLE_SHARE = 0.6;
 const NEVER_RAISED = {at: -Infinity, from: 0};
 const PROBE_DELAYS = [1, 5, 10, 15].map(seconds => seconds * SECOND);
 const MOST_RELAPSES = 4;
@@ -138,9 +138,9 @@ export class LinkBudget {
 
   /** Those that starved last give way first, so that the ones that play well go on. */
   private resize(capacity: number): void {
+    if (capacity !== this.capacity) {this.log.add('link', `${Math.round(capacity / 1000)} kbit/s for video`);}
     this.capacity = capacity;
     this.measured = true;
-    this.log.add('link', `${Math.round(capacity / 1000)} kbit/s for video`);
     [...this.claims]
       .sort(([, a], [, b]) => (b.starvedAt ?? 0) - (a.starvedAt ?? 0))
       .forEach(([user]) => user.reconsider());
@@ -155,7 +155,6 @@ export class LinkBudget {
   private startProbing(firstRound: number): void {
     this.stopProbing();
     const {signal} = (this.probing = new AbortController());
-    let roundTripMs = Infinity;
     const schedule = (round: number): void => {
       const delay = PROBE_DELAYS[round] ?? Math.max(...PROBE_DELAYS);
       this.timer.set(delay * 2 ** this.relapses, () => run(round));
@@ -170,16 +169,15 @@ export class LinkBudget {
       const probe = await user.probe(signal).catch(() => undefined);
       if (!signal.aborted) {
         schedule(round + 1);
-        roundTripMs = Math.min(roundTripMs, probe?.roundTripMs ?? Infinity);
         if (probe?.keepsUp) {
-          this.raise(probe, roundTripMs);
+          this.raise(probe);
         }
       }
     };
     schedule(firstRound);
   }
 
-  private raise({bitsPerSecond, playsMs, tookMs}: Probe, roundTripMs: number) {
+  private raise({bitsPerSecond, playsMs, tookMs, roundTripMs}: Probe): void {
     // The delay varies, so the time that is left without it is trusted only so far.
     const transferMs = Math.max(tookMs - roundTripMs, tookMs / 10, 1);
     const measured = (USABLE_SHARE * bitsPerSecond * playsMs) / transferMs;

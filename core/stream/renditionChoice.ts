@@ -69,22 +69,17 @@ export class RenditionChoice implements LinkUser {
     const source = this.source ?? this.use.source();
     const player = this.stream.player();
     const playing = player?.opened?.rendition.url;
-    let sentAt = 0;
     const {rendition, list} = await source.renditions.open({
       minWidth: this.use.minWidth(),
       signal,
-      choose(offered) {
-        sentAt = clock.now();
-        return offered[offered.findIndex(({url}) => url === playing) + 1];
-      },
+      choose: offered => offered[offered.findIndex(({url}) => url === playing) + 1],
     });
-    const roundTripMs = clock.now() - sentAt;
     const rate = this.stream.rate();
     const position = player?.loadedTo ?? 0;
     return {
       ...(await trySegments({clock, source, list, position, rate, signal})),
       bitsPerSecond: bitrateOf(rendition) * rate,
-      roundTripMs,
+      roundTripMs: source.roundTripMs(),
     };
   }
 
