@@ -3,10 +3,8 @@ import type {Camera, Span} from '../core/model';
 import {TOKEN_ORIGIN_HEADER} from '../core/player';
 import {ProblemError} from '../core/problem';
 import type {MediaList} from '../core/stream/mediaList';
-import type {OpenedStream} from '../core/stream/openedStream';
 import type {Rendition} from '../core/stream/playlist';
 import {
-  bitrateOf,
   type Candidate,
   type ReadPlaylist,
   Renditions,
@@ -115,22 +113,6 @@ export class Streams {
       .open({minWidth, signal: reading.signal})
       // The opening reads again, and reports what it finds.
       .catch(() => {});
-  }
-
-  async recorded(
-    cameraId: string,
-    window: Span,
-    minWidth: number,
-    signal: AbortSignal,
-  ): Promise<OpenedStream> {
-    const source = this.recording(cameraId, window);
-    const {rendition, list} = await source.renditions.open({minWidth, signal});
-    return {
-      ...(source.address(rendition, list) as PlayerAddress),
-      list,
-      countSeconds: seconds =>
-        this.parts.countBytes((seconds * bitrateOf(rendition)) / 8),
-    };
   }
 
   clear(): void {
