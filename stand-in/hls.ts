@@ -58,10 +58,9 @@ interface Media {
   /** The length of each segment in seconds. Segment n is named `n.m4s`. */
   lengths: number[];
   startsAt: number;
-  live: boolean;
 }
 
-export function mediaPlaylist({first, lengths, startsAt, live}: Media) {
+export function livePlaylist({first, lengths, startsAt}: Media) {
   const seconds = lengths[0]!;
   const map = new types.MediaInitializationSection({uri: 'init.mp4'});
   return stringify(
@@ -69,23 +68,15 @@ export function mediaPlaylist({first, lengths, startsAt, live}: Media) {
       version: 6,
       targetDuration: Math.ceil(seconds),
       mediaSequenceBase: first,
-      playlistType: live ? undefined : 'VOD',
-      endlist: !live,
       // Players count in whole target durations, which would waste short segments.
-      start:
-        live && seconds < 1
-          ? {offset: -3 * seconds, precise: false}
-          : undefined,
+      start: seconds < 1 ? {offset: -3 * seconds, precise: false} : undefined,
       segments: lengths.map(
         (duration, i) =>
           new types.Segment({
             uri: `${first + i}.m4s`,
             duration,
             map,
-            programDateTime:
-              live || i === 0
-                ? new Date(startsAt + i * seconds * 1000)
-                : undefined,
+            programDateTime: new Date(startsAt + i * seconds * 1000),
           }),
       ),
     }),

@@ -162,7 +162,8 @@ export class Streams {
       name: `${live ? 'live' : 'recording'} ${cameraId}`,
       live,
       renditions: new Renditions(candidates, read, undecodable),
-      roundTripMs: () => (this.roundTrips.length ? Math.min(...this.roundTrips) : 0),
+      roundTripMs: () =>
+        this.roundTrips.length ? Math.min(...this.roundTrips) : 0,
       fetch: requests.fetch,
       address: (rendition, list) =>
         signedIn() && (list || startsEarly())

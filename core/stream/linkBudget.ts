@@ -6,8 +6,6 @@ import type {Timing} from './segmentTrial';
 export interface Probe extends Timing {
   /** What the rendition that was tried would ask of the link. */
   bitsPerSecond: number;
-  /** How long its playlist took, which is mostly the link's delay. */
-  roundTripMs: number;
 }
 
 export interface LinkUser {
@@ -35,33 +33,34 @@ interface Claim {
 /** One slow camera says nothing of the link, so this share of the players must starve. */
 const STARVED_SHARE = 1 / 3;
 const STARVED_FOR_MS = 10 * SECOND;
-/** After a cut, what was already on its way must arrive before the link is judged again. */
+/** After a change, buffers need this long to fill before the link is judged again. */
 const SETTLE_MS = 3 * SECOND;
-/** A cut is deep, so that the starving ends at once. The trial that follows gives back what it can. */
-const KEPT_SHARE = 0.42;
-const USABLE_SHARE = 0.6;
-const NEVER_RAISED = {at: -Infinity, from: 0};
-const PROBE_DELAYS = [1, 5, 10, 15].map(seconds => seconds * SECOND);
-const MOST_RELAPSES = 4;
+/** A cut is deep, because players that only just fit never fill their buffers. */
+const KEPT_SHARE = 0.32;
+/** By the number of trials in a row that have failed. */
+const PROBE_DELAYS = [SETTLE_MS, SECOND, 2 * SECOND, 5 * SECOND, 15 * SECOND];
+/** By the number of raises in a row that had to be taken back. */
+const RELAPSE_DELAYS = [20 * SECOND, MINUTE, 2 * MINUTE];
 
 const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
-
 const demandOf = (claims: Claim[]): number => sum(claims.map(c => c.granted));
+const nth = (delays: number[], index: number): number =>
+  delays[index] ?? Math.max(...delays);
 
 /**
- * Shares the link among all players. Its capacity is cut when they starve,
- * and raised to what a trial segment shows while any player wants more.
+ * Shares the link among all players. Its capacity is cut when they starve, and
+ * raised a step at a time for as long as trial segments arrive quickly.
  */
 export class LinkBudget {
+  /** The user that was last given more comes last, and is the first to give way. */
   private readonly claims = new Map<LinkUser, Claim>();
   private readonly timer: Timer;
   private capacity = Infinity;
   private measured = false;
   private cutAt = -Infinity;
-  /** When players were last given more, and what they had until then. */
-  private raised = NEVER_RAISED;
-  /** Cuts that closely followed a raise. Each doubles the wait for the next trial. */
+  private raisedAt = -Infinity;
   private relapses = 0;
+  private trials = 0;
   private probing?: AbortController;
 
   constructor(
@@ -72,23 +71,23 @@ export class LinkBudget {
   }
 
   /** Gives the index of the highest bitrate that fits, or -1 if the user must wait. */
-  claim(
-    user: LinkUser,
-    bitrates: number[],
-    {mayWait, startsLow}: Terms,
-  ): number {
+  claim(user: LinkUser, bitrates: number[], terms: Terms): number {
     const mine = this.claims.get(user);
     const others = this.playing().filter(claim => claim !== mine);
     const room =
-      startsLow && !this.measured ? 0 : this.capacity - demandOf(others);
+      terms.startsLow && !this.measured ? 0 : this.capacity - demandOf(others);
     const least = sum([...others, {bitrates}].map(c => c.bitrates[0] ?? 0));
     const index =
-      mayWait && others.length && least > this.capacity
+      terms.mayWait && others.length && least > this.capacity
         ? -1
         : Math.max(0, bitrates.filter(bits => bits <= room).length - 1);
-    this.claims.set(user, {...mine, bitrates, granted: bitrates[index] ?? 0});
+    const granted = bitrates[index] ?? 0;
+    if (granted > (mine?.granted ?? 0)) {
+      this.claims.delete(user);
+    }
+    this.claims.set(user, {...mine, bitrates, granted});
     if (index < bitrates.length - 1 && !this.probing) {
-      this.startProbing(0);
+      this.probeAfter(SECOND);
     }
     return index;
   }
@@ -104,25 +103,23 @@ export class LinkBudget {
   starved(user: LinkUser): void {
     const now = this.clock.now();
     const claim = this.claims.get(user);
-    if (!claim || now - this.cutAt < SETTLE_MS) {
+    const playing = this.playing();
+    const demand = demandOf(playing);
+    const canShrink = claim && demand > (claim.bitrates[0] ?? 0);
+    if (!canShrink || now - this.cutAt < SETTLE_MS) {
       return;
     }
     claim.starvedAt = now;
-    const playing = this.playing();
     const starving = playing.filter(
       ({starvedAt = -Infinity}) =>
         starvedAt > Math.max(this.cutAt, now - STARVED_FOR_MS),
     );
-    const demand = demandOf(playing);
-    const canShrink = demand > (claim.bitrates[0] ?? 0);
-    if (canShrink && starving.length >= playing.length * STARVED_SHARE) {
-      const relapsed = now - this.raised.at < MINUTE;
-      this.relapses = relapsed ? Math.min(this.relapses + 1, MOST_RELAPSES) : 0;
-      this.cutAt = now;
-      this.startProbing(1);
-      const {from} = this.raised;
-      this.raised = NEVER_RAISED;
-      this.resize(relapsed && from < demand ? from : demand * KEPT_SHARE);
+    if (this.raisedAt > Math.max(this.cutAt, now - MINUTE)) {
+      // Any capacity below the demand takes the last raise back.
+      this.cut(demand - 1, nth(RELAPSE_DELAYS, this.relapses++));
+    } else if (starving.length > playing.length * STARVED_SHARE) {
+      this.relapses = 0;
+      this.cut(demand * KEPT_SHARE, SETTLE_MS);
     }
   }
 
@@ -130,20 +127,26 @@ export class LinkBudget {
     return [...this.claims.values()].filter(({granted}) => granted);
   }
 
+  /** Those that play nothing come before those that could play better. */
   private wanting(): LinkUser[] {
-    return [...this.claims]
-      .filter(([, {bitrates, granted}]) => granted < Math.max(...bitrates))
-      .map(([user]) => user);
+    const all = [...this.claims].filter(
+      ([, {bitrates, granted}]) => granted < Math.max(...bitrates),
+    );
+    const waiting = all.filter(([, {granted}]) => !granted);
+    return (waiting.length ? waiting : all).map(([user]) => user);
   }
 
-  /** Those that starved last give way first, so that the ones that play well go on. */
-  private resize(capacity: number): void {
-    if (capacity !== this.capacity) {this.log.add('link', `${Math.round(capacity / 1000)} kbit/s for video`);}
+  private cut(capacity: number, restMs: number): void {
+    this.cutAt = this.clock.now();
+    this.probeAfter(restMs);
+    this.resize(capacity, [...this.claims.keys()].reverse());
+  }
+
+  private resize(capacity: number, inOrder: LinkUser[]): void {
     this.capacity = capacity;
     this.measured = true;
-    [...this.claims]
-      .sort(([, a], [, b]) => (b.starvedAt ?? 0) - (a.starvedAt ?? 0))
-      .forEach(([user]) => user.reconsider());
+    this.log.add('link', `${Math.round(capacity / 1000)} kbit/s for video`);
+    inOrder.forEach(user => user.reconsider());
   }
 
   private stopProbing(): void {
@@ -152,39 +155,33 @@ export class LinkBudget {
     this.timer.clear();
   }
 
-  private startProbing(firstRound: number): void {
+  private probeAfter(delayMs: number, failures = 0): void {
     this.stopProbing();
     const {signal} = (this.probing = new AbortController());
-    const schedule = (round: number): void => {
-      const delay = PROBE_DELAYS[round] ?? Math.max(...PROBE_DELAYS);
-      this.timer.set(delay * 2 ** this.relapses, () => run(round));
-    };
-    const run = async (round: number): Promise<void> => {
-      const wanting = this.wanting();
-      // Users take turns, since one's own stream may be what is slow.
-      const user = wanting[round % wanting.length];
-      if (!user) {
-        return this.stopProbing();
-      }
-      const probe = await user.probe(signal).catch(() => undefined);
-      if (!signal.aborted) {
-        schedule(round + 1);
-        if (probe?.keepsUp) {
-          this.raise(probe);
-        }
-      }
-    };
-    schedule(firstRound);
+    this.timer.set(delayMs, () => this.probe(failures, signal));
   }
 
-  private raise({bitsPerSecond, playsMs, tookMs, roundTripMs}: Probe): void {
-    // The delay varies, so the time that is left without it is trusted only so far.
-    const transferMs = Math.max(tookMs - roundTripMs, tookMs / 10, 1);
-    const measured = (USABLE_SHARE * bitsPerSecond * playsMs) / transferMs;
-    const from = demandOf(this.playing());
-    this.resize(Math.max(measured, this.capacity));
-    if (demandOf(this.playing()) > from) {
-      this.raised = {at: this.clock.now(), from};
+  private async probe(failures: number, signal: AbortSignal): Promise<void> {
+    const wanting = this.wanting();
+    // Users take turns, since one's own stream may be what is slow.
+    const user = wanting[this.trials++ % wanting.length];
+    if (!user) {
+      return this.stopProbing();
+    }
+    const probe = await user.probe(signal).catch(() => undefined);
+    if (signal.aborted) {
+      return;
+    }
+    const failed = probe?.keepsUp ? 0 : failures + 1;
+    this.probeAfter(nth(PROBE_DELAYS, failed), failed);
+    if (probe?.keepsUp) {
+      // The trial shared the link with the players, so only half of its speed counts as spare.
+      const spare = probe.bitsPerSecond * Math.max(1, probe.speed / 2);
+      this.raisedAt = this.clock.now();
+      this.resize(demandOf(this.playing()) + spare, [
+        user,
+        ...this.claims.keys(),
+      ]);
     }
   }
 }

@@ -1,7 +1,7 @@
 import {type Cancel, every, SECOND} from '../clock';
 import {Observable} from '../observable';
 import {type PlayerProgress, shoot, type Shot} from '../player';
-import type {Failure} from './failure';
+import {type Failure, NO_ROOM} from './failure';
 import {bufferedMsOf, CATCH_UP, liveOffsetOf, liveSettings} from './liveRules';
 import {
   callsForStills,
@@ -33,7 +33,7 @@ interface Run {
   hasSnapshots: boolean;
 }
 
-const STILL_PERIOD_MS = 5 * SECOND;
+const STILL_PERIOD_MS = {usual: 5 * SECOND, onFullLink: 10 * SECOND};
 /** A restart waits this long for a fresh still to hide behind. */
 const STILL_PATIENCE_MS = SECOND / 2;
 
@@ -155,9 +155,7 @@ export class LiveStream {
     if ('failure' in state) {
       // An old token is replaced at once, so the user need not hear of it.
       run.failure = state.failure.kind === 'token' ? undefined : state.failure;
-    } else if (state.player?.opened) {
-      run.failure = undefined;
-    } else if (run.failure && !state.mount) {
+    } else if (run.failure && !state.mount && !callsForStills(run.failure)) {
       this.fetchStill(run);
     }
     this.refresh();
@@ -165,7 +163,11 @@ export class LiveStream {
 
   private onPicture(progress?: PlayerProgress): void {
     const {player} = this.stream.state.get();
-    const moved = player && this.run?.age.onPicture(player, progress);
+    if (!player || !this.run) {
+      return;
+    }
+    this.run.failure = undefined;
+    const moved = this.run.age.onPicture(player, progress);
     this.refresh();
     if (moved && progress) {
       const {skipAfterMs, restartAfterMs} =
@@ -195,7 +197,8 @@ export class LiveStream {
     });
     const stillDue =
       !run.still.pending &&
-      this.services.clock.now() - run.still.askedAt >= STILL_PERIOD_MS;
+      this.services.clock.now() - run.still.askedAt >=
+        STILL_PERIOD_MS[run.failure === NO_ROOM ? 'onFullLink' : 'usual'];
     if (stillDue && (stillsOnly || callsForStills(run.failure))) {
       this.fetchStill(run);
     }

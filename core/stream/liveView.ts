@@ -45,6 +45,9 @@ export const VIEW_PERIOD_MS = SECOND / 2;
 export const callsForStills = (failure: Failure | undefined): boolean =>
   failure === NO_ROOM || failure?.kind === 'decoder';
 
+const NO_STREAM: Problem = {kind: 'noStream'};
+const NO_STILLS: Problem = {kind: 'noStills'};
+
 interface Facts {
   state: StreamState;
   age: PictureAge;
@@ -62,14 +65,10 @@ function labelOf(facts: Facts): Partial<LiveView> {
   if (facts.stillsOnly || callsForStills(failure)) {
     return hasSnapshots
       ? {status: 'stills'}
-      : {status: 'unplayable', problem: failure?.problem ?? {kind: 'noStills'}};
+      : {status: 'unplayable', problem: failure?.problem ?? NO_STILLS};
   }
   if (state.status === 'failed') {
     return {status: 'unplayable', retrying: false};
-  }
-  const ownPicture = picture?.player === state.player ? picture : undefined;
-  if (state.player?.opened && !ownPicture) {
-    return {status: 'connecting'};
   }
   if (failure || age.frozen) {
     const frozenSince = picture?.at ?? age.stoppedAt;
@@ -77,10 +76,10 @@ function labelOf(facts: Facts): Partial<LiveView> {
       ? {status: 'unplayable'}
       : {status: 'frozen', frozenSince, stoppedAt: frozenSince};
   }
-  if (!ownPicture?.moved) {
+  if (!picture?.moved || picture.player !== state.player) {
     return {status: 'connecting'};
   }
-  const ageMs = serverNow - ownPicture.at;
+  const ageMs = serverNow - picture.at;
   if (ageMs + VIEW_PERIOD_MS <= OLDEST_LIVE_MS) {
     return {status: 'live'};
   }
@@ -91,12 +90,14 @@ function labelOf(facts: Facts): Partial<LiveView> {
 
 export function liveViewOf(facts: Facts): LiveView {
   const {mount, player} = facts.state;
+  const problem = facts.failure?.problem;
   return {
     ...IDLE_VIEW,
     mount,
     paused: Boolean(mount) && !player,
     showsVideo: player ? player.hasPicture : Boolean(mount),
-    problem: facts.failure?.problem,
+    // A media server answers 404 while its camera sends nothing.
+    problem: problem?.kind === 'notFound' ? NO_STREAM : problem,
     stoppedAt: facts.age.stoppedAt,
     ...labelOf(facts),
   };

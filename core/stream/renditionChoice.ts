@@ -72,14 +72,14 @@ export class RenditionChoice implements LinkUser {
     const {rendition, list} = await source.renditions.open({
       minWidth: this.use.minWidth(),
       signal,
-      choose: offered => offered[offered.findIndex(({url}) => url === playing) + 1],
+      choose: offered =>
+        offered[offered.findIndex(({url}) => url === playing) + 1],
     });
     const rate = this.stream.rate();
     const position = player?.loadedTo ?? 0;
     return {
       ...(await trySegments({clock, source, list, position, rate, signal})),
       bitsPerSecond: bitrateOf(rendition) * rate,
-      roundTripMs: source.roundTripMs(),
     };
   }
 

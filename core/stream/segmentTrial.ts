@@ -22,9 +22,8 @@ export interface Trial {
 
 export interface Timing {
   segment: Segment;
-  tookMs: number;
-  /** How long the segment lasts at the player's rate. */
-  playsMs: number;
+  /** How many times faster it arrived than the player would play it. */
+  speed: number;
   keepsUp: boolean;
 }
 
@@ -38,7 +37,7 @@ async function timeSegment(trial: Trial, segment: Segment): Promise<Timing> {
   const playsMs = (segment.seconds * SECOND) / rate;
   const request = new AbortController();
   const abort = (): void => request.abort();
-  const deadlineMs = MOST_LOADING_SHARE * Math.max(playsMs, SECOND);
+  const deadlineMs = Math.max(playsMs, SECOND);
   const cancelDeadline = patient ? undefined : clock.after(deadlineMs, abort);
   const sentAt = clock.now();
   signal.addEventListener('abort', abort);
@@ -57,7 +56,7 @@ async function timeSegment(trial: Trial, segment: Segment): Promise<Timing> {
   }
   const tookMs = clock.now() - sentAt;
   const keepsUp = tookMs < MOST_LOADING_SHARE * playsMs;
-  return {segment, tookMs, playsMs, keepsUp};
+  return {segment, speed: playsMs / Math.max(tookMs, 1), keepsUp};
 }
 
 /** Times what a player needs next, and rejects with the failure if that is not served. */

@@ -3,7 +3,7 @@ import {mustBeOnline} from '../access';
 import {call} from '../calls';
 import {loopFeed} from '../feeds';
 import {
-  mediaPlaylist,
+  livePlaylist,
   multivariantPlaylist,
   renditionNamed,
   sendPlaylist,
@@ -54,11 +54,10 @@ export function liveRoutes(
       const lengths = Array<number>(count).fill(segmentSeconds);
       return sendPlaylist(
         reply,
-        mediaPlaylist({
+        livePlaylist({
           first,
           lengths,
           startsAt: first * segmentSeconds * 1000,
-          live: true,
         }),
       );
     },
