@@ -1,25 +1,38 @@
-import {always, testFaults} from './faultTest';
-import {windUntil} from './fixtures';
+import {testFaults} from './faultTest';
+import {test} from './fixtures';
 
-const NO_VIDEO = /no playable video/;
+const NO_STREAM = /video does not arrive/;
 
-const watching = says => ({
-  says,
-  // A player that gets no video is given time before it is judged.
-  wind: true,
+test.beforeEach(({control}) => control.generateCameras('s1', 12));
+
+const watching = {
+  says: {
+    hang: NO_STREAM,
+    dropped: NO_STREAM,
+    404: NO_STREAM,
+    junk: /no playable video/,
+  },
   async prepare(phone) {
     await phone.openGrid();
     await phone.tap('1 tile');
   },
   provoke: phone => phone.tap('Next page'),
-  async recover(phone) {
-    await windUntil(phone.page, phone.control(/, (Connecting|Live)$/));
-  },
+  // The tile recovers unaided.
+  recover() {},
   works: phone => phone.untilLive(1),
-});
+};
 
 testFaults({
-  live: watching({junk: NO_VIDEO}),
-  livePlaylist: watching({junk: NO_VIDEO}),
-  liveSegment: watching(always(NO_VIDEO)),
+  // A camera's renditions are remembered, so this call is made only for one that has not been shown.
+  live: {
+    ...watching,
+    async prepare(phone) {
+      await watching.prepare(phone);
+      for (let turns = 0; turns < 3; turns++) {
+        await phone.tap('Next page');
+      }
+    },
+  },
+  livePlaylist: watching,
+  liveSegment: watching,
 });

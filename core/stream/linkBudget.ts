@@ -34,11 +34,19 @@ interface Claim {
 const STARVED_SHARE = 1 / 3;
 const STARVED_FOR_MS = 10 * SECOND;
 /** After a change, buffers need this long to fill before the link is judged again. */
-const SETTLE_MS = 3 * SECOND;
-/** A cut is deep, because players that only just fit never fill their buffers. */
-const KEPT_SHARE = 0.32;
+const SETTLE_MS = {cut: 6 * SECOND, raise: 3 * SECOND};
+/** A first cut is deep, because players that only just fit never fill their buffers. */
+const KEPT_SHARE = {first: 0.32, further: 0.7};
+/** Stills that were all fetched at once would starve the players. */
+const STILLS_APART_MS = 0.75 * SECOND;
 /** By the number of trials in a row that have failed. */
-const PROBE_DELAYS = [SETTLE_MS, SECOND, 2 * SECOND, 5 * SECOND, 15 * SECOND];
+const PROBE_DELAYS = [
+  SETTLE_MS.raise,
+  SECOND,
+  2 * SECOND,
+  5 * SECOND,
+  15 * SECOND,
+];
 /** By the number of raises in a row that had to be taken back. */
 const RELAPSE_DELAYS = [20 * SECOND, MINUTE, 2 * MINUTE];
 
@@ -61,6 +69,7 @@ export class LinkBudget {
   private raisedAt = -Infinity;
   private relapses = 0;
   private trials = 0;
+  private nextStillAt = 0;
   private probing?: AbortController;
 
   constructor(
@@ -106,7 +115,7 @@ export class LinkBudget {
     const playing = this.playing();
     const demand = demandOf(playing);
     const canShrink = claim && demand > (claim.bitrates[0] ?? 0);
-    if (!canShrink || now - this.cutAt < SETTLE_MS) {
+    if (!canShrink || now - this.cutAt < SETTLE_MS.cut) {
       return;
     }
     claim.starvedAt = now;
@@ -118,9 +127,21 @@ export class LinkBudget {
       // Any capacity below the demand takes the last raise back.
       this.cut(demand - 1, nth(RELAPSE_DELAYS, this.relapses++));
     } else if (starving.length > playing.length * STARVED_SHARE) {
-      this.relapses = 0;
-      this.cut(demand * KEPT_SHARE, SETTLE_MS);
+      const isFirst = now - this.cutAt > MINUTE;
+      this.relapses = isFirst ? 0 : this.relapses;
+      this.cut(
+        demand * KEPT_SHARE[isFirst ? 'first' : 'further'],
+        SETTLE_MS.cut,
+      );
     }
+  }
+
+  /** Books a turn for the still of a tile that has no room, and tells how long it must wait. */
+  bookStill(): number {
+    const now = this.clock.now();
+    const at = Math.max(now, this.nextStillAt);
+    this.nextStillAt = at + STILLS_APART_MS;
+    return at - now;
   }
 
   private playing(): Claim[] {

@@ -3,6 +3,7 @@ import {Observable} from '../observable';
 import {type PlayerProgress, shoot, type Shot} from '../player';
 import {type Failure, NO_ROOM} from './failure';
 import {bufferedMsOf, CATCH_UP, liveOffsetOf, liveSettings} from './liveRules';
+import {LiveStills, type StillParts} from './liveStills';
 import {
   callsForStills,
   IDLE_VIEW,
@@ -14,14 +15,12 @@ import {PictureAge} from './pictureAge';
 import {StreamPlayer} from './streamPlayer';
 import type {PlayerServices, StreamUse} from './streamState';
 
-export interface LiveParts extends Pick<StreamUse, 'source' | 'minWidth'> {
+export interface LiveParts
+  extends StillParts, Pick<StreamUse, 'source' | 'minWidth'> {
   serverNow(): number;
   /** Plays as close to the live edge as the stream allows, for steering. */
   nearEdge: boolean;
   stillsOnly: boolean;
-  /** Fetches a new still, and tells whether the server gave one. */
-  fetchStill(signal: AbortSignal): Promise<boolean>;
-  keepAsStill(shot: Shot): void;
 }
 
 /** What is known from one `start` to the next `stop`. */
@@ -29,13 +28,8 @@ interface Run {
   life: AbortController;
   age: PictureAge;
   failure?: Failure;
-  still: {askedAt: number; pending: boolean};
-  hasSnapshots: boolean;
+  stills: LiveStills;
 }
-
-const STILL_PERIOD_MS = {usual: 5 * SECOND, onFullLink: 10 * SECOND};
-/** A restart waits this long for a fresh still to hide behind. */
-const STILL_PATIENCE_MS = SECOND / 2;
 
 /** One camera's live picture: a `StreamPlayer`, the age of what it shows, and the stills that stand in for it. */
 export class LiveStream {
@@ -59,7 +53,8 @@ export class LiveStream {
         this.refresh();
         return verified;
       },
-      beforeSwitch: signal => this.cover(signal),
+      beforeSwitch: async signal =>
+        this.run?.stills.cover(() => this.capture(), signal),
       events: {
         onReady: () => this.onPicture(),
         onProgress: progress => this.onPicture(progress),
@@ -88,19 +83,16 @@ export class LiveStream {
       return;
     }
     const {clock} = this.services;
-    const run: Run = (this.run = {
-      life: new AbortController(),
-      age: new PictureAge(clock, this.parts.serverNow),
-      still: {askedAt: clock.now(), pending: true},
-      hasSnapshots: true,
-    });
-    const {signal} = run.life;
+    const life = new AbortController();
+    const {signal} = life;
+    const stills = new LiveStills(this.services, this.parts, signal);
+    this.run = {life, stills, age: new PictureAge(clock, this.parts.serverNow)};
     this.cancelTimer?.();
     this.cancelTimer = every(clock, VIEW_PERIOD_MS, () => this.refresh());
     this.refresh();
     // The tile is first drawn with the still that it has.
     await pause(clock, 0, signal);
-    this.fetchStill(run);
+    stills.fetch();
     // Every tile asks for its still before any asks for a playlist.
     await pause(clock, 0, signal);
     if (!signal.aborted && !this.parts.stillsOnly) {
@@ -156,7 +148,7 @@ export class LiveStream {
       // An old token is replaced at once, so the user need not hear of it.
       run.failure = state.failure.kind === 'token' ? undefined : state.failure;
     } else if (run.failure && !state.mount && !callsForStills(run.failure)) {
-      this.fetchStill(run);
+      run.stills.fetch();
     }
     this.refresh();
   }
@@ -191,37 +183,14 @@ export class LiveStream {
     const view = liveViewOf({
       ...run,
       stillsOnly,
+      hasSnapshots: run.stills.available,
       state: this.stream.state.get(),
       serverNow: serverNow(),
       last: this.view.get(),
     });
-    const stillDue =
-      !run.still.pending &&
-      this.services.clock.now() - run.still.askedAt >=
-        STILL_PERIOD_MS[run.failure === NO_ROOM ? 'onFullLink' : 'usual'];
-    if (stillDue && (stillsOnly || callsForStills(run.failure))) {
-      this.fetchStill(run);
+    if (stillsOnly || callsForStills(run.failure)) {
+      run.stills.fetchIfDue(run.failure === NO_ROOM);
     }
     this.view.update(view);
-  }
-
-  private async fetchStill(run: Run): Promise<boolean> {
-    const askedAt = this.services.clock.now();
-    run.still = {askedAt, pending: true};
-    run.hasSnapshots = await this.parts.fetchStill(run.life.signal);
-    run.still = {askedAt, pending: false};
-    return run.hasSnapshots;
-  }
-
-  /** Gets a still to show between two players: the server's, or else the old player's own picture. */
-  private async cover(signal: AbortSignal): Promise<void> {
-    const fetched = await Promise.race([
-      this.run && this.fetchStill(this.run),
-      pause(this.services.clock, STILL_PATIENCE_MS, signal),
-    ]);
-    const shot = !fetched && (await this.capture().catch(() => null));
-    if (shot && !signal.aborted) {
-      this.parts.keepAsStill(shot);
-    }
   }
 }

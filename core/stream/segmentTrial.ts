@@ -1,4 +1,4 @@
-import {type Clock, SECOND} from '../clock';
+import {type Clock, every, SECOND} from '../clock';
 import {isProblem} from '../problem';
 import {classify, StreamError} from './failure';
 import {type MediaList, type Segment, segmentAt} from './mediaList';
@@ -12,7 +12,7 @@ export interface Trial {
   clock: Clock;
   source: StreamSource;
   list: MediaList;
-  /** The player's position in a recording. Live video is tried at its newest segment. */
+  /** The player's position in a recording. Live video is tried at its newest two segments. */
   position: number;
   rate: number;
   signal: AbortSignal;
@@ -32,14 +32,31 @@ const MOST_LOADING_SHARE = 0.7;
 /** A player stops this short of a hole, and needs this much to start. */
 const LOOKAHEAD_SECONDS = 0.5;
 
+const TICK_MS = 50;
+
+/** Calls `onTick` with the time so far. Time in which the app's thread is blocked is left out, so a busy device does not pass for a slow link. */
+function startStopwatch(clock: Clock, onTick: (ms: number) => void) {
+  let [ms, tickedAt] = [0, clock.now()];
+  const read = (): number =>
+    ms + Math.min(clock.now() - tickedAt, 1.5 * TICK_MS);
+  const stop = every(clock, TICK_MS, () => {
+    [ms, tickedAt] = [read(), clock.now()];
+    onTick(ms);
+  });
+  return {stop, read};
+}
+
 async function timeSegment(trial: Trial, segment: Segment): Promise<Timing> {
   const {clock, source, list, rate, signal, patient} = trial;
   const playsMs = (segment.seconds * SECOND) / rate;
   const request = new AbortController();
   const abort = (): void => request.abort();
   const deadlineMs = Math.max(playsMs, SECOND);
-  const cancelDeadline = patient ? undefined : clock.after(deadlineMs, abort);
-  const sentAt = clock.now();
+  const stopwatch = startStopwatch(clock, ms => {
+    if (!patient && ms >= deadlineMs) {
+      abort();
+    }
+  });
   signal.addEventListener('abort', abort);
   try {
     await source.fetch(list, segment, signal.aborted ? signal : request.signal);
@@ -51,10 +68,10 @@ async function timeSegment(trial: Trial, segment: Segment): Promise<Timing> {
       throw new StreamError({...classify(error), badSeconds});
     }
   } finally {
-    cancelDeadline?.();
+    stopwatch.stop();
     signal.removeEventListener('abort', abort);
   }
-  const tookMs = clock.now() - sentAt;
+  const tookMs = stopwatch.read();
   const keepsUp = tookMs < MOST_LOADING_SHARE * playsMs;
   return {segment, speed: playsMs / Math.max(tookMs, 1), keepsUp};
 }
@@ -62,7 +79,10 @@ async function timeSegment(trial: Trial, segment: Segment): Promise<Timing> {
 /** Times what a player needs next, and rejects with the failure if that is not served. */
 export async function trySegments(trial: Trial): Promise<Timing> {
   const {source, list, signal, patient} = trial;
-  const position = source.live ? Infinity : trial.position;
+  const newest = segmentAt(list, Infinity)?.start ?? 0;
+  const position = source.live
+    ? newest - LOOKAHEAD_SECONDS / 2
+    : trial.position;
   const [first, next] = [position, position + LOOKAHEAD_SECONDS].map(
     // A playlist without segments is never opened.
     seconds => segmentAt(list, seconds) as Segment,

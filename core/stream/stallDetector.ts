@@ -26,6 +26,7 @@ export class StallDetector {
   fault?: {kind: PlayerFault; at: number};
   private phase: keyof typeof SUSPECT_AFTER_MS = 'loading';
   private position?: number;
+  private stalledAt = -Infinity;
   private lastCheck = {at: -Infinity, stalledMs: 0, gapMs: 0};
 
   constructor(
@@ -49,6 +50,7 @@ export class StallDetector {
       const played = step > 0 ? step / this.motion.rate : PROGRESS_INTERVAL_MS;
       const lost = now - this.quietSince - played;
       this.stalledMs = Math.max(0, this.stalledMs + lost);
+      this.stalledAt = lost > PROGRESS_INTERVAL_MS / 4 ? now : this.stalledAt;
     }
     if (step || this.phase === 'loading') {
       this.onPicture(now);
@@ -97,7 +99,11 @@ export class StallDetector {
     if (quietMs >= this.patienceMs || faultMs >= FAULT_GRACE_MS.dead) {
       return 'dead';
     }
-    const lostMs = quietMs + Math.max(0, this.stalledMs - lastCheck.stalledMs);
+    // Short stalls add up, but only while they go on.
+    const stutters = now - this.stalledAt < SECOND;
+    const lostMs =
+      quietMs +
+      (stutters ? Math.max(0, this.stalledMs - lastCheck.stalledMs) : 0);
     const troubled =
       lostMs >= SUSPECT_AFTER_MS[this.phase] ||
       faultMs >= FAULT_GRACE_MS.suspect;
