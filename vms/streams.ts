@@ -1,4 +1,4 @@
-import {MINUTE} from '../core/clock';
+import {MINUTE, SECOND} from '../core/clock';
 import type {Camera, Span} from '../core/model';
 import {TOKEN_ORIGIN_HEADER} from '../core/player';
 import {ProblemError} from '../core/problem';
@@ -36,7 +36,8 @@ export class Streams {
   private readonly cameras = new Map<string, CameraMemory>();
   /** A player needs the timing of a low-latency playlist, so starting one early would be wasted. */
   private servesLowLatency = false;
-  private roundTrips: number[] = [];
+  /** The playlists that arrived within a second of the newest. */
+  private roundTrips: {at: number; ms: number}[] = [];
 
   constructor(private readonly parts: StreamParts) {}
 
@@ -128,7 +129,11 @@ export class Streams {
   private memoryOf(cameraId: string): CameraMemory {
     const memory = this.cameras.get(cameraId) ?? {
       requests: new StreamRequests(this.parts, ms => {
-        this.roundTrips = [...this.roundTrips.slice(-3), ms];
+        const at = this.parts.session.serverNow();
+        this.roundTrips = [
+          ...this.roundTrips.filter(trip => at - trip.at < SECOND),
+          {at, ms},
+        ];
       }),
       undecodable: new Set<string>(),
     };
@@ -163,7 +168,9 @@ export class Streams {
       live,
       renditions: new Renditions(candidates, read, undecodable),
       roundTripMs: () =>
-        this.roundTrips.length ? Math.min(...this.roundTrips) : 0,
+        this.roundTrips.length
+          ? Math.min(...this.roundTrips.map(({ms}) => ms))
+          : 0,
       fetch: requests.fetch,
       address: (rendition, list) =>
         signedIn() && (list || startsEarly())

@@ -79,6 +79,11 @@ export class LinkBudget {
     this.timer = new Timer(clock);
   }
 
+  /** Some user has less than it wants. */
+  get full(): boolean {
+    return this.probing !== undefined;
+  }
+
   /** Gives the index of the highest bitrate that fits, or -1 if the user must wait. */
   claim(user: LinkUser, bitrates: number[], terms: Terms): number {
     const mine = this.claims.get(user);

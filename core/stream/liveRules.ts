@@ -17,6 +17,8 @@ const LEAST_WATCHING_OFFSET_MS = 3 * SECOND;
 /** A player that has lost time skips ahead in its buffer, or is restarted if that holds too little. */
 export const CATCH_UP = {
   watching: {skipAfterMs: 4 * SECOND, restartAfterMs: 8 * SECOND},
+  // Loading video only to skip it would keep the link full.
+  onFullLink: {skipAfterMs: 4 * SECOND, restartAfterMs: 2 * SECOND},
   steering: {skipAfterMs: SECOND / 2, restartAfterMs: 3 * SECOND},
 };
 

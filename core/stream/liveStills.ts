@@ -9,7 +9,7 @@ export interface StillParts {
   keepAsStill(shot: Shot): void;
 }
 
-const PERIOD_MS = {usual: 5 * SECOND, onFullLink: 9 * SECOND};
+const PERIOD_MS = 5 * SECOND;
 /** A restart waits this long for a fresh still to hide behind. */
 const COVER_PATIENCE_MS = SECOND / 2;
 
@@ -36,10 +36,7 @@ export class LiveStills {
 
   async fetchIfDue(linkIsFull: boolean): Promise<void> {
     const {clock, budget} = this.services;
-    if (
-      clock.now() - this.askedAt >=
-      PERIOD_MS[linkIsFull ? 'onFullLink' : 'usual']
-    ) {
+    if (clock.now() - this.askedAt >= PERIOD_MS) {
       this.askedAt = Infinity;
       await pause(clock, linkIsFull ? budget.bookStill() : 0, this.life);
       await this.fetch();

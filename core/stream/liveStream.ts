@@ -162,8 +162,9 @@ export class LiveStream {
     const moved = this.run.age.onPicture(player, progress);
     this.refresh();
     if (moved && progress) {
+      const watching = this.services.budget.full ? 'onFullLink' : 'watching';
       const {skipAfterMs, restartAfterMs} =
-        CATCH_UP[this.parts.nearEdge ? 'steering' : 'watching'];
+        CATCH_UP[this.parts.nearEdge ? 'steering' : watching];
       const {stalledMs} = player.stalls;
       const spareMs = bufferedMsOf(progress) - liveOffsetOf(player) / 2;
       if (stalledMs > skipAfterMs && spareMs >= stalledMs) {
