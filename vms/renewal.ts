@@ -37,7 +37,7 @@ export class Renewal {
   ) {}
 
   /** Sends the refresh, and another beside it once it is `patienceMs` old. */
-  urge(patienceMs: number): void {
+  request(patienceMs: number): void {
     const overdue =
       this.clock.now() - this.lastSentAt >= patienceMs &&
       this.open < MOST_REFRESHES_OPEN &&

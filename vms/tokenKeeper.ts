@@ -62,7 +62,7 @@ export class TokenKeeper {
       return;
     }
     const renewal = (this.renewal ??= this.newRenewal());
-    renewal.urge(patienceMs);
+    renewal.request(patienceMs);
     await renewal.done;
   }
 
