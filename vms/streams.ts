@@ -1,4 +1,4 @@
-import {MINUTE, SECOND} from '../core/clock';
+import {SECOND} from '../core/clock';
 import type {Camera, Span} from '../core/model';
 import {TOKEN_ORIGIN_HEADER} from '../core/player';
 import {ProblemError} from '../core/problem';
@@ -11,11 +11,11 @@ import {
 } from '../core/stream/renditions';
 import type {PlayerAddress, StreamSource} from '../core/stream/streamSource';
 import {originOf, resolveUrl} from '../core/url';
+import {RecordingPrefetch} from './recordingPrefetch';
 import {type StreamParts, StreamRequests} from './streamRequests';
 
 /** What a small stream is taken to be where its playlist does not say. */
 const SUB_STREAM_WIDTH = 480;
-const PREFETCH_LIFE_MS = 2 * MINUTE;
 
 /** What has been learnt about one camera's streams. */
 interface CameraMemory {
@@ -23,12 +23,7 @@ interface CameraMemory {
   undecodable: Set<string>;
   live?: {addresses: string; source: StreamSource};
   recording?: {url: string; source: StreamSource};
-  prefetched?: {
-    url: string;
-    at: number;
-    reading: AbortController;
-    playlists: Map<string, ReturnType<ReadPlaylist>>;
-  };
+  prefetch?: RecordingPrefetch;
 }
 
 /** The server's HLS streams, and where their players may send the token. */
@@ -64,66 +59,56 @@ export class Streams {
   }
 
   recording(cameraId: string, window: Span): StreamSource {
-    const {session} = this.parts;
     const memory = this.memoryOf(cameraId);
-    const url = session.paths.playback(cameraId, window);
-    const early =
-      memory.prefetched?.url === url ? memory.prefetched : undefined;
-    if (!early && memory.recording?.url === url) {
-      return memory.recording.source;
+    const url = this.parts.session.paths.playback(cameraId, window);
+    const take = memory.prefetch?.serves(url) && memory.prefetch.take;
+    if (take) {
+      memory.prefetch = memory.recording = undefined;
     }
-    const read: ReadPlaylist = (rendition, options) => {
-      const readNow = () => memory.requests.read(rendition, options);
-      const playlist = early?.playlists.get(rendition.url);
-      if (!early || !playlist || this.isOld(early.at)) {
-        return readNow();
-      }
-      early.playlists.delete(rendition.url);
-      options.signal.addEventListener('abort', () => early.reading.abort());
-      return playlist.catch(readNow);
-    };
-    if (early) {
-      memory.prefetched = undefined;
+    if (memory.recording?.url !== url) {
+      const read = take || memory.requests.read;
+      const source = this.sourceOf(
+        cameraId,
+        false,
+        [{url, unread: true}],
+        read,
+      );
+      memory.recording = {url, source};
     }
-    const source = this.sourceOf(cameraId, false, [{url, unread: true}], read);
-    memory.recording = {url, source};
-    return source;
+    return memory.recording.source;
   }
 
   /** Reads a window's playlists ahead of its opening, in place of the camera's last such window. */
   prefetch(cameraId: string, window: Span, minWidth: number): void {
-    const {session} = this.parts;
+    const {paths, serverNow} = this.parts.session;
     const memory = this.memoryOf(cameraId);
-    const url = session.paths.playback(cameraId, window);
-    if (memory.prefetched?.url === url && !this.isOld(memory.prefetched.at)) {
-      return;
+    const url = paths.playback(cameraId, window);
+    if (!memory.prefetch?.serves(url)) {
+      this.cancelPrefetch(cameraId);
+      memory.prefetch = new RecordingPrefetch(
+        url,
+        memory.requests.read,
+        serverNow,
+      );
+      const {readAhead, reading} = memory.prefetch;
+      new Renditions([{url, unread: true}], readAhead, memory.undecodable)
+        .open({minWidth, signal: reading.signal})
+        // The opening reads again, and reports what it finds.
+        .catch(() => {});
     }
-    memory.prefetched?.reading.abort();
-    const {reading, playlists} = (memory.prefetched = {
-      url,
-      at: session.serverNow(),
-      reading: new AbortController(),
-      playlists: new Map(),
-    });
-    const read: ReadPlaylist = (rendition, options) => {
-      const playlist = memory.requests.read(rendition, options);
-      playlists.set(rendition.url, playlist);
-      return playlist;
-    };
-    new Renditions([{url, unread: true}], read, memory.undecodable)
-      .open({minWidth, signal: reading.signal})
-      // The opening reads again, and reports what it finds.
-      .catch(() => {});
+  }
+
+  /** One that an opening has taken over ends with that opening instead. */
+  cancelPrefetch(cameraId: string): void {
+    const memory = this.memoryOf(cameraId);
+    memory.prefetch?.reading.abort();
+    memory.prefetch = undefined;
   }
 
   clear(): void {
-    this.cameras.forEach(({prefetched}) => prefetched?.reading.abort());
+    this.cameras.forEach((_, cameraId) => this.cancelPrefetch(cameraId));
     this.cameras.clear();
     this.servesLowLatency = false;
-  }
-
-  private isOld(prefetchedAt: number): boolean {
-    return this.parts.session.serverNow() - prefetchedAt > PREFETCH_LIFE_MS;
   }
 
   private memoryOf(cameraId: string): CameraMemory {

@@ -1,6 +1,6 @@
-import {MINUTE} from '../../core/clock';
+import {MINUTE, SECOND} from '../../core/clock';
 import {leaveApp, pullShade} from '../../testing/native/appState';
-import {device} from '../../testing/native/device';
+import {device, isAndroid} from '../../testing/native/device';
 import {players} from '../../testing/native/doubles/player';
 import {setUpPhone, signIn} from '../../testing/native/phone';
 import {eventually, seeControl, tap} from '../../testing/native/screen';
@@ -49,6 +49,28 @@ describe('PTZ', () => {
     );
     await expectMoving(false);
   });
+
+  if (isAndroid) {
+    test("plays 2.5 segments from the playlist's end, though that is dated 8 s before the phone's clock", async () => {
+      const endsAt = Date.now() - 8 * SECOND;
+      const body = [
+        '#EXTM3U',
+        '#EXT-X-TARGETDURATION:1',
+        `#EXT-X-PROGRAM-DATE-TIME:${new Date(endsAt - SECOND).toISOString()}`,
+        '#EXTINF:1,',
+        'init.mp4',
+      ].join('\n');
+      await server.control.setFault('livePlaylist', {kind: 'junk', body});
+      await signIn(server.url, 'employee');
+      await tap(/^Main aisle, /);
+      await eventually(() =>
+        expect([...players][0]?.distanceFromEnd(endsAt)).toBeCloseTo(
+          2500,
+          -3.5,
+        ),
+      );
+    });
+  }
 
   test('stops when the shade is pulled down', async () => {
     await hold('Pan right');
