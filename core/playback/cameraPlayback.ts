@@ -17,6 +17,7 @@ interface Parts {
   loadList(time: number): void;
   source(window: Span): StreamSource;
   prefetch(window: Span, minWidth: number): void;
+  cancelPrefetch(): void;
   stillAt: FetchStill;
 }
 
@@ -79,10 +80,13 @@ export class CameraPlayback {
     return this.player.estimate;
   }
 
-  /** It has no list yet, or has been loading for so long that the others should not wait. */
+  /** The others should not wait for it: it has no list yet, is slow, or is in bad footage. */
   get isLate(): boolean {
     const {phase, waitedMs} = this.player;
-    return phase.name === 'stopped' || waitedMs > LATE_AFTER_MS;
+    const inDoubt =
+      phase.name === 'seeking' &&
+      this.planner.brokenBefore(this.time) !== undefined;
+    return inDoubt || phase.name === 'stopped' || waitedMs > LATE_AFTER_MS;
   }
 
   /** The time of what is on screen, which during a step is still the last picture. */
@@ -190,6 +194,7 @@ export class CameraPlayback {
   /** Lets the player go. The next `follow` mounts a new one. */
   release(): void {
     this.stills.cancel();
+    this.parts.cancelPrefetch();
     this.player.stop();
     this.publish();
   }

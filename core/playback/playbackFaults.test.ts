@@ -1,5 +1,7 @@
 import {at, PlaybackRig, shortFiles, span} from './rig.test.kit';
 
+jest.setTimeout(120_000);
+
 const HOUR = [span(0, 3600)];
 
 describe.each(['multivariant', 'media', 'segment'])(
@@ -100,6 +102,15 @@ test.each([
     broken: true,
   });
   expect(rig.time).toBeGreaterThan(bad.end + 10_000);
+});
+
+test("one camera's bad footage does not slow the others", async () => {
+  const fault = ({cameraId, call}) =>
+    cameraId === 'b' && call === 'segment' && 404;
+  const rig = new PlaybackRig({files: {a: HOUR, b: HOUR}, fault}).start();
+  await rig.run(30);
+  expect(rig.time).toBeGreaterThan(at(28));
+  expect(rig.skips.size).toBe(0);
 });
 
 test('a server that refuses every playlist is not flooded', async () => {

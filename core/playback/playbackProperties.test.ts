@@ -3,6 +3,8 @@ import {at, PlaybackRig, span} from './rig.test.kit';
 import {lengthOf, mergeSpans} from './spans';
 import {SPEEDS} from './speeds';
 
+jest.setTimeout(120_000);
+
 const SETTINGS = {seed: 20270107, numRuns: 50};
 
 const files = fc
@@ -102,91 +104,83 @@ async function playToEnd(rig, look?) {
   }
 }
 
-test(
-  'playback never passes footage that the server later serves, and its clock is true',
-  () =>
-    fc.assert(
-      fc.asyncProperty(
-        files,
-        recorder,
-        timed(trouble),
-        async (a, habits, steps) => {
-          const rig = new PlaybackRig({...habits, files: {a}}).start();
-          let last = rig.time;
-          const look = () => {
-            const passed = mergeSpans(a, {start: last, end: rig.time}).map(
-              lengthOf,
-            );
-            // A tenth of a second at 8× is the most that play itself can pass.
-            expect(passed.reduce((sum, ms) => sum + ms, 0)).toBeLessThanOrEqual(
-              802,
-            );
-            expect(rig.time).toBeGreaterThanOrEqual(last - 1);
-            if (rig.view().status === 'ready') {
-              expect(
-                lengthOf(
-                  mergeSpans(a, {
-                    start: Math.min(rig.time, rig.picture()),
-                    end: Math.max(rig.time, rig.picture()),
-                  })[0] ?? span(0, 0),
-                ),
-              ).toBeLessThan(3);
-            }
-            last = rig.time;
-          };
-          await tell(rig, steps, look);
-          await playToEnd(rig, look);
-          expect(rig.time).toBe(a.at(-1).end);
-        },
-      ),
-      SETTINGS,
-    ),
-  120_000,
-);
-
-test(
-  'whatever the user does, requests are bounded, play recovers, and nothing is left after a stop',
-  () =>
-    fc.assert(
-      fc.asyncProperty(
-        files,
-        files,
-        recorder,
-        timed(fc.oneof(trouble, move)),
-        fc.boolean(),
-        fc.boolean(),
-        async (a, b, habits, steps, canPlayFast, stopsEarly) => {
-          const rig = new PlaybackRig({...habits, files: {a, b}});
-          const sessionTimers = rig.clock.pending;
-          rig.habits.a = {canPlayFast};
-          await tell(rig.start(), steps);
-          const seconds = steps.reduce((sum, [, pause]) => sum + pause, 0);
-          const most =
-            2 * (3 * (steps.length + 1) + a.length + b.length + seconds / 2);
-          expect(rig.recorder.calls('multivariant').length).toBeLessThan(most);
-          expect(Math.max(rig.counts.lists, rig.counts.stills)).toBeLessThan(
-            most,
+test('playback never passes footage that the server later serves, and its clock is true', () =>
+  fc.assert(
+    fc.asyncProperty(
+      files,
+      recorder,
+      timed(trouble),
+      async (a, habits, steps) => {
+        const rig = new PlaybackRig({...habits, files: {a}}).start();
+        let last = rig.time;
+        const look = () => {
+          const passed = mergeSpans(a, {start: last, end: rig.time}).map(
+            lengthOf,
           );
-
-          if (!stopsEarly) {
-            rig.playback.seek(rig.time);
-            await playToEnd(rig);
-            expect(rig.time).toBeGreaterThanOrEqual(
-              Math.max(a.at(-1).end, rig.camera('b') ? b.at(-1).end : 0),
-            );
+          // A tenth of a second at 8× is the most that play itself can pass.
+          expect(passed.reduce((sum, ms) => sum + ms, 0)).toBeLessThanOrEqual(
+            802,
+          );
+          expect(rig.time).toBeGreaterThanOrEqual(last - 1);
+          if (rig.view().status === 'ready') {
+            expect(
+              lengthOf(
+                mergeSpans(a, {
+                  start: Math.min(rig.time, rig.picture()),
+                  end: Math.max(rig.time, rig.picture()),
+                })[0] ?? span(0, 0),
+              ),
+            ).toBeLessThan(3);
           }
-          rig.playback.detach();
-          const asked = rig.recorder.asked.length;
-          await rig.run(2);
-          expect(Object.values(rig.players).filter(Boolean)).toEqual([]);
-          expect([
-            rig.recorder.asked.length,
-            rig.recorder.open,
-            rig.clock.pending,
-          ]).toEqual([asked, 0, sessionTimers]);
-        },
-      ),
-      SETTINGS,
+          last = rig.time;
+        };
+        await tell(rig, steps, look);
+        await playToEnd(rig, look);
+        expect(rig.time).toBe(a.at(-1).end);
+      },
     ),
-  120_000,
-);
+    SETTINGS,
+  ));
+
+test('whatever the user does, requests are bounded, play recovers, and nothing is left after a stop', () =>
+  fc.assert(
+    fc.asyncProperty(
+      files,
+      files,
+      recorder,
+      timed(fc.oneof(trouble, move)),
+      fc.boolean(),
+      fc.boolean(),
+      async (a, b, habits, steps, canPlayFast, stopsEarly) => {
+        const rig = new PlaybackRig({...habits, files: {a, b}});
+        const sessionTimers = rig.clock.pending;
+        rig.habits.a = {canPlayFast};
+        await tell(rig.start(), steps);
+        const seconds = steps.reduce((sum, [, pause]) => sum + pause, 0);
+        const most =
+          2 * (3 * (steps.length + 1) + a.length + b.length + seconds / 2);
+        expect(rig.recorder.calls('multivariant').length).toBeLessThan(most);
+        expect(Math.max(rig.counts.lists, rig.counts.stills)).toBeLessThan(
+          most,
+        );
+
+        if (!stopsEarly) {
+          rig.playback.seek(rig.time);
+          await playToEnd(rig);
+          expect(rig.time).toBeGreaterThanOrEqual(
+            Math.max(a.at(-1).end, rig.camera('b') ? b.at(-1).end : 0),
+          );
+        }
+        rig.playback.detach();
+        const asked = rig.recorder.asked.length;
+        await rig.run(2);
+        expect(Object.values(rig.players).filter(Boolean)).toEqual([]);
+        expect([
+          rig.recorder.asked.length,
+          rig.recorder.open,
+          rig.clock.pending,
+        ]).toEqual([asked, 0, sessionTimers]);
+      },
+    ),
+    SETTINGS,
+  ));

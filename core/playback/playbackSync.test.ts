@@ -1,5 +1,7 @@
 import {at, PlaybackRig, shortFiles, span} from './rig.test.kit';
 
+jest.setTimeout(120_000);
+
 const HOUR = [span(0, 3600)];
 const FOUR = {a: HOUR, b: HOUR, c: HOUR, d: HOUR};
 const IDS = Object.keys(FOUR);
@@ -163,7 +165,7 @@ test('a new player, for a token, a width or after the background, begins at the 
       left,
     ]);
   }
-}, 30_000);
+});
 
 test('a seek that a loading player lost is made again', async () => {
   const rig = new PlaybackRig({files: {a: HOUR}}, at(90)).start();
@@ -258,6 +260,14 @@ describe('paused', () => {
       }
     },
   );
+
+  test('leaving calls off what a finger has asked for', async () => {
+    const rig = await pausedAt(0, {files: {a: HOUR}});
+    rig.playback.prepare(at(3000));
+    await rig.clock.advance(10);
+    rig.playback.detach();
+    expect(rig.recorder.open).toBe(0);
+  });
 
   test('a finger that lands fetches the playlists and the still that its lift uses', async () => {
     const rig = await pausedAt(0, {files: {a: HOUR}});

@@ -101,7 +101,7 @@ export class PlaybackSync {
     this.stopTicking?.();
     this.stopTicking = undefined;
     this.state.update({playing: false, scrubbing: false});
-    this.target = this.time.get();
+    this.moveTo(this.time.get());
     this.cameras.get().forEach(camera => camera.release());
   }
 

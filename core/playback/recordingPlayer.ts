@@ -7,6 +7,7 @@ import {StreamPlayer} from '../stream/streamPlayer';
 import type {StreamSource} from '../stream/streamSource';
 import type {PlayerServices, StreamState} from '../stream/streamState';
 import {PlaybackWindow} from './playbackWindow';
+import {crossesFiles} from './spans';
 
 type Phase =
   | {name: 'stopped' | 'ended'}
@@ -169,8 +170,13 @@ export class RecordingPlayer {
     const {phase, window, parts} = this;
     const failure = 'failure' in state ? state.failure : undefined;
     const fallsShort = phase.name === 'seeking' && this.time >= window.end;
-    if (failure?.kind === 'footage' || fallsShort) {
-      const bad = failure?.badSeconds;
+    const bad = failure?.badSeconds;
+    // A server may refuse a range across files with any error, so one file is tried too.
+    const mayRefuseGaps =
+      failure?.kind === 'server' &&
+      !bad &&
+      crossesFiles(parts.files(), window.asked);
+    if (failure?.kind === 'footage' || fallsShort || mayRefuseGaps) {
       return parts.onNoFootage(
         window.asked,
         bad && {start: window.timeAt(bad.start), end: window.timeAt(bad.end)},

@@ -138,6 +138,7 @@ export class PlaybackRig extends StreamRig {
       loadList: time => this.loadList(id, time),
       source: window => streams.recording(id, window),
       prefetch: (window, minWidth) => streams.prefetch(id, window, minWidth),
+      cancelPrefetch: () => streams.cancelPrefetch(id),
       stillAt: time => this.stillAt(time),
     });
     camera.view.subscribe(() => {

@@ -70,6 +70,9 @@ export function joinFiles(files: Span[]): Span[] {
   return recordings;
 }
 
+export const crossesFiles = (files: Span[], {start, end}: Span): boolean =>
+  (spanFrom(files, start)?.end ?? end) < end;
+
 /** The span that holds `time`. */
 export function spanAt(spans: Span[], time: number): Span | undefined {
   const span = spanFrom(spans, time);

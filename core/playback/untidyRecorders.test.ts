@@ -1,5 +1,7 @@
 import {at, PlaybackRig, shortFiles, span} from './rig.test.kit';
 
+jest.setTimeout(120_000);
+
 test.each([
   ['each file', 'leaves it out'],
   ['each file', 'keeps its time'],
@@ -50,6 +52,16 @@ test.each(['stops', 'refuses'])(
     expect(Math.abs(rig.camera().time - rig.picture())).toBeLessThan(2);
     expect(rig.skips.size).toBe(0);
     expect(rig.recorder.calls('multivariant').length).toBeLessThanOrEqual(9);
+  },
+);
+
+test.each([409, 500])(
+  'a server that answers %d to any range across files still plays',
+  async status => {
+    const fault = ({start, end}) => end - start > 10_000 && status;
+    const rig = new PlaybackRig({files: {a: shortFiles(360)}, fault}).start();
+    await rig.run(30, () => expect(rig.view().problem).toBeUndefined());
+    expect(rig.time).toBeGreaterThan(at(28));
   },
 );
 

@@ -3,6 +3,7 @@ import type {Span} from '../model';
 import type {RecordingIndex} from './recordingList';
 import {
   clamp,
+  crossesFiles,
   holds,
   lengthOf,
   SHORTEST_GAP_MS,
@@ -52,10 +53,9 @@ export class WindowPlanner {
 
   /** Notes that the server has no playlist of `window` that reaches `time`. */
   recordRefusal(window: Span, time: number): void {
-    const file = spanFrom(this.index.list.files, window.start);
     if (holds(this.byPiece, time)) {
       this.recordBroken(window, time);
-    } else if (file && file.end < window.end) {
+    } else if (crossesFiles(this.index.list.files, window)) {
       this.byFile = {start: Math.min(time, window.start), end: window.end};
     } else {
       this.byPiece = {start: time, end: window.end};
@@ -75,7 +75,8 @@ export class WindowPlanner {
     this.byFile = this.byPiece = this.broken = undefined;
   }
 
-  private brokenBefore(time: number): Span | undefined {
+  /** The bad footage that ends at about `time`. */
+  brokenBefore(time: number): Span | undefined {
     const {broken} = this;
     return broken && Math.abs(time - broken.end) < SHORTEST_GAP_MS
       ? broken

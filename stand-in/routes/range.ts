@@ -32,11 +32,5 @@ export function rangeOf(
   return {start, end};
 }
 
-/** Footage comes in whole seconds. */
-export const inSeconds = ({start, end}: Span) => ({
-  from: Math.floor(start / 1000),
-  length: Math.ceil((end - start) / 1000),
-});
-
 export const noRecording = () =>
   new Refusal(404, 'no_recording', 'There is no recording of that time');

@@ -40,6 +40,7 @@ export function usePlaybackSync({
         source: window => streams.recording(cameraId, window),
         prefetch: (window, minWidth) =>
           streams.prefetch(cameraId, window, minWidth),
+        cancelPrefetch: () => streams.cancelPrefetch(cameraId),
         stillAt: (at, signal) =>
           snapshots
             .still({cameraId, at, width: BRIDGE_STILL_WIDTH, signal})
