@@ -27,9 +27,7 @@ const isReserved = (index: number): boolean =>
 
 /** Whether a preset runs a function of the camera, such as a reboot, instead of aiming it. */
 export function isCameraFunction({name, index}: Preset): boolean {
-  const letters = name.toLowerCase().replace(/[\s\d_.,:#/()°–-]/g, '');
   // Servers call a nameless preset "Preset 94", or just "94".
-  return letters === '' || letters === 'preset'
-    ? isReserved(index)
-    : FUNCTION_NAME.test(letters);
+  const letters = name.toLowerCase().replace(/preset|[\s\d_.,:#/()°–-]/g, '');
+  return letters === '' ? isReserved(index) : FUNCTION_NAME.test(letters);
 }

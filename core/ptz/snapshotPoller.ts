@@ -1,6 +1,6 @@
 import {type Clock, SECOND} from '../clock';
 import {jpegUri} from '../media/jpeg';
-import {isProblem} from '../problem';
+import {type Problem, type ProblemKind, toProblem} from '../problem';
 import {Timer} from '../timer';
 
 export interface SnapshotReply {
@@ -19,7 +19,11 @@ export interface DatedSnapshot {
 export interface PollerOptions {
   clock: Clock;
   serverNow(): number;
-  fetch(width: number, signal: AbortSignal): Promise<SnapshotReply>;
+  fetch(request: {
+    width: number;
+    timeoutMs: number;
+    signal: AbortSignal;
+  }): Promise<SnapshotReply>;
 }
 
 const WIDE = 640;
@@ -28,7 +32,15 @@ const SLOW_REPLY_MS = 400;
 const MOST_BYTES = 100_000;
 /** The time from the camera's sensor to the server's newest frame. */
 const INGEST_MS = 300;
+const LASTING_PROBLEMS: ProblemKind[] = [
+  'notFound',
+  'forbidden',
+  'badReply',
+  'tooLarge',
+];
 const RETRY_MS = SECOND;
+/** A request far slower than the last is given up, as it freezes the picture. */
+const TIMEOUT = {timesLast: 3, leastMs: 500, mostMs: 5 * SECOND};
 
 /** When the server says that it took a picture, to the second. */
 function statedTime({header}: SnapshotReply, askedAt: number): number {
@@ -48,7 +60,8 @@ export class SnapshotPoller {
   private sentAt = -Infinity;
   private retryAt = -Infinity;
   private width = WIDE;
-  private slowReplies = 0;
+  /** How long the last request took. */
+  private tookMs?: number;
   private previous?: {uri: string; askedAt: number};
 
   constructor(
@@ -62,7 +75,7 @@ export class SnapshotPoller {
   probe(): void {
     this.stop();
     this.width = WIDE;
-    this.slowReplies = 0;
+    this.tookMs = undefined;
     this.previous = undefined;
     this.support = 'unknown';
     void this.fetch();
@@ -94,48 +107,53 @@ export class SnapshotPoller {
 
   private async fetch(): Promise<void> {
     const {clock, serverNow, fetch} = this.options;
+    const {width, tookMs: lastMs} = this;
     const {signal} = (this.request = new AbortController());
+    const timeoutMs = Math.min(
+      Math.max((lastMs ?? Infinity) * TIMEOUT.timesLast, TIMEOUT.leastMs),
+      TIMEOUT.mostMs,
+    );
     const askedAt = serverNow();
     this.sentAt = clock.now();
-    const result = await fetch(this.width, signal).then(
-      reply => ({reply}),
-      (error: unknown) => ({error}),
-    );
+    const result = await fetch({width, timeoutMs, signal}).catch(toProblem);
     if (signal.aborted) {
       return;
     }
     this.request = undefined;
-    if ('reply' in result) {
-      this.receive(result.reply, askedAt);
-    } else if (
-      isProblem(
-        result.error,
-        'notFound',
-        'forbidden',
-        'badReply',
-        'tooLarge',
-      ) &&
-      this.support === 'unknown'
-    ) {
-      this.support = 'unusable';
+    this.tookMs = clock.now() - this.sentAt;
+    if ('jpeg' in result) {
+      this.receive(result, askedAt);
     } else {
-      this.retryAt = clock.now() + RETRY_MS;
+      this.fail(result);
+    }
+    // One slow reply may be chance, or a new connection.
+    if (Math.min(this.tookMs, lastMs ?? 0) > SLOW_REPLY_MS) {
+      this.takeNarrow();
     }
     this.schedule();
   }
 
   private receive(reply: SnapshotReply, askedAt: number): void {
-    const isHuge = reply.jpeg.length > MOST_BYTES;
-    const isSlow = this.options.clock.now() - this.sentAt > SLOW_REPLY_MS;
-    this.slowReplies = isSlow ? this.slowReplies + 1 : 0;
-    if (!isHuge) {
+    if (reply.jpeg.length <= MOST_BYTES) {
       this.support = 'usable';
       this.date(reply, askedAt);
     } else if (this.width === NARROW) {
       this.support = 'unusable';
+    } else {
+      this.takeNarrow();
     }
-    // One slow reply may be chance, or a new connection.
-    if (this.width === WIDE && (isHuge || this.slowReplies > 1)) {
+  }
+
+  private fail({kind}: Problem): void {
+    if (this.support === 'unknown' && LASTING_PROBLEMS.includes(kind)) {
+      this.support = 'unusable';
+    } else if (kind !== 'unreachable') {
+      this.retryAt = this.options.clock.now() + RETRY_MS;
+    }
+  }
+
+  private takeNarrow(): void {
+    if (this.width === WIDE) {
       this.width = NARROW;
       // Another width has other bytes, however old the picture is.
       this.previous = undefined;

@@ -1,14 +1,10 @@
 import {useEffect, useMemo} from 'react';
-import {SECOND} from '../../../core/clock';
 import {
   SteeringPicture,
   type VideoTime,
 } from '../../../core/ptz/steeringPicture';
 import {useServices} from '../../../helpers/services';
 import {useVisibility} from '../../../helpers/visibility';
-
-/** One request is open at a time, so a lost one must not hold up the next for long. */
-const TIMEOUT_MS = 2 * SECOND;
 
 interface Conditions {
   panelOpen: boolean;
@@ -32,14 +28,7 @@ export function useSteeringPicture(
       video,
       serverNow: session.serverNow,
       motion: ptz.controller(cameraId).motion,
-      fetch: (width, signal) =>
-        snapshots.fetch({
-          cameraId,
-          width,
-          signal,
-          urgent: true,
-          timeoutMs: TIMEOUT_MS,
-        }),
+      fetch: request => snapshots.fetch({...request, cameraId, urgent: true}),
     });
     const {snapshot} = created;
     snapshot.subscribe(() => steeringSnapshot.set(snapshot.get()));
