@@ -1,5 +1,4 @@
 import {EventEmitter, once} from 'node:events';
-import {setTimeout as sleep} from 'node:timers/promises';
 import type {CameraRecord} from '../estate';
 import type {Feed} from '../feeds';
 import {fragmentedH264, type Ffmpeg} from '../ffmpeg';
@@ -7,14 +6,13 @@ import {SIZES, type Rendition} from '../footage/library';
 import {pieces, retime} from '../footage/mp4';
 import type {Variant} from '../hls';
 import {rawInput} from '../scenes/film';
-import {startPainter} from '../scenes/painter';
 import type {State} from '../state';
+import {filmHead, PTZ_FPS} from './frames';
 import type {Head} from './head';
 import {createPtzSnapshots} from './snapshots';
 
-const FPS = 12;
 const SEGMENT_SECONDS = 0.5;
-const FRAMES = FPS * SEGMENT_SECONDS;
+const FRAMES = PTZ_FPS * SEGMENT_SECONDS;
 /** Players want three seconds before they start, so an encoder begins in the past. */
 const BACKLOG = 6;
 const WINDOW = 12;
@@ -59,30 +57,17 @@ function startEncoder(
   let askedAt = Date.now();
 
   async function* frames() {
-    const painter = startPainter(camera.view);
-    let picture: Buffer | undefined;
-    try {
-      for (
-        let frame = first * FRAMES;
-        !isReady || Date.now() - askedAt < IDLE_MS;
-        frame++
-      ) {
-        const due = (frame * 1000) / FPS;
-        const late = Date.now() - due;
-        await sleep(Math.max(0, -late), undefined, {ref: false});
-        // When behind, draw one frame a segment and repeat it.
-        if (!picture || late < 200 || frame % FRAMES === 0) {
-          picture = await painter.frameAt({
-            seconds: frame / FPS,
-            aim: head.position(due),
-            size: DRAWN[rendition],
-            format: 'raw',
-          });
-        }
-        yield picture;
+    const from = first * SEGMENT_SECONDS * 1000;
+    for await (const frame of filmHead(
+      camera.view,
+      DRAWN[rendition],
+      head.position,
+      from,
+    )) {
+      if (isReady && Date.now() - askedAt >= IDLE_MS) {
+        break;
       }
-    } finally {
-      await painter.close();
+      yield frame;
     }
     onEnd();
   }
@@ -91,7 +76,7 @@ function startEncoder(
     const {size, averageRate: rate} = PTZ_VARIANTS[rendition];
     const {output, done} = ffmpeg.start(
       [
-        ...rawInput(DRAWN[rendition], FPS),
+        ...rawInput(DRAWN[rendition], PTZ_FPS),
         ...`-s ${size.width}x${size.height} -threads 1 -preset superfast -tune zerolatency -profile:v baseline -level 3.1`.split(
           ' ',
         ),
