@@ -100,8 +100,13 @@ export class SnapshotPoller {
     this.next.clear();
     if (gapMs !== null && !request && support !== 'unusable') {
       const due = Math.max(this.sentAt + gapMs, this.retryAt);
-      const wait = Math.max(due - this.options.clock.now(), 0);
-      this.next.set(wait, () => this.fetch());
+      const wait = due - this.options.clock.now();
+      if (wait > 0) {
+        this.next.set(wait, () => this.fetch());
+      } else {
+        // A timer would wait for the render that follows a press.
+        void this.fetch();
+      }
     }
   }
 

@@ -9,6 +9,7 @@ import {rawInput} from '../scenes/film';
 import type {State} from '../state';
 import {filmHead, PTZ_FPS} from './frames';
 import type {Head} from './head';
+import {type Snapshot, startSnapshotEncoder} from './snapshotEncoder';
 import {createPtzSnapshots} from './snapshots';
 
 const SEGMENT_SECONDS = 0.5;
@@ -45,6 +46,7 @@ function startEncoder(
   camera: CameraRecord,
   head: Head,
   rendition: Rendition,
+  onSnapshot: (snapshot: Snapshot) => void,
   onEnd: () => void,
 ): Feed {
   const first = Math.floor(Date.now() / 1000 / SEGMENT_SECONDS) - BACKLOG;
@@ -55,9 +57,11 @@ function startEncoder(
   let isReady = false;
   let next = first;
   let askedAt = Date.now();
+  const snapshots = startSnapshotEncoder(ffmpeg, DRAWN[rendition], onSnapshot);
 
   async function* frames() {
     const from = first * SEGMENT_SECONDS * 1000;
+    let count = 0;
     for await (const frame of filmHead(
       camera.view,
       DRAWN[rendition],
@@ -67,8 +71,10 @@ function startEncoder(
       if (isReady && Date.now() - askedAt >= IDLE_MS) {
         break;
       }
+      snapshots.add(frame, Math.round(from + (count++ * 1000) / PTZ_FPS));
       yield frame;
     }
+    snapshots.end();
     onEnd();
   }
 
@@ -88,7 +94,7 @@ function startEncoder(
       ],
       frames(),
     );
-    await Promise.all([done, collect(output)]);
+    await Promise.all([done, snapshots.done, collect(output)]);
   }
 
   async function collect(output: AsyncIterable<Buffer>) {
@@ -137,6 +143,7 @@ function startEncoder(
 
 export function createPtzPictures(state: State, ffmpeg: Ffmpeg) {
   const running = new Map<string, Feed>();
+  const snapshots = createPtzSnapshots(state);
   return {
     feed(camera: CameraRecord, rendition: Rendition) {
       const key = `${camera.id}/${rendition}`;
@@ -147,12 +154,13 @@ export function createPtzPictures(state: State, ffmpeg: Ffmpeg) {
           camera,
           state.headOf(camera.id),
           rendition,
+          snapshot => snapshots.offer(camera.id, snapshot),
           () => running.get(key) === feed && running.delete(key),
         );
       running.set(key, feed);
       return feed;
     },
-    still: createPtzSnapshots(state),
+    still: snapshots.still,
   };
 }
 
