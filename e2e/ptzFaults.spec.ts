@@ -1,9 +1,9 @@
 import {pointIn} from '../testing/browser/fingers';
-import {HARMLESS, testFaults} from './faultTest';
+import {testFaults} from './faultTest';
 import {expect, openPtz, until} from './fixtures';
 
 const steering = (provoke, says, recover = provoke) => ({
-  says: {junk: HARMLESS, ...says},
+  says,
   prepare: openPtz,
   provoke,
   recover,
@@ -13,7 +13,7 @@ const steering = (provoke, says, recover = provoke) => ({
   },
 });
 
-async function nudge(phone) {
+async function tapArrow(phone) {
   await phone.fingers.tap(await pointIn(phone.control('Pan left')));
 }
 
@@ -36,12 +36,13 @@ testFaults({
     works: phone => expect(phone.page.getByRole('alert')).toHaveCount(0),
   },
   ptzMove: steering(holdAWhile, {}, phone =>
-    phone.fingers.up().then(() => nudge(phone)),
+    phone.fingers.up().then(() => tapArrow(phone)),
   ),
-  ptzStop: steering(nudge, {
+  ptzStop: steering(tapArrow, {
     hang: /still be moving/,
     401: /still be moving/,
     500: /still be moving/,
+    junk: /still be moving/,
     dropped: /still be moving/,
   }),
   ptzPreset: steering(phone => phone.tap('Home'), {}),

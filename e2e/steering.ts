@@ -1,5 +1,5 @@
 import {pointIn} from '../testing/browser/fingers';
-import {expect, until} from './fixtures';
+import {expect, leaveAndReturn, until} from './fixtures';
 
 export const sent = control =>
   control.ptzCommands('c1').map(({kind, direction}) => direction ?? kind);
@@ -8,6 +8,18 @@ export const moving = control => () => control.head('c1').moving;
 export async function hold(phone, control, label = 'Pan left') {
   await phone.fingers.down(await pointIn(phone.control(label)));
   await until(moving(control)).toBe(true);
+}
+
+export const picture = phone =>
+  phone.page.getByRole('img', {name: /^Main aisle,/});
+
+/** Drags to the right from the middle of the picture, and leaves the finger down. */
+export async function drag(phone, control, distance = 50) {
+  const start = await pointIn(picture(phone));
+  await phone.fingers.down(start);
+  await phone.fingers.moveTo({x: start.x + distance, y: start.y});
+  await until(moving(control)).toBe(true);
+  return start;
 }
 
 /** The head stands, and the next move that a hold would send never comes. */
@@ -24,8 +36,7 @@ const press = (phone, label) => phone.control(label).dispatchEvent('click');
 
 export const ENDINGS = {
   'a cancelled touch': ({phone}) => phone.fingers.cancel(),
-  'sliding off the pad': ({phone}) =>
-    phone.fingers.moveTo({x: 5, y: 100}, 0, 1),
+  'sliding off': ({phone}) => phone.fingers.moveTo({x: 200, y: 5}, 0, 1),
   'closing the panel': ({page}) => page.keyboard.press('Escape'),
   'leaving the screen': ({phone}) => press(phone, 'Back'),
   'another tab': ({phone}) => press(phone, 'Open playback'),
@@ -42,4 +53,31 @@ export const ENDINGS = {
     await context.setOffline(false);
   },
   'a reload': ({page}) => page.reload(),
+  'losing the camera': ({lose}) => lose('cameras', {online: false}),
+  'losing the right': ({lose}) => lose('me', {canPtz: false}),
+  'sign-out': ({page}) =>
+    page.locator('[aria-label="Sign out"]').first().dispatchEvent('click'),
 };
+
+/**
+ * Has the app ask for its user and cameras, and keeps the answers back, since it
+ * asks for neither during a hold. The result sends one of them with a change.
+ */
+export async function keepAnswersBack(phone) {
+  const kept = {};
+  await phone.page.route(
+    /\/(me|cameras)$/,
+    async route => {
+      const json = await (await route.fetch()).json();
+      kept[route.request().url().split('/').at(-1)] ??= {route, json};
+    },
+    {times: 2},
+  );
+  await leaveAndReturn(phone);
+  await until(() => Object.keys(kept).length).toBe(2);
+  return (call, change) => {
+    const {route, json} = kept[call];
+    const changed = entry => ({...entry, ...change});
+    return route.fulfill({json: json.map?.(changed) ?? changed(json)});
+  };
+}
