@@ -227,14 +227,18 @@ paths:
     get:
       operationId: playback
       summary: Play a range within one continuous recording
-      description: Needs `canPlayback`.
+      description: |
+        Needs `canPlayback`. The range may cover files that lie less than 1 s apart. A server may refuse
+        such a range, or end the playlist at the gap; the app then asks for each file.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Start'
         - $ref: '#/components/parameters/End'
       responses:
         '200':
-          description: HLS whose time 0 is `start`
+          description: |
+            HLS whose time 0 is `start`. With `EXT-X-PROGRAM-DATE-TIME` it may begin at a keyframe up to
+            20 s from `start`. `FRAME-RATE`, if given, sets the length of a frame step.
           content:
             application/vnd.apple.mpegurl: {}
         default: {$ref: '#/components/responses/Error'}
