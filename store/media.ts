@@ -1,4 +1,9 @@
-import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import {type SavedMedia, saveIdOf} from '../core/media/savedMedia';
 import {readStoredMedia} from './mediaReader';
 import {persisted} from './persisted';
@@ -20,7 +25,7 @@ function withItem(items: SavedMedia[], item: SavedMedia): SavedMedia[] {
   return [...items.slice(0, place), item, ...items.slice(place)];
 }
 
-/** Reading the list through Immer would wrap each of its thousands of items. */
+/** Immer would visit each of thousands of items, so the list is read plain and handed back frozen. */
 const plainItems = (state: typeof initialState): SavedMedia[] =>
   (original(state) ?? state).items;
 
@@ -29,10 +34,10 @@ const slice = createSlice({
   initialState,
   reducers: {
     mediaPut: (state, {payload}: PayloadAction<SavedMedia[]>) => ({
-      items: payload.reduce(withItem, plainItems(state)),
+      items: freeze(payload.reduce(withItem, plainItems(state))),
     }),
     mediaRemoved: (state, {payload}: PayloadAction<string>) => ({
-      items: plainItems(state).filter(({id}) => id !== payload),
+      items: freeze(plainItems(state).filter(({id}) => id !== payload)),
     }),
   },
   selectors: {selectAllMedia: state => state.items},

@@ -21,6 +21,9 @@ import {selectOwnMedia} from '../../store/selectors';
 import {MediaRow} from './MediaRow';
 import {messages} from './messages';
 
+/** A row with swipe actions is costly to make, so only about two are drawn ahead. */
+const DRAW_AHEAD = 150;
+
 export const SavedMedia: FC = () => {
   const say = useText(messages);
   const explain = useProblemText();
@@ -54,6 +57,7 @@ export const SavedMedia: FC = () => {
         {items.length ? (
           <FlashList
             data={items}
+            drawDistance={DRAW_AHEAD}
             keyExtractor={({id}) => id}
             maintainVisibleContentPosition={STAY_AT_TOP}
             renderItem={({item}) => <MediaRow item={item} actions={actions} />}
