@@ -62,8 +62,10 @@ const seekTarget = (seconds: number, position: number): number =>
  * On a dated playlist Android counts this from the phone's clock, not from the
  * playlist's end. The library drops a negative one, and the playlist then decides.
  */
-const targetOffsetOf = ({liveOffsetMs = 0, edgeAgeMs = 0}: PlayerSource) =>
-  Math.round(liveOffsetMs + edgeAgeMs);
+const targetOffsetOf = ({
+  liveOffsetMs = 0,
+  edgeAgeMs = 0,
+}: PlayerSource): number => Math.round(liveOffsetMs + edgeAgeMs);
 
 const nativeSource = (source: PlayerSource): ReactVideoSource => ({
   uri: source.uri,

@@ -36,9 +36,11 @@ const STARVED_FOR_MS = 10 * SECOND;
 /** After a change, buffers need this long to fill before the link is judged again. */
 const SETTLE_MS = {cut: 6 * SECOND, raise: 3 * SECOND};
 /** A first cut is deep, because players that only just fit never fill their buffers. */
-const KEPT_SHARE = {first: 0.32, further: 0.7};
+const KEPT_SHARE = {first: 0.4, further: 0.7};
 /** Stills that were all fetched at once would starve the players. */
 const STILLS_APART_MS = 0.75 * SECOND;
+/** A limit that has held nobody back for this long may be that of another network. */
+const MEMORY_MS = 2 * MINUTE;
 /** By the number of trials in a row that have failed. */
 const PROBE_DELAYS = [
   SETTLE_MS.raise,
@@ -67,6 +69,7 @@ export class LinkBudget {
   private measured = false;
   private cutAt = -Infinity;
   private raisedAt = -Infinity;
+  private fullUntil = -Infinity;
   private relapses = 0;
   private trials = 0;
   private nextStillAt = 0;
@@ -86,6 +89,9 @@ export class LinkBudget {
 
   /** Gives the index of the highest bitrate that fits, or -1 if the user must wait. */
   claim(user: LinkUser, bitrates: number[], terms: Terms): number {
+    if (!this.full && this.clock.now() - this.fullUntil > MEMORY_MS) {
+      this.capacity = Infinity;
+    }
     const mine = this.claims.get(user);
     const others = this.playing().filter(claim => claim !== mine);
     const room =
@@ -176,6 +182,7 @@ export class LinkBudget {
   }
 
   private stopProbing(): void {
+    this.fullUntil = this.full ? this.clock.now() : this.fullUntil;
     this.probing?.abort();
     this.probing = undefined;
     this.timer.clear();

@@ -204,6 +204,28 @@ test("a dead stream is named as the camera's, and tried after 2, 4, 8 and then 3
   });
 });
 
+test("a stalled picture is frozen, though Android's position drops as the window slides", async () => {
+  const {clock, device, screen, view} = watching();
+  await clock.advance(3000);
+  device.stalled = true;
+  for (let slides = 1; slides <= 7; slides++) {
+    await clock.advance(1000);
+    const position = screen.player.position - slides;
+    view().mount.events.onProgress({position, bufferedTo: position});
+  }
+  expect(view().status).toBe('frozen');
+});
+
+test('a frozen tile stays frozen while it retries and no segment arrives', async () => {
+  const {clock, server, statuses, view} = watching();
+  await clock.advance(5000);
+  server.fault = ({call}) => (call === 'segment' ? 'hang' : undefined);
+  await clock.advance(10_000);
+  statuses.clear();
+  await clock.advance(60_000);
+  expect([...statuses.add(view().status)]).toEqual(['frozen']);
+});
+
 test('an error is ignored while the picture moves', async () => {
   const {clock, view} = watching();
   await clock.advance(1000);

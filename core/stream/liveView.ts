@@ -76,12 +76,12 @@ function labelOf(facts: Facts): Partial<LiveView> {
       ? {status: 'unplayable'}
       : {status: 'frozen', frozenSince, stoppedAt: frozenSince};
   }
-  if (!picture?.moved || picture.player !== state.player) {
+  if (!picture || picture.player !== state.player) {
     return {status: 'connecting'};
   }
   const ageMs = serverNow - picture.at;
   if (ageMs + VIEW_PERIOD_MS <= OLDEST_LIVE_MS) {
-    return {status: 'live'};
+    return {status: picture.moved ? 'live' : 'connecting'};
   }
   const {delayedMs = Infinity} = last;
   const steady = Math.abs(ageMs - delayedMs) < 2 * SECOND;

@@ -69,7 +69,12 @@ export class PictureAge {
   /** Takes a player's first picture or its progress, and tells whether the picture has moved. */
   onPicture(player: MountedPlayer, progress?: PlayerProgress): boolean {
     const last = this.picture?.player === player ? this.picture : undefined;
-    if (last && (!progress || progress.position === last.position)) {
+    // Only a step forward counts, since Android's position also drops during a stall.
+    if (
+      last &&
+      (!progress || progress.position <= (last.position ?? -Infinity))
+    ) {
+      last.position = progress?.position ?? last.position;
       return false;
     }
     const now = this.serverNow();

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {FULL_WIDTH} from './playlist';
 import {StreamRig} from './rig.test.kit';
 
-const SETTINGS = {seed: 12, numRuns: Number(process.env.RUNS ?? 60)};
+const SETTINGS = {seed: 12, numRuns: 60};
 const STEP_MS = 250;
 const oneOf = fc.constantFrom;
 const event = (kind, value = fc.constant(undefined)) =>

@@ -73,7 +73,10 @@ export class Renditions {
   }
 
   /** Reads only the media playlist: some servers start a new session for each multivariant one. */
-  async reread({rendition, list}: Opened, signal: AbortSignal) {
+  async reread(
+    {rendition, list}: Opened,
+    signal: AbortSignal,
+  ): Promise<MediaList> {
     return expectMedia(
       await this.read({...rendition, url: list.url}, {signal}),
     );

@@ -1,4 +1,4 @@
-import {type Clock, every, SECOND} from '../clock';
+import {type Cancel, type Clock, every, SECOND} from '../clock';
 import {isProblem} from '../problem';
 import {classify, StreamError} from './failure';
 import {type MediaList, type Segment, segmentAt} from './mediaList';
@@ -35,7 +35,10 @@ const LOOKAHEAD_SECONDS = 0.5;
 const TICK_MS = 50;
 
 /** Calls `onTick` with the time so far. Time in which the app's thread is blocked is left out, so a busy device does not pass for a slow link. */
-function startStopwatch(clock: Clock, onTick: (ms: number) => void) {
+function startStopwatch(
+  clock: Clock,
+  onTick: (ms: number) => void,
+): {stop: Cancel; read(): number} {
   let [ms, tickedAt] = [0, clock.now()];
   const read = (): number =>
     ms + Math.min(clock.now() - tickedAt, 1.5 * TICK_MS);

@@ -14,6 +14,7 @@ const SUSPECT_AFTER_MS = {loading: 2 * SECOND, moving: SECOND};
 const FAULT_GRACE_MS = {suspect: SECOND / 2, dead: 2.5 * SECOND};
 /** Any start or seek may take this long, and only the rest counts as lost. */
 const USUAL_LOADING_MS = SECOND;
+const STEADY_AFTER_MS = 3 * SECOND;
 /** Each check costs a segment, so the time between two of them doubles from this. */
 const FIRST_CHECK_GAP_MS = 2 * SECOND;
 
@@ -26,6 +27,7 @@ export class StallDetector {
   fault?: {kind: PlayerFault; at: number};
   private phase: keyof typeof SUSPECT_AFTER_MS = 'loading';
   private position?: number;
+  private playedMs = 0;
   private stalledAt = -Infinity;
   private lastCheck = {at: -Infinity, stalledMs: 0, gapMs: 0};
 
@@ -36,6 +38,11 @@ export class StallDetector {
     private readonly patienceMs: number,
   ) {}
 
+  /** A player that fails sooner than this does not start the backoff anew. */
+  get playedSteadily(): boolean {
+    return this.playedMs >= STEADY_AFTER_MS;
+  }
+
   onReady(now: number): void {
     if (this.position === undefined) {
       this.onPicture(now);
@@ -45,14 +52,17 @@ export class StallDetector {
   onProgress(position: number, now: number): void {
     const step = (position - (this.position ?? position)) * SECOND;
     this.position = position;
-    if (step && this.phase === 'moving' && !this.motion.paused) {
-      // Android's live position drops whenever its window slides, which hides that step.
+    // Android's live position drops whenever its window slides, even in a stall.
+    const wasMoving = now - this.quietSince < 2 * PROGRESS_INTERVAL_MS;
+    const moved = step > 0 || (step < 0 && wasMoving);
+    if (moved && this.phase === 'moving' && !this.motion.paused) {
       const played = step > 0 ? step / this.motion.rate : PROGRESS_INTERVAL_MS;
+      this.playedMs += played;
       const lost = now - this.quietSince - played;
       this.stalledMs = Math.max(0, this.stalledMs + lost);
       this.stalledAt = lost > PROGRESS_INTERVAL_MS / 4 ? now : this.stalledAt;
     }
-    if (step || this.phase === 'loading') {
+    if (moved || this.phase === 'loading') {
       this.onPicture(now);
     }
   }

@@ -61,6 +61,14 @@ test.each([
   },
 );
 
+test('one segment that keeps failing is tried on the backoff, though each try shows a picture', async () => {
+  const {clock, server, stream, screen, place, first} = await reviewing();
+  server.fault = ({index}) => (index === first + 10 ? 503 : undefined);
+  stream.state.subscribe(() => (place.seconds = Math.min(place.seconds, 9.5)));
+  await clock.advance(120_000);
+  expect(screen.mounts).toBeLessThan(9);
+});
+
 test('a paused player is no stall, but one that never lands a seek is', async () => {
   const {clock, server, stream, state, place, screen} = await reviewing();
   place.paused = true;

@@ -1,4 +1,4 @@
-import {type Cancel, SECOND} from '../clock';
+import {SECOND} from '../clock';
 import {Observable} from '../observable';
 import {Timer} from '../timer';
 import {classify, type Failure, NO_ROOM, RETRY_DELAYS} from './failure';
@@ -17,6 +17,7 @@ import {
   type StreamState,
   type StreamUse,
 } from './streamState';
+import {TokenFollower} from './tokenFollower';
 
 /** Silence may be a very slow link, so each try is given longer. */
 const PATIENCE = [10, 20, 30].map(seconds => seconds * SECOND);
@@ -33,14 +34,13 @@ export class StreamPlayer {
   });
   private readonly playerCheck = new PlayerCheck();
   private readonly choice: RenditionChoice;
+  private readonly token: TokenFollower;
   private readonly retryTimer: Timer;
   private source?: StreamSource;
   private work = new AbortController();
   private motion: Motion = {paused: false, rate: 1};
-  /** Tries that have failed since the last picture. */
+  /** Tries that have failed since the stream last played steadily. */
   private failures = 0;
-  private stopFollowingToken?: Cancel;
-  private leaveQueue?: Cancel;
 
   constructor(
     private readonly services: PlayerServices,
@@ -51,6 +51,16 @@ export class StreamPlayer {
       rate: () => this.motion.rate,
       player: () => this.state.get().player,
       reconsider: () => this.reconsider(),
+    });
+    this.token = new TokenFollower(services, {
+      // A player without a picture is left to its check, which may be what renewed the token.
+      playsOnOldToken: () => {
+        const {player} = this.state.get();
+        return Boolean(
+          player?.hasPicture && this.source?.hasOldToken(player.mount.source),
+        );
+      },
+      restart: () => this.restart(),
     });
   }
 
@@ -65,17 +75,14 @@ export class StreamPlayer {
   start(): void {
     if (this.state.get().status === 'stopped') {
       this.failures = 0;
-      this.stopFollowingToken = this.services.onNewToken(() =>
-        this.followToken(),
-      );
+      this.token.start();
       this.open();
     }
   }
 
   stop(): void {
     if (this.state.get().status !== 'stopped') {
-      this.stopFollowingToken?.();
-      this.leaveQueue?.();
+      this.token.stop();
       this.choice.release();
       this.beginWork();
       this.enter({status: 'stopped', mount: null});
@@ -196,7 +203,11 @@ export class StreamPlayer {
   }
 
   /** Mounts a player, unless the right one is loading already or it must wait for `list`. */
-  private mount(source: StreamSource, rendition: Rendition, list?: MediaList) {
+  private mount(
+    source: StreamSource,
+    rendition: Rendition,
+    list?: MediaList,
+  ): void {
     const address = source.address(rendition, list);
     const settings = this.use.settings(list);
     const loading = this.state.get().player?.mount.source;
@@ -241,11 +252,10 @@ export class StreamPlayer {
   }
 
   private onFirstPicture(player: MountedPlayer): void {
-    this.failures = 0;
     if (this.state.get().status === 'starting') {
       this.run(player);
     }
-    this.followToken();
+    this.token.review();
   }
 
   private async check(source: StreamSource, health: Health): Promise<void> {
@@ -283,7 +293,7 @@ export class StreamPlayer {
     const {source, rendition} = this;
     const {kind} = failure;
     this.beginWork();
-    this.leaveQueue?.();
+    this.token.leaveQueue();
     if (failure === NO_ROOM) {
       // The claim on the link stays, and the budget calls back when there is room.
       return this.enter({status: 'waiting', failure, mount: null});
@@ -296,6 +306,9 @@ export class StreamPlayer {
       this.open();
       return;
     }
+    if (this.state.get().player?.stalls.playedSteadily) {
+      this.failures = 0;
+    }
     source?.renditions.forget();
     this.choice.release();
     const delay = RETRY_DELAYS[kind](this.failures++, Boolean(source?.live));
@@ -307,21 +320,5 @@ export class StreamPlayer {
       failure,
       mount: kind === 'decoder' ? null : lastPictureOf(this.state.get()),
     });
-  }
-
-  /** A player keeps the token that it was mounted with, so a new token needs a new player. */
-  private followToken(): void {
-    const hasOldToken = (): boolean => {
-      const {player} = this.state.get();
-      return Boolean(
-        player?.hasPicture && this.source?.hasOldToken(player.mount.source),
-      );
-    };
-    this.leaveQueue?.();
-    if (hasOldToken()) {
-      this.leaveQueue = this.services.restarts.add(done =>
-        hasOldToken() ? this.restart() : done(),
-      );
-    }
   }
 }
