@@ -213,5 +213,6 @@ test('over a minute of mixed use, the usage is within 10% of what the server sen
   console.log(`Usage: ${await storedUsage(page)} bytes counted, ${sent} sent`);
 
   await phone.tap('Reset data usage');
+  await phone.tap('Reset');
   await expect(phone.control('This month, 0 B')).toBeVisible();
 });
