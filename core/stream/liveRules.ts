@@ -28,6 +28,22 @@ export function liveOffsetOf({mount, opened}: MountedPlayer): number {
   return Math.min(mount.source.liveOffsetMs ?? holdBackMs, seconds * SECOND);
 }
 
+/** How far a player could skip ahead in its buffer: what stalls have cost it, or what it holds beyond its offset. */
+export function skipFor(
+  player: MountedPlayer,
+  progress: PlayerProgress,
+): number {
+  const {stalledMs} = player.stalls;
+  const {holdBackMs = 0, segmentMs = 0} = player.opened?.list ?? {};
+  const offsetMs = player.mount.source.liveOffsetMs ?? holdBackMs;
+  const surplusMs = bufferedMsOf(progress) - offsetMs;
+  return Math.max(
+    stalledMs <= surplusMs + offsetMs / 2 ? stalledMs : 0,
+    // A player may start at the beginning of a segment, which is no reason to skip.
+    surplusMs > segmentMs ? surplusMs : 0,
+  );
+}
+
 /** A playlist that adds nothing for this long has stopped. */
 export const patienceFor = (list: MediaList): number =>
   2 * list.segmentMs + 3 * SECOND;

@@ -96,6 +96,18 @@ test.each([60_000, 600_000])(
   },
 );
 
+test('a player that joined a playlist with a stale end skips ahead, though it never stalled', async () => {
+  const {clock, server, screen} = watching({
+    segmentSeconds: 0.5,
+    frozenFor: 3500,
+    parts: {nearEdge: true},
+  });
+  await clock.advance(500);
+  server.frozenAt = undefined;
+  await clock.advance(3000);
+  expect(clock.now() - screen.player.takenAt).toBeLessThan(2500);
+});
+
 test('the label follows the age for as long as the picture plays', async () => {
   const {clock, server, stream, view} = watching();
   await clock.advance(5000);

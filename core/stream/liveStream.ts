@@ -2,7 +2,7 @@ import {type Cancel, every, SECOND} from '../clock';
 import {Observable} from '../observable';
 import {type PlayerProgress, shoot, type Shot} from '../player';
 import {type Failure, NO_ROOM} from './failure';
-import {bufferedMsOf, CATCH_UP, liveOffsetOf, liveSettings} from './liveRules';
+import {CATCH_UP, liveSettings, skipFor} from './liveRules';
 import {LiveStills, type StillParts} from './liveStills';
 import {
   callsForStills,
@@ -165,10 +165,9 @@ export class LiveStream {
       const watching = this.services.budget.full ? 'onFullLink' : 'watching';
       const {skipAfterMs, restartAfterMs} =
         CATCH_UP[this.parts.nearEdge ? 'steering' : watching];
-      const {stalledMs} = player.stalls;
-      const spareMs = bufferedMsOf(progress) - liveOffsetOf(player) / 2;
-      if (stalledMs > skipAfterMs && spareMs >= stalledMs) {
-        this.stream.seek(progress.position + stalledMs / SECOND);
+      const skipMs = skipFor(player, progress);
+      if (skipMs > skipAfterMs) {
+        this.stream.seek(progress.position + skipMs / SECOND);
       } else {
         this.catchUp(restartAfterMs);
       }

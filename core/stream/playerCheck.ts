@@ -45,7 +45,7 @@ export class PlayerCheck {
     if (dead) {
       await verify?.(list, reread, signal);
     }
-    const {segment, keepsUp} = await trySegments({
+    const {segment, keepsUp, starves} = await trySegments({
       ...checked,
       list,
       position: player.loadedTo,
@@ -59,7 +59,7 @@ export class PlayerCheck {
       return UNDECODABLE;
     }
     if (!dead || player.stalls.health(clock.now()) !== 'dead') {
-      return keepsUp ? 'nothing' : 'starved';
+      return starves ? 'starved' : 'nothing';
     }
     if (!keepsUp && !fault) {
       return {kind: 'link', problem: {kind: 'slowLink'}};

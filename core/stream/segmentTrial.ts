@@ -25,6 +25,8 @@ export interface Timing {
   /** How many times faster it arrived than the player would play it. */
   speed: number;
   keepsUp: boolean;
+  /** It was too slow even without the time in which the device was busy. */
+  starves: boolean;
 }
 
 /** A player keeps up if a segment arrives within this share of its length. */
@@ -55,6 +57,7 @@ async function timeSegment(trial: Trial, segment: Segment): Promise<Timing> {
   const request = new AbortController();
   const abort = (): void => request.abort();
   const deadlineMs = Math.max(playsMs, SECOND);
+  const sentAt = clock.now();
   const stopwatch = startStopwatch(clock, ms => {
     if (!patient && ms >= deadlineMs) {
       abort();
@@ -74,9 +77,14 @@ async function timeSegment(trial: Trial, segment: Segment): Promise<Timing> {
     stopwatch.stop();
     signal.removeEventListener('abort', abort);
   }
-  const tookMs = stopwatch.read();
-  const keepsUp = tookMs < MOST_LOADING_SHARE * playsMs;
-  return {segment, speed: playsMs / Math.max(tookMs, 1), keepsUp};
+  const tookMs = clock.now() - sentAt;
+  const allowedMs = MOST_LOADING_SHARE * playsMs;
+  return {
+    segment,
+    speed: playsMs / Math.max(tookMs, 1),
+    keepsUp: tookMs < allowedMs,
+    starves: stopwatch.read() >= allowedMs,
+  };
 }
 
 /** Times what a player needs next, and rejects with the failure if that is not served. */

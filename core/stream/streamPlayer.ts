@@ -130,13 +130,17 @@ export class StreamPlayer {
       return;
     }
     const chosen = this.choice.best();
-    if (!chosen) {
-      return waitsForRoom ? undefined : this.fail(NO_ROOM);
-    }
     if (waitsForRoom) {
-      this.open();
-    } else if (this.rendition && chosen.url !== this.rendition.url) {
-      this.restart();
+      if (chosen) {
+        this.open();
+      }
+    } else if (this.rendition) {
+      // One that has lost its room goes this way too, so that it leaves a fresh still.
+      if (chosen?.url !== this.rendition.url) {
+        this.restart();
+      }
+    } else if (!chosen) {
+      this.fail(NO_ROOM);
     }
   }
 
