@@ -154,16 +154,15 @@ test('a token that expires mid-hold is renewed, and the release still stops', as
   await hold(phone, control);
   const expiredAt = Date.now();
   control.expireAccessTokens();
-  await until(() =>
+  const served = () =>
     control
-      .requests({call: 'ptzMove'})
-      .map(({status}) => status)
-      .join(),
-  ).toMatch(/401,204/);
+      .requests({since: expiredAt + 1})
+      .filter(({status}) => status < 300)
+      .map(({url}) => url)
+      .join();
+  await until(served).toMatch(/auth\/refresh.*ptz\/move/);
   // The picture takes the new token too, without waiting for the hold to end.
-  await until(
-    () => control.requests({call: 'live', since: expiredAt}).length,
-  ).toBeGreaterThan(0);
+  await until(served).toMatch(/auth\/refresh.*init\.mp4/);
   control.expireAccessTokens();
   await phone.fingers.up();
   await expectStopped(phone, control);

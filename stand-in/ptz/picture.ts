@@ -108,7 +108,7 @@ function startEncoder(
       // A player that joined an encoder still catching up would stay that far behind.
       const caughtUp =
         next + 1 >= Math.floor(Date.now() / 1000 / SEGMENT_SECONDS);
-      if (!isReady && next - first >= (caughtUp ? BACKLOG : WINDOW)) {
+      if (!isReady && next - first >= (caughtUp ? BACKLOG : 2 * WINDOW)) {
         isReady = true;
         askedAt = Date.now();
         events.emit('ready');

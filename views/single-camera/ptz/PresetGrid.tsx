@@ -16,10 +16,12 @@ import {PresetButton, ROW_HEIGHT} from './PresetButton';
 import {type ListedPreset, usePresets} from './usePresets';
 import type {Steering} from './useSteering';
 
+const HINT_HEIGHT = 16;
+
 const styles = StyleSheet.create({
   area: {flexGrow: 1, flexShrink: 1},
   more: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 2},
-  moreText: {color: chrome.quiet, fontSize: 12, lineHeight: 16},
+  moreText: {color: chrome.quiet, fontSize: 12, lineHeight: HINT_HEIGHT},
   note: {padding: 2, paddingTop: 12, color: chrome.quiet, fontSize: 13},
 });
 
@@ -66,6 +68,12 @@ export const PresetGrid: FC<Props> = ({
   const rows =
     Math.ceil(cells.length / COLUMNS) + Number(cells.includes('functions'));
   const height = Math.max(rows, LEAST_ROWS) * ROW_HEIGHT;
+  // The hint gives way where it would cut into the only row.
+  const hintsAtMore =
+    room &&
+    presets.length > COLUMNS &&
+    room.height < height - 1 &&
+    room.height >= ROW_HEIGHT + HINT_HEIGHT;
 
   const renderCell = (cell: Cell): ReactElement =>
     cell === 'functions' ? (
@@ -120,7 +128,7 @@ export const PresetGrid: FC<Props> = ({
           )
         }
       />
-      {room && presets.length > COLUMNS && height > room.height + 1 && (
+      {hintsAtMore && (
         <View style={styles.more} aria-hidden>
           <Text style={styles.moreText} allowFontScaling={false}>
             {say('scrollForMore', {count: presets.length})}

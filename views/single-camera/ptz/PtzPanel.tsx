@@ -21,6 +21,7 @@ import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {panelOpened} from '../../../store/ptz';
 import {serverData} from '../../../store/serverData';
 import {messages} from './messages';
+import {ROW_HEIGHT} from './PresetButton';
 import {PtzControls} from './PtzControls';
 import {Toggle} from './Toggle';
 import type {PtzSettings} from './usePtzSettings';
@@ -121,7 +122,7 @@ export const PtzPanel: FC<PropsWithChildren<Props>> = ({
           ? {width: width + 2 * MARGIN + insets.right}
           : [
               styles.beneath,
-              {minHeight: minHeight + (twoColumns ? 0 : TOUCH + 4)},
+              {minHeight: minHeight + (twoColumns ? 0 : ROW_HEIGHT)},
             ],
       ]}>
       <View style={styles.head}>
