@@ -1,3 +1,4 @@
+import {CALLS} from '../stand-in/calls';
 import {expect, stored, test, until, windUntil} from './fixtures';
 import sample from './stored-v1.json';
 
@@ -32,13 +33,25 @@ export const always = words =>
 /** Calls whose failure is shown only once the app has stopped trying again. */
 const RETRIED = ['ptzMove', 'ptzStop', 'ptzPreset'];
 
+/** A call belongs to the first area that matches it, so none goes untested. */
+const AREAS = {
+  live: /^live/,
+  playback: /^(recordings|playback)/,
+  save: /^(snapshot|clip)/,
+  ptz: /^(presets|ptz)/,
+  session: /./,
+};
+const areaOf = call => Object.keys(AREAS).find(area => AREAS[area].test(call));
+
 /**
- * Tests each call under every fault. A scene tells how to reach the call, how
- * to make it, what the screen says where that differs from the fault's usual
- * words, and how to see that all is well.
+ * Tests each call of an area under every fault. A scene tells how to reach the
+ * call, how to make it, what the screen says where that differs from the
+ * fault's usual words, and how to see that all is well.
  */
-export const testFaults = scenes =>
-  Object.entries(scenes).forEach(([call, scene]) => testCall(call, scene));
+export const testFaults = (area, scenes) =>
+  Object.keys(CALLS)
+    .filter(call => areaOf(call) === area)
+    .forEach(call => testCall(call, scenes[call]));
 
 function testCall(call, scene) {
   test(`each fault of ${call} is told and recovered from`, async ({

@@ -22,7 +22,7 @@ const watching = {
   works: phone => phone.untilLive(1),
 };
 
-testFaults({
+testFaults('live', {
   // A camera's renditions are remembered, so this call is made only for one that has not been shown.
   live: {
     ...watching,

@@ -38,7 +38,7 @@ const VIDEO = {
   junk: /no playable video/,
 };
 
-testFaults({
+testFaults('playback', {
   recordings: reviewing({}),
   playback: reviewing(VIDEO),
   playbackPlaylist: reviewing(VIDEO),

@@ -27,7 +27,7 @@ async function reopenPanel(phone) {
   await phone.tap('PTZ');
 }
 
-testFaults({
+testFaults('ptz', {
   presets: {
     says: {},
     prepare: openPtz,

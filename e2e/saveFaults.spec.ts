@@ -10,7 +10,7 @@ const saving = (prepare, provoke, says) => ({
   works: phone => expect(phone.text('Saved to Downloads')).toBeVisible(),
 });
 
-testFaults({
+testFaults('save', {
   snapshot: saving(
     async phone => {
       await phone.openGrid();

@@ -40,7 +40,7 @@ const reloading = (prepare, says) => ({
   },
 });
 
-testFaults({
+testFaults('session', {
   login: byPassword({
     401: /Wrong username or password/,
     404: NOT_A_CAMERA_SERVER,
