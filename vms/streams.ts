@@ -11,6 +11,7 @@ import {
 } from '../core/stream/renditions';
 import type {PlayerAddress, StreamSource} from '../core/stream/streamSource';
 import {originOf, resolveUrl} from '../core/url';
+import {confirmMissing} from './missingFootage';
 import {RecordingPrefetch} from './recordingPrefetch';
 import {type StreamParts, StreamRequests} from './streamRequests';
 
@@ -66,13 +67,18 @@ export class Streams {
       memory.prefetch = memory.recording = undefined;
     }
     if (memory.recording?.url !== url) {
-      const read = take || memory.requests.read;
-      const source = this.sourceOf(
-        cameraId,
-        false,
-        [{url, unread: true}],
-        read,
-      );
+      const {requests} = memory;
+      const confirm = (signal: AbortSignal) =>
+        confirmMissing(this.parts.session, cameraId, window, signal);
+      const read: ReadPlaylist = (rendition, options) =>
+        (take || requests.read)(rendition, options).catch(
+          confirm(options.signal),
+        );
+      const source: StreamSource = {
+        ...this.sourceOf(cameraId, false, [{url, unread: true}], read),
+        fetch: (list, resource, signal) =>
+          requests.fetch(list, resource, signal).catch(confirm(signal)),
+      };
       memory.recording = {url, source};
     }
     return memory.recording.source;

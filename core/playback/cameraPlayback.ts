@@ -53,6 +53,7 @@ export class CameraPlayback {
       source,
       files: () => this.index.list.files,
       onSwitch: () => this.stills.show(this.time),
+      onFailure: () => this.planner.recordFailure(),
       onNoFootage: (window, bad) => this.onNoFootage(window, bad),
       onChange: () => this.publish(),
       onArrival: () => {
@@ -267,7 +268,8 @@ export class CameraPlayback {
       mount: streamState.mount,
       lastMount: heldMount === streamState.mount ? null : heldMount,
       still,
-      paused: motion.paused || !streamState.player,
+      // A player that loads beside the check waits for it, so that no footage passes unseen.
+      paused: motion.paused || !streamState.player?.opened,
       rate: motion.rate,
     });
   }

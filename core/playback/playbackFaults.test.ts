@@ -1,3 +1,4 @@
+import {wait} from '../clock';
 import {at, PlaybackRig, shortFiles, span} from './rig.test.kit';
 
 jest.setTimeout(120_000);
@@ -124,4 +125,46 @@ test('a server that refuses every playlist is not flooded', async () => {
     start: at(0),
     broken: true,
   });
+});
+
+test('a proxy that answers 404 to everything for a while costs no footage', async () => {
+  const rig = new PlaybackRig(
+    {files: {a: HOUR}, fault: () => 404, listStatus: 404},
+    at(90),
+  ).start();
+  await rig.run(20);
+  expect([rig.view().status, rig.time]).toEqual(['waiting', at(90)]);
+  Object.assign(rig.recorder, {fault: undefined, listStatus: 200});
+  await rig.run(30);
+  expect([rig.view().status, rig.skips.size]).toEqual(['ready', 0]);
+});
+
+test('a passing error does not leave short files to be played one by one', async () => {
+  const rig = new PlaybackRig(
+    {files: {a: shortFiles(360)}, fault: () => 500},
+    at(90),
+  ).start();
+  await rig.run(1);
+  rig.recorder.fault = undefined;
+  await rig.run(100);
+  expect(rig.time).toBeGreaterThan(at(180));
+  expect(rig.counts.mounts).toBeLessThanOrEqual(2);
+});
+
+test("a player that loads before the app's own playlist arrives starts at the place sought", async () => {
+  const rig = new PlaybackRig({files: {a: HOUR}}, at(90));
+  const {transport} = rig.server;
+  let delayMs = 1500;
+  rig.server.transport = async request => {
+    if (delayMs && request.url.includes('/media')) {
+      const delay = wait(rig.clock, delayMs);
+      delayMs = 0;
+      await delay;
+    }
+    return transport(request);
+  };
+  await rig.start().run(10);
+  expect(rig.view().status).toBe('ready');
+  expect(rig.time).toBeGreaterThan(at(97));
+  expect(rig.time).toBeLessThan(at(98.6));
 });

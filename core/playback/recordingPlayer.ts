@@ -31,6 +31,8 @@ interface Parts {
   onArrival(): void;
   /** A working player is being replaced. */
   onSwitch(): void;
+  /** The stream has failed for a reason other than its footage. */
+  onFailure(): void;
   /** The server has no video for `bad`, or without it, no playlist that reaches the time. */
   onNoFootage(window: Span, bad?: Span): void;
 }
@@ -193,6 +195,8 @@ export class RecordingPlayer {
     }
     if (switching) {
       parts.onSwitch();
+    } else if (failure) {
+      parts.onFailure();
     }
     if (state.status !== 'stopped') {
       parts.onChange();
@@ -218,7 +222,10 @@ export class RecordingPlayer {
   private isLanding(time: number, from = Infinity): boolean {
     const {paused, rate} = this.motion;
     const miss = time - this.window.timeAt(this.position);
-    const overrun = paused ? 0 : PROGRESS_INTERVAL_MS * rate;
+    // A busy app may get its first report late, when the player has run on.
+    const overrun = paused
+      ? 0
+      : Math.max(PROGRESS_INTERVAL_MS, this.waitedMs) * rate;
     const stale = Math.abs(time - from) < Math.abs(miss) / 2;
     return (
       !stale &&

@@ -62,6 +62,11 @@ export class WindowPlanner {
     }
   }
 
+  /** A server that fails on a single file too has not refused the gaps between files. */
+  recordFailure(): void {
+    this.byFile = undefined;
+  }
+
   /** Notes that `bad` will not play. A player stops a little short of it, at `time`. */
   recordBroken(bad: Span, time: number): void {
     const start = bad.start - time < SECOND ? time : bad.start;

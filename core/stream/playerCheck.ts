@@ -45,7 +45,7 @@ export class PlayerCheck {
     if (dead) {
       await verify?.(list, reread, signal);
     }
-    const {segment, keepsUp, starves} = await trySegments({
+    const {segment, speed, keepsUp, starves} = await trySegments({
       ...checked,
       list,
       position: player.loadedTo,
@@ -61,7 +61,8 @@ export class PlayerCheck {
     if (!dead || player.stalls.health(clock.now()) !== 'dead') {
       return starves ? 'starved' : 'nothing';
     }
-    if (!keepsUp && !fault) {
+    // A player also reports an error when it gives up waiting for a slow server.
+    if (fault ? speed * checked.rate < 1 : !keepsUp) {
       return {kind: 'link', problem: {kind: 'slowLink'}};
     }
     const {uri, start, seconds} = segment;

@@ -1,3 +1,4 @@
+import {pause} from './pause';
 import {StreamRig} from './rig.test.kit';
 
 async function reviewing(options) {
@@ -141,4 +142,29 @@ test('each change of state is logged, without an address or a token', async () =
     'waiting: server, 503',
     'stopped',
   ]);
+});
+
+test('footage that a slow server serves after the player gave up is not bad', async () => {
+  const rig = new StreamRig();
+  const {clock, server} = rig;
+  const {transport} = server;
+  server.transport = async request => {
+    const fromPlayer = Boolean(request.headers?.Accept);
+    if (request.url.endsWith('.ts')) {
+      await pause(
+        clock,
+        fromPlayer ? 10_000 : 12_000,
+        request.signal ?? new AbortController().signal,
+      );
+      if (fromPlayer) {
+        throw new Error('timeout');
+      }
+    }
+    return transport(request);
+  };
+  const {stream, state} = rig.review();
+  const kinds = new Set();
+  stream.state.subscribe(() => kinds.add(state().failure?.kind));
+  await clock.advance(200_000);
+  expect([...kinds].filter(Boolean)).toEqual(['link']);
 });

@@ -28,6 +28,8 @@ export class FakeRecorder {
   fault?: (
     asked: Asked,
   ) => number | 'hang' | 'drop' | 'junk' | false | undefined;
+  /** The status of the list of recordings, which is asked for here only to see that the server works. */
+  listStatus = 200;
   readonly asked: Asked[] = [];
   readonly link: FakeLink;
   /** How many requests are under way. */
@@ -44,6 +46,10 @@ export class FakeRecorder {
     new Promise((resolve, reject) => {
       if (signal?.aborted) {
         throw new ProblemError('cancelled');
+      }
+      if (url.includes('/recordings?')) {
+        const status = this.listStatus;
+        return resolve({url, status, text: '[]', header: () => null});
       }
       const asked = this.note(url);
       const fault = this.fault?.(asked);
