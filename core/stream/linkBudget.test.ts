@@ -79,3 +79,23 @@ describe('sixteen tiles', () => {
     );
   });
 });
+
+test('a tile that dies while it waits for room says so, and holds no other back', async () => {
+  const rig = new StreamRig();
+  rig.server.link.bitsPerSecond = 400e3;
+  const tiles = [1, 2, 3, 4].map(n =>
+    rig.watch(`c${n}`, {minWidth: () => 1000}),
+  );
+  await rig.clock.advance(60_000);
+  const dead = tiles.findIndex(({view}) => view().status === 'stills');
+  rig.server.fault = ({cameraId}) =>
+    cameraId === `c${dead + 1}` ? 404 : undefined;
+  rig.server.link.bitsPerSecond = 100e6;
+  await rig.clock.advance(200_000);
+  expect(tiles[dead].view().status).toMatch(/frozen|unplayable/);
+  expect(tiles.filter((_, n) => n !== dead).map(renditionOf)).toEqual([
+    'main',
+    'main',
+    'main',
+  ]);
+});

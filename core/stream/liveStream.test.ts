@@ -328,3 +328,21 @@ test('a stream that starts again within a handover drops its released player', a
   await clock.advance(1000);
   expect(view().status).toBe('live');
 });
+
+test('a new token does not replay an undated stream that has just stopped', async () => {
+  const {clock, server, session, screen, view} = watching({
+    dated: false,
+    segmentSeconds: 4,
+  });
+  await clock.advance(30_000);
+  server.frozenAt = server.now();
+  await clock.advance(8000);
+  session.renew();
+  for (let tenth = 0; tenth < 300; tenth++) {
+    await clock.advance(100);
+    if (view().status === 'live') {
+      expect(server.now() - screen.player.takenAt).toBeLessThan(17_000);
+    }
+  }
+  expect(view().status).toBe('frozen');
+});

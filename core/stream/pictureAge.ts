@@ -12,6 +12,7 @@ import type {MediaList} from './mediaList';
 import type {MountedPlayer} from './mountedPlayer';
 
 const FROZEN_AFTER_MS = 5 * SECOND;
+const JITTER_MS = 2 * SECOND;
 
 /** The newest picture that a player has shown. */
 interface Picture {
@@ -25,6 +26,8 @@ interface Picture {
   shownAt: number;
   /** It followed another picture of the same player. */
   moved: boolean;
+  /** How much video the player held beyond it. */
+  bufferedMs: number;
 }
 
 /** Knows how old one camera's live picture is, and whether its stream has stopped. */
@@ -82,25 +85,37 @@ export class PictureAge {
       this.edgeAgeMs === undefined
         ? undefined
         : ageOf(progress?.pictureTime, now);
+    const bufferedMs = progress ? bufferedMsOf(progress) : 0;
     const moved = last?.position !== undefined;
     this.picture = {
       player,
       position: progress?.position,
-      at: now - (delayMs ?? this.leastAge(player, progress)),
+      at: now - (delayMs ?? this.leastAge(player, bufferedMs)),
       delayMs,
       shownAt: this.clock.now(),
       moved,
+      bufferedMs,
     };
     return moved;
   }
 
   /** Without a date, a picture is at least as old as its distance from the playlist's end. */
-  private leastAge(player: MountedPlayer, progress?: PlayerProgress): number {
+  private leastAge(player: MountedPlayer, bufferedMs: number): number {
     const distance = Math.max(
       liveOffsetOf(player) + player.stalls.stalledMs,
-      progress ? bufferedMsOf(progress) : 0,
+      bufferedMs,
     );
     return distance + (this.edgeAgeMs ?? 0);
+  }
+
+  /** A picture still moves after its stream has stopped, but its buffer then runs down. */
+  private isBeingFed(picture: Picture, {segmentMs}: MediaList): boolean {
+    const {moved, shownAt, bufferedMs, player} = picture;
+    return (
+      moved &&
+      this.clock.now() - shownAt < JITTER_MS &&
+      bufferedMs >= liveOffsetOf(player) - segmentMs - JITTER_MS
+    );
   }
 
   private isCurrent(list: MediaList): boolean {
@@ -109,7 +124,7 @@ export class PictureAge {
     if (list.ended || this.stoppedAt !== undefined) {
       return !list.ended && age < 2 * list.segmentMs;
     }
-    if (picture?.moved && this.clock.now() - picture.shownAt < 2 * SECOND) {
+    if (picture && this.isBeingFed(picture, list)) {
       return true;
     }
     // A playlist that ends where the picture froze has nothing new, however recent that is.

@@ -1,5 +1,5 @@
 import {ProblemError} from '../problem';
-import {NO_ROOM, StreamError} from './failure';
+import {classify, type Failure, NO_ROOM, StreamError} from './failure';
 import type {LinkUser, Probe} from './linkBudget';
 import type {MountedPlayer} from './mountedPlayer';
 import type {Rendition} from './playlist';
@@ -12,6 +12,8 @@ interface Stream {
   rate(): number;
   player(): MountedPlayer | undefined;
   reconsider(): void;
+  waitsForRoom(): boolean;
+  fail(failure: Failure): void;
 }
 
 /** A link with this much delay is often thin too, and a failed start costs seconds. */
@@ -65,6 +67,23 @@ export class RenditionChoice implements LinkUser {
   }
 
   async probe(signal: AbortSignal): Promise<Probe> {
+    try {
+      return await this.tryNextRendition(signal);
+    } catch (error) {
+      // A dead stream that waited for room would keep the others from being raised.
+      const failure = classify(error);
+      if (
+        !signal.aborted &&
+        this.stream.waitsForRoom() &&
+        failure.kind !== 'link'
+      ) {
+        this.stream.fail(failure);
+      }
+      throw error;
+    }
+  }
+
+  private async tryNextRendition(signal: AbortSignal): Promise<Probe> {
     const {clock} = this.services;
     const source = this.source ?? this.use.source();
     const player = this.stream.player();

@@ -16,6 +16,7 @@ import {
   type PlayerServices,
   type StreamState,
   type StreamUse,
+  waitsForRoom,
 } from './streamState';
 import {TokenFollower} from './tokenFollower';
 
@@ -51,6 +52,8 @@ export class StreamPlayer {
       rate: () => this.motion.rate,
       player: () => this.state.get().player,
       reconsider: () => this.reconsider(),
+      waitsForRoom: () => waitsForRoom(this.state.get()),
+      fail: failure => this.fail(failure),
     });
     this.token = new TokenFollower(services, {
       // A player without a picture is left to its check, which may be what renewed the token.
@@ -125,12 +128,11 @@ export class StreamPlayer {
   /** Changes rendition if the width that is wanted, or the link, calls for another. */
   reconsider(): void {
     const state = this.state.get();
-    const waitsForRoom = 'failure' in state && state.failure === NO_ROOM;
-    if (!waitsForRoom && !state.player && state.status !== 'opening') {
+    if (!waitsForRoom(state) && !state.player && state.status !== 'opening') {
       return;
     }
     const chosen = this.choice.best();
-    if (waitsForRoom) {
+    if (waitsForRoom(state)) {
       if (chosen) {
         this.open();
       }

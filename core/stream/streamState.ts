@@ -1,7 +1,7 @@
 import type {Cancel, Clock} from '../clock';
 import type {Log} from '../log';
 import type {Mount, PlayerSource} from '../player';
-import type {Failure} from './failure';
+import {type Failure, NO_ROOM} from './failure';
 import type {Handover} from './handover';
 import type {LinkBudget} from './linkBudget';
 import type {MediaList} from './mediaList';
@@ -73,3 +73,6 @@ export function describeState(state: StreamState): string {
 /** The mount that can stay on screen once the state's player has been stopped. */
 export const lastPictureOf = ({player, mount}: StreamState): Mount | null =>
   !player || player.hasPicture ? mount : null;
+
+export const waitsForRoom = (state: StreamState): boolean =>
+  'failure' in state && state.failure === NO_ROOM;
