@@ -24,10 +24,9 @@ const HIDE_LIVE_BADGE = {hideLiveBadge: true};
 /** `muted` only sets the volume, and every tile would still decode its sound. */
 const NO_AUDIO = {type: 'disabled'} as SelectedTrack;
 
-/** Android's are "2" and a Media3 code; iOS's are AVFoundation's. */
+/** Android's are "2" and a Media3 code; iOS's are AVFoundation's. A failure to decode (24003) is left out, because damaged video gives it too. */
 const FAULTS: Record<string, PlayerFault> = {
   '24001': 'decoder',
-  '24003': 'decoder',
   '24006': 'decoder',
   '-11839': 'decoder',
   '24004': 'format',
@@ -123,14 +122,27 @@ export const VideoPlayer: FC<VideoPlayerProps> = ({
     [],
   );
 
-  const load = (data: OnLoadData & {canPlayFastForward?: boolean}): void =>
+  // Android drops a track that it cannot decode, and then runs on, black, with no error.
+  const lacksVideo = useRef(false);
+  const load = (data: OnLoadData & {canPlayFastForward?: boolean}): void => {
+    lacksVideo.current = isAndroid && !data.naturalSize.width;
+    if (lacksVideo.current) {
+      return events.onFault('format');
+    }
     events.onLoad?.({
       canPlayFast: isAndroid || Boolean(data.canPlayFastForward),
       size: data.naturalSize,
     });
+    // Android's own event comes before this one, and with or without video.
+    if (isAndroid) {
+      events.onReady?.();
+    }
+  };
   const report = (news: PlayerProgress): void => {
     position.current = news.position;
-    events.onProgress(news);
+    if (!lacksVideo.current) {
+      events.onProgress(news);
+    }
   };
   const progress = (
     data: OnProgressData & {currentPlaybackTime?: number},
@@ -162,7 +174,7 @@ export const VideoPlayer: FC<VideoPlayerProps> = ({
         preferredForwardBufferDuration={source.bufferMs / 1000}
         progressUpdateInterval={PROGRESS_INTERVAL_MS}
         onLoad={load}
-        onReadyForDisplay={events.onReady}
+        onReadyForDisplay={isAndroid ? undefined : events.onReady}
         onProgress={progress}
         // A paused iOS player tells of a finished seek here; Android does by progress.
         onSeek={({currentTime}) =>

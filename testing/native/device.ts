@@ -26,6 +26,7 @@ const factoryState = () => ({
     ? 'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.'
     : 'The certificate for this server is invalid.',
   decoders: 16,
+  decodesVideo: true,
   /** How far a live picture is behind the clock. */
   liveLagMs: 3000,
   /** Whether Android manages to copy a video's pixels. */

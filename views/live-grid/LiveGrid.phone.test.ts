@@ -127,3 +127,11 @@ if (isAndroid) {
       await expectNoTokenAt(`${other}/later.ts`);
     }));
 }
+
+if (isAndroid) {
+  test('never says Live over video that the player has dropped', async () => {
+    device.decodesVideo = false;
+    await signIn(server.url, 'employee');
+    await eventually(() => expect(tiles(/cannot decode the video/)).toBe(4));
+  });
+}

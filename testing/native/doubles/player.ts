@@ -132,7 +132,9 @@ export class Player {
     if (!this.loaded) {
       this.loaded = true;
       const abilities = isAndroid ? {} : {canPlayFastForward: false};
-      onLoad?.({duration: seconds, ...abilities} as OnLoadData);
+      // Android plays on without a video track that it cannot decode.
+      const naturalSize = device.decodesVideo ? {width: 1280, height: 720} : {};
+      onLoad?.({duration: seconds, naturalSize, ...abilities} as OnLoadData);
       onReadyForDisplay?.();
     } else if (this.playing && seekTime === undefined) {
       this.position += (tickMs * rate) / 1000;
