@@ -76,6 +76,16 @@ test.each([
   expect(answered.mock.calls).toMatchObject([[{kind}]]);
 });
 
+test.each([
+  ['{"message": "No such camera"}', 'refused'],
+  ['404 page not found', 'failed'],
+  ['<html><h1>Not Found</h1></html>', 'failed'],
+])('a 404 with the body %j is %s', async (body, kind) => {
+  const {answered} = sendStop();
+  await app.last.reply(404, body);
+  expect(answered.mock.calls).toMatchObject([[{kind}]]);
+});
+
 test('a stop that was redirected is sent again', async () => {
   const ptz = controller();
   jest.spyOn(app.session, 'sendNow').mockResolvedValueOnce({

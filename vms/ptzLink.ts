@@ -52,8 +52,11 @@ function outcomeOf(reply: HttpReply, url: string, sequence: number): Outcome {
   if (reply.status === 401) {
     return {kind: 'unauthorized'};
   }
-  const {problem} = statusProblem(reply.status, errorBodyOf(reply)?.message);
-  return {kind: reply.status < 500 ? 'refused' : 'failed', problem};
+  const body = errorBodyOf(reply);
+  const {problem} = statusProblem(reply.status, body?.message);
+  // A refusal is final, so it does not count in a proxy's words or page.
+  const refused = reply.status < 500 && (body || !reply.text.trim());
+  return {kind: refused ? 'refused' : 'failed', problem};
 }
 
 /**

@@ -108,11 +108,22 @@ export class PtzController {
   }
 
   /** A camera function such as a patrol leaves the preset, and makes the next Stop an owed one. */
-  noteFunctionCall(): void {
+  async runFunction(send: () => Promise<void>): Promise<void> {
+    const {requests} = this.host;
+    const {nextId} = requests;
     this.cancelPresetResume();
-    this.host.requests.moved = true;
+    requests.moved = true;
     if (this.motion.get().kind === 'preset') {
       this.motion.set({kind: 'unknown'});
+    }
+    try {
+      await send();
+    } finally {
+      // A stop that left meanwhile may have arrived first.
+      if (this.intent instanceof Stopping && requests.nextId !== nextId) {
+        requests.moved = true;
+        this.sendStop();
+      }
     }
   }
 
@@ -145,7 +156,8 @@ export class PtzController {
 
   /** Ends all sending. An owed stop stays stored for the next session. */
   dispose(): void {
-    if (this.owesStop.get() && !this.intent?.confirmed) {
+    const settled = this.intent?.confirmed && !this.host.requests.awaitsMove;
+    if (this.owesStop.get() && !settled) {
       this.host.setWarning(true);
     }
     this.disposed = true;
@@ -182,10 +194,17 @@ export class PtzController {
 
   private sendStop(): void {
     if (!this.disposed) {
+      const {intent} = this;
+      const {kind} = this.motion.get();
       // A camera that this app has not moved is owed nothing, so it gets no warning.
-      const owed =
-        this.host.requests.mayBeMoving || this.motion.get().kind === 'preset';
-      this.setIntent(new Stopping(this.host)).start();
+      const owed = this.host.requests.mayBeMoving || kind === 'preset';
+      // Tapping Stop again must not put the warning off.
+      const pending = kind === 'stopping' || kind === 'stopOverdue';
+      this.resentAfterRenewal = false;
+      (pending && intent instanceof Stopping
+        ? intent
+        : this.setIntent(new Stopping(this.host))
+      ).start();
       if (owed) {
         this.owesStop.set(true);
       }

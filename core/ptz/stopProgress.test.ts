@@ -44,10 +44,37 @@ describe('11. the screen is honest', () => {
   });
 
   test('one that ends after a confirmed stop does not warn', () => {
-    rig.tapUnanswered();
+    rig.tap();
     rig.request(1).answer();
     rig.controllers.reset();
     expect(rig.warned).toBe(false);
+  });
+
+  test('one that ends while a move may still arrive after that stop warns', () => {
+    rig.tapUnanswered();
+    rig.request(1).answer();
+    rig.controllers.reset();
+    expect(rig.warned).toBe(true);
+  });
+
+  test('tapping Stop again does not put the warning off', async () => {
+    rig.tap();
+    await rig.clock.advance(2000);
+    rig.ptz.stop();
+    await rig.clock.advance(1000);
+    expect(rig.warned).toBe(true);
+  });
+
+  test('a camera function that is answered after Stop is stopped too', async () => {
+    let answer;
+    const call = rig.ptz.runFunction(
+      () => new Promise(done => (answer = done)),
+    );
+    rig.ptz.stop();
+    rig.request(0).answer();
+    answer();
+    await call;
+    expect([rig.words, rig.owed.length]).toEqual([['stop', 'stop'], 1]);
   });
 
   test('a move that fails just after a quick tap is reported', () => {

@@ -31,11 +31,13 @@ export const FunctionDialog: FC<Props> = ({
 
   const run = (): void => {
     onClose();
-    ptz.controller(cameraId).noteFunctionCall();
-    runCameraFunction(session, cameraId, index).then(
-      () => toast({text: say('ran', {name})}),
-      error => toast({text: explain(toProblem(error))}),
-    );
+    ptz
+      .controller(cameraId)
+      .runFunction(() => runCameraFunction(session, cameraId, index))
+      .then(
+        () => toast({text: say('ran', {name})}),
+        error => toast({text: explain(toProblem(error))}),
+      );
   };
 
   return (
