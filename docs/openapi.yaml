@@ -64,7 +64,7 @@ paths:
                     type: string
                     pattern: '^com\.businesscameramonitoring:'
                     default: 'com.businesscameramonitoring:/oauth'
-                    description: The address registered at the provider. It must be on the app's own scheme.
+                    description: The address registered at the provider. It must be on the app's own scheme; a web address is ignored.
                     examples: ['com.businesscameramonitoring://oauth/callback']
         '404':
           {$ref: '#/components/responses/Error', description: There is no SSO}

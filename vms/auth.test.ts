@@ -63,6 +63,15 @@ describe('a sign-in reply', () => {
     expect(life()).toBe(15 * MINUTE);
   });
 
+  test('that gives both goes by `accessExpiresAt`, whatever unit the other has', async () => {
+    const accessExpiresAt = new Date(new FakeClock().now() + 15 * MINUTE);
+    const {signIn, life} = serve({
+      '/auth/login': [200, {...TOKENS, accessExpiresAt, expiresIn: 900_000}],
+    });
+    await signIn();
+    expect(life()).toBe(15 * MINUTE);
+  });
+
   test('may leave the expiry to the JWT', async () => {
     const exp = new FakeClock().now() / 1000 + 1200;
     const {signIn, life} = serve({

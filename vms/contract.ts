@@ -105,9 +105,12 @@ export const replies = {
     issuer: body.required('issuer', is.text),
     clientId: body.required('clientId', is.text),
     scopes: body.optional('scopes', is.words) ?? ['openid'],
-    redirectUri:
-      body.optional('redirectUri', is.text) &&
-      body.required('redirectUri', is.appAddress),
+    // A web address here is meant for another client of the same server.
+    redirectUri: /^(https?:|$)/i.test(
+      body.optional('redirectUri', is.text) ?? '',
+    )
+      ? undefined
+      : body.required('redirectUri', is.appAddress),
   }),
 
   user(body: Fields): User {

@@ -43,7 +43,8 @@ function lifeOf(
   serverTime: number,
 ): number {
   const end = expiresAt ?? Number(claimsOf(accessToken).exp) * SECOND;
-  const life = lifeSeconds ? lifeSeconds * SECOND : end - serverTime;
+  const life =
+    lifeSeconds && !expiresAt ? lifeSeconds * SECOND : end - serverTime;
   return life > 0 ? life : ASSUMED_LIFE_MS;
 }
 

@@ -126,6 +126,24 @@ test("shows the provider's reason for denying access, if it gives one", async ()
   await seeText('Single sign-on was not completed.');
 });
 
+test("ignores a web client's redirect in the SSO configuration", async () => {
+  const config = {
+    issuer: `${server.url}/sso`,
+    clientId: 'business-camera-monitoring',
+    redirectUri: 'https://vms.example/callback',
+  };
+  await withProxy(
+    server.url,
+    {'/auth/sso/config': reply => reply.end(JSON.stringify(config))},
+    async url => {
+      launchApp();
+      await enter('Server address', url);
+      await tap('Sign in with SSO');
+      await seeText(SITE);
+    },
+  );
+});
+
 test("takes the redirect from the SSO configuration, on the app's own scheme alone", async () => {
   const config = {
     issuer: `${server.url}/sso`,
