@@ -60,6 +60,12 @@ function problemOf(error: unknown): Problem {
   return toProblem(error);
 }
 
+/** A long message is cut short, so its last word may be only the start of a secret. */
+const without = (text: string, secret: string): string =>
+  text
+    .replaceAll(secret, '…')
+    .replace(/\S+$/, word => (word.includes(secret.slice(0, 8)) ? '…' : word));
+
 /** Words what the check finds, and passes each finding on at once. */
 export class Report {
   /** A server may repeat any of these in an error's message. */
@@ -121,10 +127,7 @@ export class Report {
         `${prefix}The check ended before an answer came.`,
       );
     }
-    const detail = [...this.secrets].reduce(
-      (text, secret) => text.replaceAll(secret, '…'),
-      problem.detail ?? '',
-    );
+    const detail = [...this.secrets].reduce(without, problem.detail ?? '');
     const isAbsent =
       problem.kind === 'noSso' || ABSENT_STATUSES.includes(problem.status ?? 0);
     const cause = problemWords({...problem, detail: hideSecrets(detail)});

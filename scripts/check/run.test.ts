@@ -265,7 +265,7 @@ test.each([
 
 test('a message that repeats the password or a token has them taken out', async () => {
   const echoing =
-    (call): Transport =>
+    (call, words = 'Bad'): Transport =>
     async request =>
       callOf(request.url)?.call === call
         ? {
@@ -273,7 +273,7 @@ test('a message that repeats the password or a token has them taken out', async 
             url: request.url,
             header: () => null,
             text: JSON.stringify({
-              message: `Bad ${request.json?.password ?? request.headers.Authorization}`,
+              message: `${words} ${request.json?.password ?? request.headers.Authorization}`,
             }),
           }
         : fetchTransport(request);
@@ -283,6 +283,8 @@ test('a message that repeats the password or a token has them taken out', async 
   expect((await check({transport: echoing('sites')})).text).toContain(
     '(Bad Bearer …)',
   );
+  const cutShort = echoing('sites', 'Bad'.repeat(85));
+  expect((await check({transport: cutShort})).text).toContain('Bad Bearer …)');
 });
 
 test('an account without rights has those calls left untried', async () => {

@@ -33,6 +33,8 @@ export const fetchTransport: Transport = async request => {
         ...(json !== undefined && {'Content-Type': 'application/json'}),
         ...request.headers,
       },
+      // A redirect could carry the password to another host, or over plain http.
+      redirect: method === 'POST' ? 'manual' : 'follow',
       body: JSON.stringify(json),
       signal: AbortSignal.any([timeout, signal ?? timeout]),
     });
