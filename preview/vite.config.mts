@@ -13,7 +13,7 @@ const worklets = (): Plugin => ({
   transform: {
     filter: {
       id: /\.(tsx?|js)$/,
-      code: /useAnimated(Style|Reaction)\(|'worklet'/,
+      code: /useAnimated(Style|Reaction)\(|Gesture\.[A-Z]\w+\(\)|'worklet'/,
     },
     async handler(source, filename) {
       const result = await transformAsync(source, {

@@ -36,6 +36,8 @@ export function useTrackGesture(props: TrackProps): ComposedGesture {
   const {clock} = useServices();
   const latest = useLatest(props);
   const touch = useRef(NO_TOUCH);
+  // The worklets plugin copies each variable into a gesture's callback, so they can share only objects.
+  const landedAt = useRef(0);
 
   useEffect(() => {
     // The view follows the playhead, but not while a finger is moving either.
@@ -83,18 +85,17 @@ export function useTrackGesture(props: TrackProps): ComposedGesture {
       .onBegin(({x}) => playback.prepare(target(x)))
       .onEnd(({x}, finished) => finished && playback.seek(target(x)));
 
-    let landedAt = 0;
     const drag = Gesture.Pan()
       .runOnJS(true)
       .maxPointers(1)
       .activeOffsetX([-SLOP, SLOP])
-      .onBegin(({x}) => (landedAt = x))
+      .onBegin(({x}) => (landedAt.current = x))
       .onStart(({x}) => {
         const {clip, width} = latest.current;
         touch.current = {
           kind: 'drag',
           x,
-          edge: clip && edgeAt(landedAt, clip.range, view.get(), width),
+          edge: clip && edgeAt(landedAt.current, clip.range, view.get(), width),
           stopSliding: every(clock, SLIDE_MS, slide),
         };
         dragTo(x);
