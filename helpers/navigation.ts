@@ -90,7 +90,10 @@ export function useNavigator() {
           statusBar: {visible},
           navigationBar: {visible},
           layout: {autoHideHomeIndicator: !visible},
-          ...(screenId.startsWith(PUSHED_ID) ? {} : {bottomTabs: {visible}}),
+          // A merge ignores the defaults, and Android's animation would end by showing the tabs over a pushed screen.
+          ...(!screenId.startsWith(PUSHED_ID) && {
+            bottomTabs: {visible, animate: false},
+          }),
         }),
       allowSwipeBack: (popGesture: boolean): void =>
         Navigation.mergeOptions(screenId, {popGesture}),

@@ -3,7 +3,14 @@ import {Navigation} from 'react-native-navigation';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 import {isAndroid} from '../../testing/native/device';
 import {setUpPhone, signIn} from '../../testing/native/phone';
-import {eventually, front, seeControl, tap} from '../../testing/native/screen';
+import {
+  eventually,
+  front,
+  openTab,
+  seeControl,
+  seeText,
+  tap,
+} from '../../testing/native/screen';
 import {nativeDelay} from '../../testing/native/timers';
 import {BARS_SHOWN_MS} from './useFadingBars';
 
@@ -28,7 +35,7 @@ const systemBars = visible => ({
 });
 const merged = options => ({name: 'mergeOptions', options});
 const withTabs = visible =>
-  merged({...systemBars(visible), bottomTabs: {visible}});
+  merged({...systemBars(visible), bottomTabs: {visible, animate: false}});
 
 test('hides the system’s bars through the navigator, and never shows tabs over a pushed screen', async () => {
   if (!isAndroid) {
@@ -64,6 +71,17 @@ test('hides the system’s bars through the navigator, and never shows tabs over
   await eventually(() =>
     expect(commands.at(-1)).toEqual(merged(systemBars(true))),
   );
+});
+
+test('gives the tabs back when a notice takes the place of faded playback', async () => {
+  await signIn(server.url, 'employee');
+  await openTab('playback');
+  await tap('Last hour');
+  await eventually(() => expect(commands.at(-1)).toEqual(withTabs(false)));
+  await server.control.setUser('employee', {canPlayback: false});
+  await seeText(/cannot view recordings/);
+  await eventually(() => expect(commands.at(-1)).toEqual(withTabs(true)));
+  await server.control.setUser('employee', {canPlayback: true});
 });
 
 test('brings the bars back for a screen reader, and keeps them', async () => {

@@ -5,6 +5,7 @@ import {screenReader} from '../../device/screenReader';
 import {useNavigator} from '../../helpers/navigation';
 import {useServices, useValue} from '../../helpers/services';
 import {useTouches, useWhileUntouched} from '../../helpers/touches';
+import {useLatest} from '../../helpers/useLatest';
 import {useVisibility} from '../../helpers/visibility';
 
 export const BARS_SHOWN_MS = 4 * SECOND;
@@ -59,6 +60,17 @@ export function useFadingBars(mode: BarsMode): FadingBars {
       touches.state.set({down: false});
     });
   }, [hidden, visibility, showSystemBars, touches]);
+
+  // The navigator keeps its options when other content takes this screen's place.
+  const latestHidden = useLatest(hidden);
+  useEffect(
+    () => () => {
+      if (latestHidden.current) {
+        showSystemBars(true);
+      }
+    },
+    [latestHidden, showSystemBars],
+  );
 
   const toggle = useCallback(
     () => setHiddenIn(was => (was ? undefined : mode)),

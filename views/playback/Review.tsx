@@ -60,7 +60,7 @@ export const Review: FC<Props> = ({
     covered: task === 'findChange',
     loadList: loader.loadAt,
   });
-  const {playing} = useValue(playback.state);
+  const {playing, scrubbing} = useValue(playback.state);
   const [clip, beginClip] = useClipEditor({playback, view, lanes, selected});
   const periodHeading = usePeriodHeading(period, onChoosePeriod);
 
@@ -150,7 +150,9 @@ export const Review: FC<Props> = ({
           {...(clip?.heading ?? periodHeading)}
           dark
           bars={
-            playing && !task && !clip && !underDialog ? 'fading' : 'overlay'
+            playing && !scrubbing && !task && !clip && !underDialog
+              ? 'fading'
+              : 'overlay'
           }
           actions={actions}
           pinned={<CornerClock playback={playback} />}
