@@ -18,6 +18,7 @@ import {
   type ResumableZoomRefType,
   useTransformationState,
 } from 'react-native-zoom-toolkit';
+import {HOUR} from '../../core/clock';
 import {CAMERA_ASPECT, type Size} from '../../core/tiling';
 import {useLatest} from '../../helpers/useLatest';
 import {useSize} from '../../helpers/useSize';
@@ -156,6 +157,8 @@ export const Zoom: FC<PropsWithChildren<Props>> = ({
           scaleMode="clamp"
           maxScale={MOST_SCALE}
           tapsEnabled={false}
+          // Its long press cannot be switched off, and would win over a pan that starts late.
+          longPressDuration={HOUR}
           pinchEnabled={!disabled}
           panEnabled={zoomed}
           onPinchEnd={onPinchEnd}

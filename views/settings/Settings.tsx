@@ -1,5 +1,5 @@
 import {type FC, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {Group, Paragraph} from '../../components/forms/Group';
@@ -24,8 +24,6 @@ import {Support} from './Support';
 
 const styles = StyleSheet.create({
   page: {width: '100%', maxWidth: 560, alignSelf: 'center', paddingBottom: 16},
-  // A list row is padded by 4 more than the groups round it.
-  listRow: {marginHorizontal: -4},
 });
 
 export const Settings: FC = () => {
@@ -52,18 +50,15 @@ export const Settings: FC = () => {
 
   return (
     <>
-      {' '}
       <Screen title={say('title')}>
         <ScrollView contentContainerStyle={styles.page}>
           <DataUsage onReset={() => setResetting(true)} />
-          <View style={styles.listRow}>
-            <SwitchRow
-              title={say('saveMobileData')}
-              detail={say('saveMobileDataNote')}
-              value={savesMobileData}
-              onChange={on => dispatch(savesMobileDataChosen(on))}
-            />
-          </View>
+          <SwitchRow
+            title={say('saveMobileData')}
+            detail={say('saveMobileDataNote')}
+            value={savesMobileData}
+            onChange={on => dispatch(savesMobileDataChosen(on))}
+          />
 
           <Group heading={say('layout')}>
             <LayoutChoice
