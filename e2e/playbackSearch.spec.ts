@@ -142,10 +142,12 @@ test("times are the site's, and the future is refused with an offer", async ({
   await phone.tap('Last hour');
   await phone.named('Period').tap();
   const began = await phone.control('Start time').inputValue();
-  await phone.control('End time').fill(began);
-  if (!(await phone.control('Ends next day').isChecked())) {
-    await phone.tap('Ends next day');
-  }
+  const day = await phone.control('Date').inputValue();
+  // Auckland's clocks never change at these two times, and the one taken is hours ahead.
+  const end = began >= '06:00' && began < '18:00' ? '23:59' : '12:00';
+  await phone.control('End time').fill(end);
+  await phone.control('Date').fill(day);
+  await phone.control('Ends next day').setChecked(end < began);
   await phone.tap('Show recording');
   await phone.tap('Show until now');
   await expect(clock(phone)).toHaveText(new RegExp(`^${began}`));
