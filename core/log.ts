@@ -41,8 +41,4 @@ export class Log {
       )
       .join('\n');
   }
-
-  clear(): void {
-    this.entries.length = 0;
-  }
 }
