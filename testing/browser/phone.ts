@@ -91,8 +91,11 @@ export class Phone {
 
   /** Brings faded bars back whenever a later step needs the screen. */
   keepBars(): Promise<void> {
-    return this.page.addLocatorHandler(this.control('Show controls'), button =>
-      button.tap(),
+    // The bars also fade behind the open drawer, where nothing can be tapped.
+    const reachable = this.page.locator(':not([inert] *)');
+    return this.page.addLocatorHandler(
+      this.control('Show controls').and(reachable),
+      button => button.tap(),
     );
   }
 
