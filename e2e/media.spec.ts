@@ -215,3 +215,18 @@ test('over a minute of mixed use, the usage is within 10% of what the server sen
   await phone.tap('Reset');
   await expect(phone.control('This month, 0 B')).toBeVisible();
 });
+
+test('a still that stands in for the video is saved when the server gives no other', async ({
+  phone,
+  control,
+}) => {
+  control.setFault('liveSegment', {kind: 'hang'});
+  await phone.openGrid();
+  await phone.named('Tills').tap();
+  await expect(phone.control('Screenshot')).toBeEnabled();
+  control.setFault('snapshot', {kind: 'status', status: 500});
+  const file = await download(phone, 'Screenshot');
+  expect(ffprobe(await file.path()).streams).toMatchObject([
+    {codec_name: 'mjpeg', width: 426},
+  ]);
+});

@@ -1,3 +1,4 @@
+import {toByteArray} from 'base64-js';
 import decodeJpeg from 'jpeg-js/lib/decoder';
 import {toBase64} from '../base64';
 
@@ -11,6 +12,9 @@ const LONGEST_HEADER = 8192;
 
 export const jpegUri = (jpeg: Uint8Array): string =>
   `data:image/jpeg;base64,${toBase64(jpeg)}`;
+
+export const jpegOfUri = (uri: string): Uint8Array =>
+  toByteArray(uri.slice(uri.indexOf(',') + 1));
 
 /** Whether the picture reaches its end mark. Cameras add padding or a signature after it. */
 export function isWholeJpeg(bytes: Uint8Array): boolean {

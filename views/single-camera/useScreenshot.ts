@@ -1,5 +1,6 @@
 import {useSave} from '../../components/useSave';
 import type {LiveFeed} from '../../components/video/useLiveFeed';
+import {jpegOfUri} from '../../core/media/jpeg';
 import type {Camera} from '../../core/model';
 import {useServices} from '../../helpers/services';
 
@@ -26,7 +27,10 @@ export function useScreenshot(
       } else if (at !== undefined) {
         save.still(camera, {
           at,
-          capture: () => stream.capture(),
+          capture: async () =>
+            showsVideo || !still
+              ? stream.capture()
+              : {jpeg: jpegOfUri(still.uri), at: Math.round(at)},
           dateInDoubt: showsVideo && !stream.dateTrusted,
           live: !NOT_LIVE.includes(status),
         });
