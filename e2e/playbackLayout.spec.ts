@@ -55,9 +55,9 @@ test.describe('sideways', () => {
     phone,
     page,
   }) => {
-    await phone.keepBars();
+    const letBarsFade = await phone.keepBars();
     await openPaused(phone, '00:00', '01:00');
-    await page.removeLocatorHandler(phone.control('Show controls'));
+    await letBarsFade();
     await phone.tap('Play');
     await expect(phone.control('Timeline')).toHaveCount(0);
     await expect(page.getByRole('tab')).toHaveCount(0);

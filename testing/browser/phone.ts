@@ -89,14 +89,13 @@ export class Phone {
     );
   }
 
-  /** Brings faded bars back whenever a later step needs the screen. */
-  keepBars(): Promise<void> {
+  /** Brings faded bars back whenever a later step needs the screen, until the result is called. */
+  async keepBars(): Promise<() => Promise<void>> {
     // The bars also fade behind the open drawer, where nothing can be tapped.
     const reachable = this.page.locator(':not([inert] *)');
-    return this.page.addLocatorHandler(
-      this.control('Show controls').and(reachable),
-      button => button.tap(),
-    );
+    const button = this.control('Show controls').and(reachable);
+    await this.page.addLocatorHandler(button, () => button.tap());
+    return () => this.page.removeLocatorHandler(button);
   }
 
   /** Gives the page a phone's notch and home bar, which lie at the sides when it is sideways. */
