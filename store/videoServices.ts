@@ -1,5 +1,6 @@
 import {Handover} from '../core/stream/handover';
 import {LinkBudget} from '../core/stream/linkBudget';
+import {MountQueue} from '../core/stream/mountQueue';
 import {RestartQueue} from '../core/stream/restartQueue';
 import type {PlayerServices} from '../core/stream/streamState';
 import {playerTraits as traits} from '../device/playerTraits';
@@ -19,6 +20,7 @@ export function createVideoServices({
     clock,
     log,
     handover,
+    mounts: new MountQueue(clock, handover),
     budget: new LinkBudget(clock, log),
     restarts: new RestartQueue(clock),
     onNewToken: session.credentials.subscribe,

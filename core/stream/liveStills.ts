@@ -31,6 +31,9 @@ export class LiveStills {
     this.askedAt = Infinity;
     this.available = await this.parts.fetchStill(this.life);
     this.askedAt = askedAt;
+    if (this.available) {
+      this.services.mounts.giveWayToStill();
+    }
     return this.available;
   }
 

@@ -11,6 +11,7 @@ import type {Mount, Shot} from '../player';
 import {Handover} from './handover';
 import {LinkBudget} from './linkBudget';
 import {type LiveParts, LiveStream} from './liveStream';
+import {MountQueue} from './mountQueue';
 import {RestartQueue} from './restartQueue';
 import type {Motion} from './stallDetector';
 import {StreamPlayer} from './streamPlayer';
@@ -28,12 +29,14 @@ export class StreamRig {
     this.clock,
   );
   bytesCounted = 0;
+  private readonly handover = new Handover(this.clock);
   readonly services: PlayerServices = {
     clock: this.clock,
     log: this.log,
     budget: new LinkBudget(this.clock, this.log),
     restarts: new RestartQueue(this.clock),
-    handover: new Handover(this.clock),
+    handover: this.handover,
+    mounts: new MountQueue(this.clock, this.handover),
     onNewToken: this.session.credentials.subscribe,
     countBytes: bytes => (this.bytesCounted += bytes),
   };

@@ -185,13 +185,13 @@ export class StreamPlayer {
     const signal = this.beginWork();
     const last = this.state.get();
     const source = (this.source = this.use.source());
-    const afterHandover = (run: () => void): void => {
-      this.services.handover.afterwards(() => signal.aborted || run());
+    const inTurn = (run: () => void): void => {
+      this.services.mounts.add(() => signal.aborted || run());
     };
     // After a failure the last picture stays up until the stream is known to work.
     const startEarly = (rendition: Rendition, list?: MediaList): void => {
       if (!('failure' in last)) {
-        afterHandover(() => this.mount(source, rendition, list));
+        inTurn(() => this.mount(source, rendition, list));
       }
     };
     this.enter({status: 'opening', mount: lastPictureOf(last)});
@@ -200,7 +200,7 @@ export class StreamPlayer {
       startEarly(opened.rendition, opened.list);
       const reread = () => source.renditions.reread(opened, signal);
       await this.use.verify?.(opened.list, reread, signal);
-      afterHandover(() => this.confirm(source, opened));
+      inTurn(() => this.confirm(source, opened));
     } catch (error) {
       if (!signal.aborted) {
         this.fail(classify(error));

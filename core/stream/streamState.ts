@@ -6,6 +6,7 @@ import type {Handover} from './handover';
 import type {LinkBudget} from './linkBudget';
 import type {MediaList} from './mediaList';
 import type {MountedPlayer, StreamEvents} from './mountedPlayer';
+import type {MountQueue} from './mountQueue';
 import type {RestartQueue} from './restartQueue';
 import type {PlayerAddress, StreamSource} from './streamSource';
 
@@ -33,6 +34,7 @@ export interface PlayerServices {
   budget: LinkBudget;
   restarts: RestartQueue;
   handover: Handover;
+  mounts: MountQueue;
   onNewToken(listener: () => void): Cancel;
   countBytes(bytes: number): void;
 }
