@@ -6,6 +6,7 @@ import {
   show,
   timesAsked,
   untilPlaying,
+  zoneAtHour,
 } from './playbackSteps';
 
 async function openAuckland(phone) {
@@ -75,6 +76,17 @@ test.describe('at midday', () => {
       'start',
     );
     expect(inZone(asked.at(-1))).toBe(`${today} 03:10:00`);
+  });
+});
+
+test.describe('just after midnight', () => {
+  test.use({timezoneId: zoneAtHour(0)});
+
+  test('a typed period stays within its day', async ({phone}) => {
+    await openPlayback(phone);
+    await expect(phone.control('Ends next day')).not.toBeChecked();
+    await show(phone, '15:30', '23:30');
+    await expect(clock(phone)).toHaveText(/^15:30:/);
   });
 });
 

@@ -1,9 +1,14 @@
 import {pointIn} from '../testing/browser/fingers';
 import {expect, fillPeriod, openPlayback, until} from './fixtures';
 
-const hoursPastNoon = new Date().getUTCHours() - 12;
-/** It is about noon in this zone, so last night is whole whenever the tests run. */
-export const MIDDAY_ZONE = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+/** The zone whose clocks now show that hour. */
+export function zoneAtHour(hour) {
+  const hoursBehind = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
+/** Last night is whole in this zone, whenever the tests run. */
+export const MIDDAY_ZONE = zoneAtHour(12);
 
 /** On this winter day London's clocks are UTC. */
 export const at = time => Date.parse(`2025-01-15T${time}Z`);

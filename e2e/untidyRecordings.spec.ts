@@ -1,13 +1,10 @@
 import {footageOnScreen} from '../testing/browser/footage';
-import {expect, fillPeriod, openPlayback, test, until} from './fixtures';
-
-const at = time => Date.parse(`2025-01-15T${time}Z`);
-const clock = phone => phone.page.getByRole('timer');
+import {expect, openPlayback, test, until} from './fixtures';
+import {at, clock, show} from './playbackSteps';
 
 async function showFirstHour(phone) {
   await openPlayback(phone);
-  await fillPeriod(phone, {day: '2025-01-15', start: '00:00', end: '01:00'});
-  await phone.tap('Show recording');
+  await show(phone, '00:00', '01:00');
 }
 
 /** Files of 2 s that start on odd microseconds and lie 200 ms apart. */

@@ -3,6 +3,7 @@ import {momentOf, repeatOf, wallClock} from '../zonedTime';
 import {
   fieldsOfSpan,
   faultOfFields,
+  firstFields,
   lastNight,
   spanOfFields,
   withRepeat,
@@ -97,6 +98,21 @@ test.each([
       Date.parse('2027-01-06T12:00Z'),
     ),
   ).toBe(fault);
+});
+
+test.each([
+  ['00:20', '00:00'],
+  ['01:20', '00:20'],
+  ['23:59', '22:59'],
+])('at %s the form opens on today, from %s', (end, start) => {
+  const day = '2027-01-06';
+  const now = Date.parse(`${day}T${end}+01:00`);
+  expect(firstFields(now, 'Europe/Berlin')).toMatchObject({
+    day,
+    start,
+    end,
+    endsNextDay: false,
+  });
 });
 
 const NOW = Date.parse('2027-01-06T12:00Z');

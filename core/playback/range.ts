@@ -154,6 +154,17 @@ export const lastHour = (now: number): Span => ({
   end: wholeSecond(now),
 });
 
+/** The form opens with today's part of the last hour, so that typed times mean today at any hour. */
+export function firstFields(now: number, zone: Zone): PeriodFields {
+  const hour = fieldsOfSpan(lastHour(now), zone);
+  return {
+    ...hour,
+    day: dayOf(hour, 'end'),
+    start: hour.endsNextDay ? '00:00' : hour.start,
+    endsNextDay: false,
+  };
+}
+
 export function lastNight(now: number, zone: Zone): Span {
   const day = shiftDay(wallClock(now, zone).day, -1);
   return untilNow(spanOfFields({day, ...NIGHT}, zone), now);

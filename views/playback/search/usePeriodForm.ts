@@ -3,7 +3,7 @@ import type {Span} from '../../../core/model';
 import {
   faultOfFields,
   fieldsOfSpan,
-  lastHour,
+  firstFields,
   type PeriodFault,
   type PeriodFields,
   spanOfFields,
@@ -31,7 +31,7 @@ export function usePeriodForm(
   const {serverNow} = useServices().session;
   const zone = useAppSelector(selectZone);
   const [state, setState] = useState<FormState>(() => ({
-    fields: fieldsOfSpan(lastHour(serverNow()), zone),
+    fields: firstFields(serverNow(), zone),
   }));
   return {
     ...state,
