@@ -61,6 +61,7 @@ for (const {width, height, textScale} of LOOKS) {
       phone,
       page,
     }, info) => {
+      test.slow(true, 'It audits thirteen screens, each in two themes.');
       const inspect = async (name, landmark) => {
         await expect(landmark.first()).toBeVisible();
         await page.evaluate(scaleText, textScale);
@@ -83,6 +84,8 @@ for (const {width, height, textScale} of LOOKS) {
             )
             .toEqual([]);
         }
+        // Faded bars would have escaped the audit.
+        expect(await phone.control('Show controls').count()).toBe(0);
       };
 
       await phone.setInsets();

@@ -44,6 +44,7 @@ for (const [width, height] of [
       await expect.poll(() => coveredControls(phone)).toEqual([]);
       await page.screenshot({path: test.info().outputPath(`${name}.png`)});
     };
+    await phone.keepBars();
     await phone.openGrid('manager');
     await page.setViewportSize({width, height});
     await phone.setInsets();

@@ -48,24 +48,19 @@ for (const [width, height] of [
   });
 }
 
-test.describe('sideways', () => {
-  test.use({viewport: {width: 844, height: 390}});
-
-  test('the controls and the tabs fade while playing, and leave the screen to the picture', async ({
-    phone,
-    page,
-  }) => {
-    const letBarsFade = await phone.keepBars();
-    await openPaused(phone, '00:00', '01:00');
-    await letBarsFade();
-    await phone.tap('Play');
-    await expect(phone.control('Timeline')).toHaveCount(0);
-    await expect(page.getByRole('tab')).toHaveCount(0);
-    await until(() => phone.named('Main aisle').boundingBox()).toMatchObject({
-      width: 844,
-      height: 390,
-    });
-    await phone.named('Main aisle').tap();
-    await expect(phone.control('Pause')).toBeVisible();
+test('sideways, the controls and the tabs fade while playing, and leave the screen to the picture', async ({
+  phone,
+  page,
+}) => {
+  await openPaused(phone, '00:00', '01:00');
+  await page.setViewportSize({width: 844, height: 390});
+  await phone.tap('Play');
+  await expect(phone.control('Timeline')).toHaveCount(0);
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await until(() => phone.named('Main aisle').boundingBox()).toMatchObject({
+    width: 844,
+    height: 390,
   });
+  await phone.named('Main aisle').tap();
+  await expect(phone.control('Pause')).toBeVisible();
 });

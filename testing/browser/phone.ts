@@ -89,13 +89,25 @@ export class Phone {
     );
   }
 
-  /** Brings faded bars back whenever a later step needs the screen, until the result is called. */
-  async keepBars(): Promise<() => Promise<void>> {
-    // The bars also fade behind the open drawer, where nothing can be tapped.
-    const reachable = this.page.locator(':not([inert] *)');
-    const button = this.control('Show controls').and(reachable);
-    await this.page.addLocatorHandler(button, () => button.tap());
-    return () => this.page.removeLocatorHandler(button);
+  /** Brushes every screen twice a second once the app has loaded, since bars fade only on an untouched one. */
+  async keepBars(): Promise<void> {
+    await this.page.addInitScript(() =>
+      setInterval(() => {
+        const brushed = new AbortController();
+        // At the document, the event would cancel a real press.
+        document.documentElement.addEventListener(
+          'touchcancel',
+          event => event.stopPropagation(),
+          {signal: brushed.signal},
+        );
+        for (const screen of document.querySelectorAll('.layer')) {
+          screen
+            .querySelector('button')
+            ?.dispatchEvent(new Event('touchcancel', {bubbles: true}));
+        }
+        brushed.abort();
+      }, 500),
+    );
   }
 
   /** Gives the page a phone's notch and home bar, which lie at the sides when it is sideways. */
