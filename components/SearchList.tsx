@@ -1,11 +1,5 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import {
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useMemo,
-  useState,
-} from 'react';
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
 import {searchByName} from '../core/search';
 import {useText} from '../helpers/text';
 import {useTopRowsFirst} from '../helpers/useTopRowsFirst';
@@ -35,11 +29,9 @@ export function SearchList<Item extends {id: string; name: string}>({
 }: Props<Item>): ReactNode {
   const say = useText(messages);
   const [typed, setTyped] = useState('');
-  const wanted = useDeferredValue(typed);
   const search = useMemo(() => searchByName(items), [items]);
-  const found = useTopRowsFirst(
-    useMemo(() => search(wanted), [search, wanted]),
-  );
+  // This must not be deferred: FlashList forgets rows as it renders, and throws if one is measured before the commit.
+  const found = useTopRowsFirst(useMemo(() => search(typed), [search, typed]));
   return (
     <>
       <Group>
@@ -53,7 +45,7 @@ export function SearchList<Item extends {id: string; name: string}>({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_TOP}
         ListEmptyComponent={
-          <Notice text={say('noMatch', {typed: wanted.trim()})} />
+          <Notice text={say('noMatch', {typed: typed.trim()})} />
         }
       />
     </>

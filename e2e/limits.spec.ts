@@ -19,6 +19,44 @@ test('2,000 sites are listed, and one more is refused', async ({
   await expect(phone.text(/more than 2,000 sites/)).toBeVisible();
 });
 
+/** Has every row report its size after each task, so that some report meets the search's render. */
+function measureBetweenTasks() {
+  // This is where react-native-web keeps a view's `onLayout`.
+  const rows = [...document.querySelectorAll('.layer:not([hidden]) div')]
+    .filter(
+      row => row.__reactLayoutHandler && row.style.position === 'absolute',
+    )
+    .map(row => [row, {width: row.offsetWidth, height: row.offsetHeight}]);
+  const {port1, port2} = (window.tasks = new MessageChannel());
+  port1.onmessage = () => {
+    port2.postMessage(null);
+    for (const [row, layout] of rows.filter(([one]) => one.isConnected)) {
+      row.__reactLayoutHandler({nativeEvent: {layout}});
+    }
+  };
+  port2.postMessage(null);
+  return rows.length;
+}
+
+test('a search that narrows while rows are being measured throws nothing', async ({
+  phone,
+  page,
+  control,
+}) => {
+  control.generateSites(2000);
+  await phone.signIn('manager');
+  await phone
+    .control(/^Branch /)
+    .nth(18)
+    .waitFor();
+  expect(await page.evaluate(measureBetweenTasks)).toBeGreaterThan(18);
+  // On a slow processor React breaks off any render that it may.
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', {rate: 4});
+  await phone.control('Search sites').fill('1999');
+  await expect(phone.named('Branch 1999')).toBeVisible();
+});
+
 test('2,000 cameras are paged, and one more is refused', async ({
   phone,
   control,
