@@ -49,7 +49,9 @@ export async function watchDownload(
     return await download.finished;
   } catch {
     await measure();
-    throw size === 0 && reason.problem.kind === 'brokenFile'
+    // Bytes that came just before the break may never have reached the file.
+    const answered = size > 0 || download.total() !== undefined;
+    throw !answered && reason.problem.kind === 'brokenFile'
       ? new ProblemError('unreachable')
       : reason;
   } finally {
