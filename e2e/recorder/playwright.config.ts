@@ -1,9 +1,8 @@
 import {defineConfig} from '@playwright/test';
-import base from '../../playwright.config';
+import {common} from '../../playwright.config';
 
-export default defineConfig(base, {
+export default defineConfig(common, {
   testDir: '.',
-  testIgnore: [],
   // Each test first has to record its footage, in real time.
   timeout: 280_000,
   expect: {timeout: 60_000},
