@@ -5,7 +5,7 @@ import v1 from '../e2e/stored-v1.json';
 import v2 from '../e2e/stored-v2.json';
 import {FakeClock, settle} from '../testing/fakeClock';
 import {signedIn, signedOut} from './account';
-import {mediaPut} from './media';
+import {mediaPut, mediaRemoved} from './media';
 import {Persistence} from './persistence';
 import {hiddenChanged} from './preferences';
 import {reducers} from './rootReducer';
@@ -29,6 +29,14 @@ function plant({keychain: _, ...slices}: Record<string, unknown>): void {
 const stored = (name: string) => JSON.parse(disk.get(`persist:${name}`)!);
 const idsOf = ({items}) => items.map(({id}) => id);
 
+function readAsAndroid(key: string): string | null {
+  const value = disk.get(key) ?? null;
+  if (Buffer.byteLength(value ?? '') > 2 ** 21) {
+    throw new Error('Row too big to fit into CursorWindow');
+  }
+  return value;
+}
+
 /** One run of the app. It ends, as if killed, when the test stops using it. */
 async function launch() {
   const clock = new FakeClock();
@@ -46,8 +54,10 @@ async function launch() {
     log,
     runId: `${1000 + runs++}`,
     disk: {
-      getItem: guarded('read', key => disk.get(key) ?? null),
-      setItem: guarded('write', (key, value) => disk.set(key, value)),
+      getItem: guarded('read', readAsAndroid),
+      setItem: guarded('write', (key, value) =>
+        disk.set(key, Buffer.from(value).toString()),
+      ),
       removeItem: guarded('remove', key => disk.delete(key)),
       getAllKeys: guarded('read', () => [...disk.keys()]),
     },
@@ -115,6 +125,17 @@ describe('each released format opens whole', () => {
       expect(stored(name)).toMatchObject(v2[name]);
     }
     expect(disk.size).toBe(6);
+  });
+
+  test('version 2, in pieces', async () => {
+    plant(v2);
+    const text = JSON.stringify(v2.media);
+    const names = [0, 1].map(n => `piece:1-a:0:${n} of persist:media`);
+    disk.set(names[0], text.slice(0, 99));
+    disk.set(names[1], text.slice(99));
+    disk.set('persist:media', ['pieces', ...names].join('\n'));
+    await launch();
+    expect(stored('media')).toMatchObject(v2.media);
   });
 
   test("version 1's default layout goes to the first user who is signed in", async () => {
@@ -242,3 +263,43 @@ test.each([
     expect(idsOf(stored('media'))).toEqual(ids);
   },
 );
+
+describe('a list too long for Android to read as one value', () => {
+  // One of the two names has a surrogate pair across each cut.
+  const long = ['', 'x'].map(shift => ({
+    ...v1.media.items[2],
+    id: `long${shift}`,
+    cameraName: shift + '📷'.repeat(600_000),
+  }));
+  const listed = async () => idsOf((await launch()).state().media);
+
+  test.each(long)('opens whole, and leaves no pieces: $id', async item => {
+    await (await launch()).act(mediaPut([item]));
+    const {state, act} = await launch();
+    expect(idsOf(state().media)).toEqual([item.id, 'm3', 'm2', 'm1']);
+    expect(state().media.items[0].cameraName === item.cameraName).toBe(true);
+    await act(mediaRemoved(item.id));
+    expect(disk.size).toBe(6);
+  });
+
+  test.each([0, 2, 5])(
+    'is the old list if the app dies after %d writes of a change',
+    async count => {
+      const {act} = await launch();
+      await act(mediaPut([long[0]]));
+      let writes = 0;
+      fails = access => access === 'write' && writes++ >= count;
+      await act(mediaPut([{...v1.media.items[2], id: 'new'}]));
+      fails = () => false;
+      expect(await listed()).toEqual(['long', 'm3', 'm2', 'm1']);
+    },
+  );
+
+  test('is left alone while a piece cannot be read', async () => {
+    await (await launch()).act(mediaPut([long[0]]));
+    fails = (access, key) => access === 'read' && key.includes(':1 of ');
+    await (await launch()).act(mediaPut([long[1]]));
+    fails = () => false;
+    expect(await listed()).toEqual(['longx', 'long', 'm3', 'm2', 'm1']);
+  });
+});

@@ -5,6 +5,7 @@ import {
   persistStore,
   REHYDRATE,
 } from 'redux-persist';
+import {inPieces} from './disk';
 import {type StoredFields, type StoredFormat, VERSION} from './persisted';
 import {type StorageParts, StoredSlice} from './storedSlice';
 
@@ -47,10 +48,11 @@ export class Persistence {
     reducer: Reducer<StoredFields>,
     format: StoredFormat,
   ) {
+    const disk = inPieces(this.parts.disk, this.parts.runId);
     const slice = new StoredSlice(
       `persist:${name}`,
       format,
-      this.parts,
+      {...this.parts, disk},
       payload => {
         this.started?.store.dispatch({type: REHYDRATE, key: name, payload});
         this.started?.persistor.flush();
@@ -65,7 +67,7 @@ export class Persistence {
         getItem: () => slice.load(),
         setItem: async (_key: string, document: StoredFields) =>
           slice.write(document),
-        removeItem: (key: string) => this.parts.disk.removeItem(key),
+        removeItem: (key: string) => disk.removeItem(key),
       },
       stateReconciler: (
         older: StoredFields,

@@ -1,5 +1,6 @@
 import type {Clock} from '../core/clock';
 import type {Log} from '../core/log';
+import type {KeyValueStore} from './disk';
 import {
   isRecord,
   type StoredFields,
@@ -7,14 +8,6 @@ import {
   VERSION,
 } from './persisted';
 import {retryingTask} from './retryingTask';
-
-/** The part of AsyncStorage that the app uses. */
-export interface KeyValueStore {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-  getAllKeys(): Promise<string[]>;
-}
 
 export interface StorageParts {
   disk: KeyValueStore;
