@@ -115,6 +115,16 @@ test.each([
   });
 });
 
+test('in the first minute of a day the form opens on a period that can be shown', () => {
+  const now = Date.parse('2027-01-06T00:00:30Z');
+  expect(firstFields(now, 'UTC')).toMatchObject({
+    day: '2027-01-05',
+    start: '22:59',
+    end: '23:59',
+    endsNextDay: false,
+  });
+});
+
 const NOW = Date.parse('2027-01-06T12:00Z');
 const AUCKLAND = 'Pacific/Auckland';
 

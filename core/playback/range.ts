@@ -1,4 +1,4 @@
-import {HOUR, SECOND} from '../clock';
+import {HOUR, MINUTE, SECOND} from '../clock';
 import {limits} from '../limits';
 import type {Span} from '../model';
 import {
@@ -157,6 +157,10 @@ export const lastHour = (now: number): Span => ({
 /** The form opens with today's part of the last hour, so that typed times mean today at any hour. */
 export function firstFields(now: number, zone: Zone): PeriodFields {
   const hour = fieldsOfSpan(lastHour(now), zone);
+  if (hour.end === '00:00') {
+    // Today has no whole minute yet.
+    return firstFields(now - MINUTE, zone);
+  }
   return {
     ...hour,
     day: dayOf(hour, 'end'),
