@@ -11,6 +11,7 @@ export class HlsLoader {
   private segments: {url: string; end: number}[] = [];
   private readonly fetched = new Set<string>();
   private readAt = -Infinity;
+  private closed = false;
 
   constructor(
     readonly uri: string,
@@ -26,10 +27,15 @@ export class HlsLoader {
     const segment =
       (!this.live && this.segments.find(({end}) => end > position)) ||
       this.segments.at(-1);
-    if (segment && !this.fetched.has(segment.url)) {
+    if (segment && !this.closed && !this.fetched.has(segment.url)) {
       this.fetched.add(segment.url);
       await this.get(segment.url);
     }
+  }
+
+  /** A released player does not act on a playlist that was already on its way. */
+  close(): void {
+    this.closed = true;
   }
 
   private parse(text: string): void {

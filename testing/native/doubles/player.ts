@@ -102,6 +102,7 @@ export class Player {
 
   release(): void {
     players.delete(this);
+    this.loader?.close();
     this.loader = undefined;
     this.loaded = false;
   }
