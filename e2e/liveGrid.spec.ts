@@ -51,7 +51,7 @@ test('check 5: a camera opens at its best, and the other streams stop', async ({
   await expect(phone.control('Back')).toBeVisible();
   await phone.untilLive(1);
   expect(await streamedCameras(phone, control)).toEqual(['c2']);
-  expect(await phone.videos()).toMatchObject([{width: 1280}]);
+  await until(() => phone.videos()).toMatchObject([{width: 1280}]);
 
   await phone.fingers.pinch({x: 195, y: 400}, 160);
   await until(

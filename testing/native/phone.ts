@@ -15,7 +15,6 @@ export function setUpPhone(): SpawnedStandIn {
   const server = {} as SpawnedStandIn;
   const complaints: string[] = [];
 
-  jest.setTimeout(90_000);
   beforeAll(async () => {
     Object.assign(server, await spawnStandIn({ptzVideo: false}));
     installTimers();
@@ -42,6 +41,14 @@ export function setUpPhone(): SpawnedStandIn {
   });
   afterAll(() => server.close());
   return server;
+}
+
+/**
+ * For a file whose tests follow one player. A slow machine passes for a thin link,
+ * and the player that starts on the small rendition is soon replaced.
+ */
+export function offerOneRendition(server: SpawnedStandIn): void {
+  beforeAll(() => server.control.setFeatures({smallRendition: false}));
 }
 
 /** Launches the app and submits the form. */

@@ -4,10 +4,15 @@ import {leaveApp, returnToApp} from '../../testing/native/appState';
 import {whileOffline} from '../../testing/native/connection';
 import {players} from '../../testing/native/doubles/player';
 import {sent} from '../../testing/native/network';
-import {setUpPhone, signIn} from '../../testing/native/phone';
+import {
+  offerOneRendition,
+  setUpPhone,
+  signIn,
+} from '../../testing/native/phone';
 import {eventually, seeControl, tap} from '../../testing/native/screen';
 
 const server = setUpPhone();
+offerOneRendition(server);
 
 /** The colours of the layers that fill a tile, from the bottom up. */
 async function coloursOf(label: string) {

@@ -1,7 +1,11 @@
 import {MINUTE} from '../../core/clock';
 import {isAndroid} from '../../testing/native/device';
 import {type Player, players} from '../../testing/native/doubles/player';
-import {setUpPhone, signIn} from '../../testing/native/phone';
+import {
+  offerOneRendition,
+  setUpPhone,
+  signIn,
+} from '../../testing/native/phone';
 import {
   eventually,
   openTab,
@@ -11,6 +15,7 @@ import {
 import {endWaitsOf} from '../../testing/native/timers';
 
 const server = setUpPhone();
+offerOneRendition(server);
 
 const recordingPlayer = (): Promise<Player> =>
   eventually(() => {

@@ -2,10 +2,15 @@ import {MINUTE, SECOND} from '../../core/clock';
 import {leaveApp, pullShade} from '../../testing/native/appState';
 import {device, isAndroid} from '../../testing/native/device';
 import {players} from '../../testing/native/doubles/player';
-import {setUpPhone, signIn} from '../../testing/native/phone';
+import {
+  offerOneRendition,
+  setUpPhone,
+  signIn,
+} from '../../testing/native/phone';
 import {eventually, seeControl, tap} from '../../testing/native/screen';
 
 const server = setUpPhone();
+offerOneRendition(server);
 
 async function watchCamera(label = /^Main aisle, Live$/): Promise<void> {
   await signIn(server.url, 'employee');

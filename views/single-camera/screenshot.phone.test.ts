@@ -2,10 +2,15 @@ import {SECOND} from '../../core/clock';
 import {device, isAndroid} from '../../testing/native/device';
 import {DOWNLOADS, namesIn, TEMP} from '../../testing/native/disk';
 import {players} from '../../testing/native/doubles/player';
-import {setUpPhone, signIn} from '../../testing/native/phone';
+import {
+  offerOneRendition,
+  setUpPhone,
+  signIn,
+} from '../../testing/native/phone';
 import {seeControl, seeText, tap} from '../../testing/native/screen';
 
 const server = setUpPhone();
+offerOneRendition(server);
 
 const SAVED = 'Saved to Downloads';
 const NO_PICTURE = /could not be captured/;
