@@ -58,6 +58,8 @@ const phone = platform => ({
 module.exports = {
   // Most tests wait on a server, so even two cores are worth two workers.
   maxWorkers: Math.max(2, os.availableParallelism() - 1),
+  // This only ends a test that hangs, so it leaves room for a slow machine.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'rules',

@@ -22,7 +22,7 @@ test('the demo command serves the app and drawn PTZ video, and ends on Ctrl-C', 
     demo.child.kill('SIGINT');
   }
   expect(await demo.status).toBe(0);
-}, 120_000);
+});
 
 test('without MediaMTX, a recorded camera says how to install it', async () => {
   const demo = runCommand(['--no-open', `--camera=Gate=${__filename}`], {
@@ -30,4 +30,4 @@ test('without MediaMTX, a recorded camera says how to install it', async () => {
   });
   expect(await demo.status).toBe(1);
   expect(demo.output()).toContain('-c conda-forge mediamtx');
-}, 60_000);
+});

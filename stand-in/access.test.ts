@@ -4,7 +4,7 @@ import {contract} from './testing/contract';
 import {createTokens} from './tokens';
 
 let server: SpawnedStandIn;
-beforeAll(async () => (server = await spawnStandIn()), 30_000);
+beforeAll(async () => (server = await spawnStandIn()));
 afterAll(() => server.close());
 
 const post = (address: string, body: object) =>

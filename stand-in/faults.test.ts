@@ -6,7 +6,7 @@ let user: Client;
 beforeAll(async () => {
   server = await spawnStandIn();
   user = await signIn(server.url);
-}, 30_000);
+});
 afterEach(() =>
   Promise.all([server.control.clearFaults(), server.control.clearLogs()]),
 );

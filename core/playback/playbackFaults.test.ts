@@ -1,8 +1,6 @@
 import {wait} from '../clock';
 import {at, PlaybackRig, shortFiles, span} from './rig.test.kit';
 
-jest.setTimeout(120_000);
-
 const HOUR = [span(0, 3600)];
 
 describe.each(['multivariant', 'media', 'segment'])(

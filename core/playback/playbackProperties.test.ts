@@ -3,8 +3,6 @@ import {at, PlaybackRig, span} from './rig.test.kit';
 import {lengthOf, mergeSpans} from './spans';
 import {SPEEDS} from './speeds';
 
-jest.setTimeout(120_000);
-
 const SETTINGS = {seed: 20270107, numRuns: 50};
 
 const files = fc

@@ -1,7 +1,5 @@
 import {at, PlaybackRig, shortFiles, span} from './rig.test.kit';
 
-jest.setTimeout(120_000);
-
 const HOUR = [span(0, 3600)];
 const FOUR = {a: HOUR, b: HOUR, c: HOUR, d: HOUR};
 const IDS = Object.keys(FOUR);

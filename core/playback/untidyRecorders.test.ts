@@ -1,7 +1,5 @@
 import {at, PlaybackRig, shortFiles, span} from './rig.test.kit';
 
-jest.setTimeout(120_000);
-
 test.each([
   ['each file', 'leaves it out'],
   ['each file', 'keeps its time'],

@@ -7,8 +7,6 @@ import {spawnStandIn, type SpawnedStandIn} from '../../stand-in/spawn';
 import {runCommand} from '../../testing/command';
 import {readCheckOptions} from './options';
 
-jest.setTimeout(90_000);
-
 let server: SpawnedStandIn;
 beforeAll(async () => {
   server = await spawnStandIn({ptzVideo: false});

@@ -7,8 +7,6 @@ import {readCheckOptions} from './options';
 import {runCheck} from './run';
 import {fetchTransport} from './transport';
 
-jest.setTimeout(60_000);
-
 let server: SpawnedStandIn;
 beforeAll(async () => {
   server = await spawnStandIn({ptzVideo: false});

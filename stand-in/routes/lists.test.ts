@@ -8,7 +8,7 @@ let user: Client;
 beforeAll(async () => {
   server = await spawnStandIn({timeZone: 'UTC'});
   user = await signIn(server.url);
-}, 30_000);
+});
 afterAll(() => server.close());
 
 async function gaps(cameraId: string, start: number, end: number) {
@@ -111,4 +111,4 @@ test('generates large lists, and adds raw entries', async () => {
   await expect(user.get('/sites')).rejects.toThrow(
     'data/2000/id must be string',
   );
-}, 20_000);
+});

@@ -6,7 +6,7 @@ let user: Client;
 beforeAll(async () => {
   server = await spawnStandIn();
   user = await signIn(server.url);
-}, 30_000);
+});
 beforeEach(() => server.control.clearLogs());
 afterAll(() => server.close());
 

@@ -3,8 +3,6 @@ import {displayGoneAt} from '../footage/change';
 import {spawnStandIn, type SpawnedStandIn} from '../spawn';
 import {between, probe, signIn, type Client} from '../testing/client';
 
-jest.setTimeout(30_000);
-
 const MORNING = Date.parse('2024-06-10T08:00:05Z');
 
 let server: SpawnedStandIn;

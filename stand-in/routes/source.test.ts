@@ -27,7 +27,7 @@ beforeAll(async () => {
     cameras: [{name: 'Auth', url: `${origin}/start`}],
   });
   user = await signIn(server.url);
-}, 30_000);
+});
 afterAll(() => Promise.all([server.close(), camera.close()]));
 
 test("relays a source without our token, and hides the source's 401", async () => {

@@ -2,8 +2,6 @@ import {parse, type types} from 'hls-parser';
 import {spawnStandIn, type SpawnedStandIn} from '../spawn';
 import {between, probe, signIn, type Client} from '../testing/client';
 
-jest.setTimeout(30_000);
-
 const MORNING = Date.parse('2024-06-10T08:00:05Z');
 const GAP = Date.parse('2024-06-10T02:10:00Z');
 

@@ -2,8 +2,6 @@ import {createHash} from 'node:crypto';
 import {spawnStandIn, type SpawnedStandIn} from '../spawn';
 import {clientOf, HERE} from '../testing/client';
 
-jest.setTimeout(30_000);
-
 const VERIFIER = 'v'.repeat(43);
 const APP = 'com.businesscameramonitoring:/oauth';
 const PKCE = {
