@@ -1,4 +1,5 @@
 import {AccessibilityInfo} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
 import {Navigation} from 'react-native-navigation';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 import {isAndroid} from '../../testing/native/device';
@@ -82,6 +83,24 @@ test('gives the tabs back when a notice takes the place of faded playback', asyn
   await seeText(/cannot view recordings/);
   await eventually(() => expect(commands.at(-1)).toEqual(withTabs(true)));
   await server.control.setUser('employee', {canPlayback: true});
+});
+
+test('keeps the bars while the timeline is dragged, when the screen hears of no touch', async () => {
+  await signIn(server.url, 'employee');
+  await openTab('playback');
+  await tap('Last hour');
+  let detector = await seeControl('Timeline');
+  while (detector.type !== GestureDetector) {
+    detector = detector.parent;
+  }
+  const {handlers} = detector.props.gesture
+    .toGestureArray()
+    .find(({handlerName}) => handlerName === 'PanGestureHandler');
+  handlers.onStart({x: 100});
+  await nativeDelay(BARS_SHOWN_MS + 500);
+  expect(front().queryAllByLabelText('Show controls')).toHaveLength(0);
+  handlers.onEnd();
+  await seeControl('Show controls');
 });
 
 test('brings the bars back for a screen reader, and keeps them', async () => {
