@@ -23,6 +23,8 @@ const SITE_ROWS = {
   s3: /^Auckland Branch, \d/,
 };
 const PTZ_CAMERAS = ['c1', 'c7', 'c21'];
+/** An owed stop, and the retry of a failed save, are sent whatever site is showing. */
+const FOR_ANY_SITE = /^(ptz\/stop|clip|snapshot(?!.*width))/;
 const STOP_WITHIN_MS = 10_000;
 const HANDOVER_WITHIN_MS = 2000;
 const SIGN_IN_MS = 3000;
@@ -49,7 +51,7 @@ export async function randomWalk({
   const trail: string[] = [];
   const fail = (what: string): number =>
     violations.push(`${what}, after: ${trail.slice(-6).join(' > ')}`);
-  let asked: number[] = [];
+  const asked: {camera: number; url: string}[] = [];
   let offline = false;
   /** The site whose row was last tapped. The stored one follows a moment later. */
   let tappedSite: string | undefined;
@@ -58,12 +60,14 @@ export async function randomWalk({
   page.on('popup', popup => popup.close().catch(() => {}));
   page.on('pageerror', error => fail(`Threw ${error.stack}`));
   page.on('request', request => {
-    // An owed stop, and the retry of a failed save, are sent whatever site is showing.
-    const camera =
-      /\/cameras\/c(\d+)\/(?!ptz\/stop|clip|snapshot(?!.*width))/.exec(
-        request.url(),
-      )?.[1];
-    asked = camera ? [...asked, Number(camera)] : asked;
+    const [, camera, call = ''] =
+      /\/cameras\/c(\d+)\/(.*)/.exec(request.url()) ?? [];
+    // A clip that is retried first lists its recordings.
+    const forRetry =
+      call.startsWith('recordings') && trail.slice(-3).includes('Retry');
+    if (camera && !forRetry && !FOR_ANY_SITE.test(call)) {
+      asked.push({camera: Number(camera), url: request.url()});
+    }
   });
 
   const tap = async ({controls}: Sight, roll: number): Promise<void> => {
@@ -197,16 +201,16 @@ export async function randomWalk({
       } else {
         await act(sight, dice[2 * step + 1] ?? 0);
       }
-      const cameras = asked;
-      asked = [];
+      const requests = asked.splice(0);
       sight = await lookAfterHandover();
       // A request is reported a little after it left, so the last site still counts.
       recentSites = [...recentSites.slice(-2), [sight.siteId, tappedSite]];
       tappedSite = undefined;
-      if (
-        cameras.some(camera => !recentSites.flat().includes(siteOf(camera)))
-      ) {
-        fail(`Asked for cameras ${cameras} at ${sight.siteId}`);
+      const stray = requests.find(
+        ({camera}) => !recentSites.flat().includes(siteOf(camera)),
+      );
+      if (stray) {
+        fail(`Asked for ${stray.url} at ${sight.siteId}`);
       }
       if (sight.players > sight.playersAllowed) {
         fail(
